@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CollectionId } from '../types/catalog';
+import type { TrickContent, TrickReference } from '../types/trick';
+
+export type TabParamList = {
+  Library: undefined;
+  MyLists: undefined;
+};
+
+/** Without parameters the Editor shows the stored draft. */
+export type EditorParams = { editedTrickId: string } | { copiedTrick: TrickContent } | undefined;
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Category: { categoryId: string } | { collectionId: CollectionId };
+  Favourites: undefined;
+  List: { listId: string };
+  Animation: TrickReference;
+  Practice: TrickReference;
+  Editor: EditorParams;
+  Generator: undefined;
+  Settings: undefined;
+};
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
