@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+import type { PracticeProgress, StoredData } from '../types/storedData';
+import { omitKeys } from '../utils/maps';
+import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+
+type PracticeState = Pick<StoredData, 'progressByTrickId'>;
+
+const NO_STEP_IDS: readonly string[] = [];
+
+export const usePracticeStore = create<PracticeState>(() => ({ progressByTrickId: new Map() }));
+
+export function selectDoneStepIds(
+  { progressByTrickId }: PracticeState,
+  targetTrickId: string | undefined,
+): readonly string[] {
+  const progress = targetTrickId === undefined ? undefined : progressByTrickId.get(targetTrickId);
+  return progress?.doneStepIds ?? NO_STEP_IDS;
+}
+
+/** Returns the progress of every goal, most recently practised first. */
+export const selectRecentProgress = memoizeByIdentity(
+  ({ progressByTrickId }: PracticeState): readonly PracticeProgress[] =>
+    Array.from(progressByTrickId.values()).sort((left, right) =>
+      left.lastPractisedAt > right.lastPractisedAt ? -1 : 1,
+    ),
+);
+
+function putProgress(targetTrickId: string, doneStepIds: readonly string[]): void {
+  const progress = { targetTrickId, doneStepIds, lastPractisedAt: new Date().toISOString() };
+  usePracticeStore.setState(({ progressByTrickId }) => ({
+    progressByTrickId: new Map(progressByTrickId).set(targetTrickId, progress),
+  }));
+}
+
+/** Makes `targetTrickId` the goal last practised without changing its steps. */
+export function recordPractice(targetTrickId: string): void {
+  putProgress(targetTrickId, selectDoneStepIds(usePracticeStore.getState(), targetTrickId));
+}
+
+export function setStepDone(targetTrickId: string, stepId: string, isDone: boolean): void {
+  const otherStepIds = selectDoneStepIds(usePracticeStore.getState(), targetTrickId).filter(
+    doneStepId => doneStepId !== stepId,
+  );
+  putProgress(targetTrickId, isDone ? [...otherStepIds, stepId] : otherStepIds);
+}
+
+export function removeProgress(targetTrickIds: readonly string[]): void {
+  usePracticeStore.setState(({ progressByTrickId }) => ({
+    progressByTrickId: omitKeys(progressByTrickId, targetTrickIds),
+  }));
+}
