@@ -1,0 +1,50 @@
+import type { Vector3 } from './poseTypes';
+
+export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+
+export function addVectors(first: Vector3, second: Vector3): Vector3 {
+  'worklet';
+  return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
+}
+
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  'worklet';
+  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
+}
+
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  'worklet';
+  return { x: vector.x * factor, y: vector.y * factor, z: vector.z * factor };
+}
+
+/** Returns `origin + factor · vector`. */
+export function addScaledVector(origin: Vector3, vector: Vector3, factor: number): Vector3 {
+  'worklet';
+  return {
+    x: origin.x + vector.x * factor,
+    y: origin.y + vector.y * factor,
+    z: origin.z + vector.z * factor,
+  };
+}
+
+export function getDotProduct(first: Vector3, second: Vector3): number {
+  'worklet';
+  return first.x * second.x + first.y * second.y + first.z * second.z;
+}
+
+export function getLength(vector: Vector3): number {
+  'worklet';
+  return Math.sqrt(vector.x * vector.x + vector.y * vector.y + vector.z * vector.z);
+}
+
+export function getDistance(first: Vector3, second: Vector3): number {
+  'worklet';
+  return getLength(subtractVectors(first, second));
+}
+
+export function getMeanVector(vectors: Vector3[]): Vector3 {
+  'worklet';
+  return vectors.length === 1
+    ? vectors[0]
+    : scaleVector(vectors.reduce(addVectors), 1 / vectors.length);
+}
