@@ -1,0 +1,54 @@
+import type { Hand, ParsedPattern, Throw } from './types';
+
+/** The fields of a pattern that determine where each throw lands. */
+export type ThrowSchedule = Pick<
+  ParsedPattern,
+  'jugglers' | 'period' | 'beats' | 'swapsHandsOnRepeat'
+>;
+
+export const OPPOSITE_HAND: Record<Hand, Hand> = { L: 'R', R: 'L' };
+
+/** An odd height changes hands, and `x` reverses that. */
+export function getTargetHand(fromHand: Hand, height: number, cross: boolean): Hand {
+  return (height % 2 === 1) === cross ? fromHand : OPPOSITE_HAND[fromHand];
+}
+
+/**
+ * Returns the index of a hand on a beat, from 0 to `period * jugglers * 2`. A `beatIndex` past the
+ * period wraps, and the hands exchange on each wrap when the pattern swaps them.
+ */
+export function getSlotIndex(
+  { jugglers, period, swapsHandsOnRepeat }: ThrowSchedule,
+  beatIndex: number,
+  jugglerIndex: number,
+  hand: Hand,
+): number {
+  const isSwapped = swapsHandsOnRepeat && beatIndex % (2 * period) >= period;
+  const handIndex = (hand === 'R') === isSwapped ? 0 : 1;
+  return ((beatIndex % period) * jugglers + jugglerIndex) * 2 + handIndex;
+}
+
+/** True when a throw with no `H` or `T` is held: a 1, or a 2 whose hand is idle on the next beat. */
+export function isHeldByDefault(
+  schedule: ThrowSchedule,
+  beatIndex: number,
+  { height, bounces, fromJuggler, toJuggler, fromHand, toHand }: Throw,
+): boolean {
+  if (
+    height === 0 ||
+    height > 2 ||
+    bounces > 0 ||
+    fromJuggler !== toJuggler ||
+    fromHand !== toHand
+  ) {
+    return false;
+  }
+  if (height === 1) {
+    return true;
+  }
+  const isSwapped = schedule.swapsHandsOnRepeat && beatIndex + 1 === schedule.period;
+  const hand = isSwapped ? OPPOSITE_HAND[fromHand] : fromHand;
+  return !schedule.beats[(beatIndex + 1) % schedule.period].some(
+    next => next.height > 0 && next.fromJuggler === fromJuggler && next.fromHand === hand,
+  );
+}

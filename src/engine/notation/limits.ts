@@ -1,0 +1,15 @@
+export const MAX_SITESWAP_LENGTH = 4000;
+export const MAX_BEAT_COUNT = 1000;
+export const MAX_NESTING_DEPTH = 8;
+export const MAX_HEIGHT = 99;
+export const MAX_PROP_COUNT = 100;
+export const MAX_JUGGLER_COUNT = 8;
+export const MAX_BOUNCE_COUNT = 9;
+export const MAX_COORDINATES_LENGTH = 10000;
+export const MAX_LOOP_BEAT_COUNT = 5000;
+export const MAX_PASTED_LENGTH = 20000;
+
+/** Formats an integer with thousands separators, as in `4,000`. */
+export function formatLimit(limit: number): string {
+  return String(limit).replace(/\B(?=(\d{3})+$)/g, ',');
+}

@@ -1,0 +1,46 @@
+import { getCodePointText, type Cursor } from './cursor';
+import { throwSyntaxError } from './ParseError';
+
+const MULTI_DIGIT_LIST = /^(?=.*\d\d)\d\d?(?: ?[,-] ?\d\d?)+$/;
+const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
+const BOUNCE_MESSAGE = 'A bounce goes straight after its throw, as in 3B, 3BF or 5BBHL.';
+
+const MESSAGES_BY_CHARACTER: Record<string, string | undefined> = {
+  ',': 'A comma goes between the two hands of a pair, as in (4,4).',
+  '-': 'Dashes can only separate single throws, as in 5-3-1.',
+  '!': 'A ! goes straight after a pair, as in (4,4)!.',
+  '*': 'A * goes once at the end of a pattern or group, as in (4,2x)*.',
+  '^': 'A repeat goes inside round brackets, as in (531^3).',
+  '|': 'A | separates jugglers inside < and >, as in <3p|3p>.',
+  ')': 'This ) has no ( before it.',
+  ']': 'This ] has no [ before it.',
+  '}': 'This } has no { before it.',
+  '>': 'This > has no < before it.',
+  '(': 'A ( cannot go here: a throw is needed.',
+  '[': 'A [ cannot go here: a throw is needed.',
+  '<': 'A < cannot go here: a throw is needed.',
+  '/': 'A / cannot go here: a throw is needed.',
+  B: BOUNCE_MESSAGE,
+  F: BOUNCE_MESSAGE,
+  H: 'An H goes straight after the throw to hold, as in 4H2.',
+  T: 'A T goes straight after the throw to toss, as in 42T.',
+  L: 'An L names the hand of a single throw and cannot go inside a pair or multiplex.',
+  R: 'An R names the hand of a single throw and cannot go inside a pair or multiplex.',
+};
+
+function describeCharacter(character: string, text: string): string {
+  if (SUPERSCRIPT_DIGIT.test(character)) {
+    return 'Write a repeat with ^ inside round brackets, as in (5^3)1.';
+  }
+  if (MULTI_DIGIT_LIST.test(text)) {
+    return 'Heights above 9 are written as letters: a is 10, b is 11, and so on.';
+  }
+  return MESSAGES_BY_CHARACTER[character] ?? `“${character}” is not part of siteswap notation.`;
+}
+
+/** Reports the character at the cursor, which the grammar does not allow at that index. */
+export function throwUnexpectedCharacter(cursor: Cursor): never {
+  const character = getCodePointText(cursor);
+  const message = describeCharacter(character, cursor.text);
+  throwSyntaxError(message, cursor.index, cursor.index + character.length);
+}
