@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.tiny },
+  pressable: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    padding: 10,
+    paddingRight: spacing.tiny,
+  },
+  thumbnailTile: { padding: 3, borderRadius: radii.small, backgroundColor: colors.field },
+  texts: { flex: 1, gap: 2 },
+  detailRow: { flexDirection: 'row', alignItems: 'baseline' },
+  siteswap: { flexShrink: 1 },
+  details: { flexShrink: 0, maxWidth: '100%' },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors } from '../../constants/theme';
+import type { TrickContent } from '../../types/trick';
+import { SiteswapText } from '../SiteswapText/SiteswapText';
+import { Thumbnail } from '../Thumbnail/Thumbnail';
+import { AppText } from '../ui/AppText/AppText';
+import { Card } from '../ui/Card/Card';
+import { SpringPressable, type SpringPressableProps } from '../ui/SpringPressable/SpringPressable';
+import { styles } from './TrickRow.style';
+
+const THUMBNAIL_SIZE = 48;
+
+interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'> {
+  trick: TrickContent;
+  /** Follows the prop count, such as "Ground state". */
+  note?: string;
+  /** A third line, such as the difficulty. */
+  footer?: ReactNode;
+  /** Controls at the right edge, outside the pressable area. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TrickRow({
+  trick,
+  note,
+  footer,
+  trailing,
+  style,
+  ...pressableProps
+}: TrickRowProps): ReactElement {
+  const isNamedByNotation = trick.name === trick.siteswap;
+  const details = [note].filter(detail => detail !== undefined).join(' · ');
+
+  return (
+    <Card style={[styles.card, style]}>
+      <SpringPressable
+        aria-label={`${trick.name}, ${details}`}
+        {...pressableProps}
+        style={styles.pressable}
+      >
+        <View style={styles.thumbnailTile}>
+          <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
+        </View>
+        <View style={styles.texts}>
+          {isNamedByNotation ? (
+            <SiteswapText siteswap={trick.siteswap} numberOfLines={1} />
+          ) : (
+            <AppText variant="row" numberOfLines={1}>
+              {trick.name}
+            </AppText>
+          )}
+          <View style={styles.detailRow}>
+            {!isNamedByNotation && (
+              <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
+                {trick.siteswap}
+              </AppText>
+            )}
+            <AppText
+              variant="detail"
+              color={colors.textSecondary}
+              numberOfLines={1}
+              style={styles.details}
+            >
+              {isNamedByNotation ? details : ` · ${details}`}
+            </AppText>
+          </View>
+          {footer}
+        </View>
+      </SpringPressable>
+      {trailing}
+    </Card>
+  );
+}

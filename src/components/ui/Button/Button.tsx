@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { colors } from '../../../constants/theme';
+import { AppText } from '../AppText/AppText';
+import { SpringPressable, type SpringPressableProps } from '../SpringPressable/SpringPressable';
+import { styles } from './Button.style';
+
+const ICON_SIZE = 18;
+
+export interface ButtonProps extends SpringPressableProps {
+  label: string;
+  icon?: LucideIcon;
+  variant?: 'primary' | 'secondary' | 'destructive';
+  isCompact?: boolean;
+}
+
+export function Button({
+  label,
+  icon: Icon,
+  variant = 'primary',
+  isCompact = false,
+  style,
+  ...pressableProps
+}: ButtonProps): ReactElement {
+  const color = variant === 'destructive' ? colors.error : colors.text;
+  return (
+    <SpringPressable
+      {...pressableProps}
+      style={[styles.button, styles[variant], isCompact && styles.compact, style]}
+    >
+      {Icon && <Icon size={ICON_SIZE} color={color} />}
+      <AppText variant="row" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { colors, sizes } from '../../../constants/theme';
+import { SpringPressable, type SpringPressableProps } from '../SpringPressable/SpringPressable';
+import { styles } from './IconButton.style';
+
+export interface IconButtonProps extends SpringPressableProps {
+  icon: LucideIcon;
+  label: string;
+  /** `overCanvas` has a dark surface that keeps its contrast on any canvas colour. */
+  variant?: 'filled' | 'plain' | 'overCanvas';
+  color?: string;
+  isIconFilled?: boolean;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  variant = 'filled',
+  color = colors.text,
+  isIconFilled = false,
+  style,
+  ...pressableProps
+}: IconButtonProps): ReactElement {
+  return (
+    <SpringPressable
+      aria-label={label}
+      pressedScale={0.88}
+      {...pressableProps}
+      style={[styles.button, styles[variant], style]}
+    >
+      <Icon size={sizes.icon} color={color} fill={isIconFilled ? color : 'none'} />
+    </SpringPressable>
+  );
+}

@@ -1,0 +1,65 @@
+import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useServices } from '../../../hooks/useServices';
+import { Dialog, type DialogProps } from '../Dialog/Dialog';
+import { TextField } from '../TextField/TextField';
+
+interface PromptDialogProps extends Pick<
+  DialogProps,
+  'icon' | 'title' | 'confirmLabel' | 'onCancel'
+> {
+  fieldLabel: string;
+  placeholder?: string;
+  initialText?: string;
+  /** Returns the message that refuses `text`, or undefined to accept it. */
+  findError: (text: string) => string | undefined;
+  onSubmit: (text: string) => void;
+}
+
+/** A dialog that asks for one line of text. */
+export function PromptDialog({
+  fieldLabel,
+  placeholder,
+  initialText = '',
+  findError,
+  onSubmit,
+  ...dialogProps
+}: PromptDialogProps): ReactElement {
+  const { haptics } = useServices();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [text, setText] = useState(initialText);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function changeText(newText: string): void {
+    setText(newText);
+    setErrorMessage(undefined);
+  }
+
+  function submitText(): void {
+    const error = findError(text);
+    setErrorMessage(error);
+    if (error === undefined) {
+      onSubmit(text);
+    } else {
+      haptics.playEvent('error');
+    }
+  }
+
+  // `autoFocus` runs before Android attaches the modal's window, which leaves the keyboard closed.
+  return (
+    <Dialog {...dialogProps} onConfirm={submitText} onShow={() => inputRef.current?.focus()}>
+      <TextField
+        ref={inputRef}
+        label={fieldLabel}
+        placeholder={placeholder}
+        value={text}
+        errorMessage={errorMessage}
+        selectTextOnFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+      />
+    </Dialog>
+  );
+}

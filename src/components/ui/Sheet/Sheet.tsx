@@ -1,0 +1,84 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../../constants/theme';
+import { AppText } from '../AppText/AppText';
+import { IconButton } from '../IconButton/IconButton';
+import { styles } from './Sheet.style';
+
+const MAX_SHEET_WIDTH = 520;
+
+interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Called when the user closes the sheet: by dragging, the backdrop, Close or Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+}
+
+/** A bottom sheet as tall as its content. Its children render in a portal, outside the screen's contexts. */
+export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
+  const sheetRef = useRef<BottomSheetModal>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const topInset = top + spacing.section;
+
+  useEffect(() => {
+    if (!isOpen) {
+      return;
+    }
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sheet?.dismiss();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      sheet?.dismiss();
+    };
+  }, [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      accessible={false}
+      topInset={topInset}
+      maxDynamicContentSize={height - topInset}
+      backdropComponent={Backdrop}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={onClose}
+    >
+      <BottomSheetScrollView>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: bottom + spacing.large }]}
+        >
+          <View style={styles.titleRow}>
+            <AppText variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

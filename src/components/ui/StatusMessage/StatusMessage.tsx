@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../AppText/AppText';
+import { styles } from './StatusMessage.style';
+import { TONES, type Tone } from './tones';
+
+const ICON_SIZE = 18;
+
+/** One line of feedback with an icon, such as a field's error. */
+export function StatusMessage({ tone, message }: { tone: Tone; message: string }): ReactElement {
+  const { icon: Icon, color } = TONES[tone];
+  return (
+    <View style={styles.row} aria-live="polite">
+      <View style={styles.icon}>
+        <Icon size={ICON_SIZE} color={color} />
+      </View>
+      <AppText color={color} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  toast: {
+    width: '90%',
+    maxWidth: 420,
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingHorizontal: spacing.large,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.overlaySurface,
+    boxShadow: shadows.overlay,
+  },
+  message: { flex: 1, paddingVertical: spacing.medium, fontSize: 15, lineHeight: 20 },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,23 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
+import Share from 'react-native-share';
+import type { HapticEvent, Services } from './types';
+
+const FEEDBACK_BY_EVENT: Record<HapticEvent, HapticFeedbackTypes> = {
+  star: HapticFeedbackTypes.impactLight,
+  tick: HapticFeedbackTypes.impactMedium,
+  save: HapticFeedbackTypes.notificationSuccess,
+  error: HapticFeedbackTypes.notificationError,
+};
+
+export const nativeServices: Services = {
+  sharer: {
+    async shareText(text) {
+      await Share.open({ message: text, failOnCancel: false });
+    },
+  },
+  haptics: { playEvent: event => trigger(FEEDBACK_BY_EVENT[event]) },
+  clipboard: { readText: () => NativeClipboard.getString() },
+  wakeLock: { acquire: activateKeepAwake, release: deactivateKeepAwake },
+};
