@@ -16,9 +16,10 @@ const IO_LAYERS = ['**/data/**', '**/db/**', '**/services/**'];
 
 module.exports = {
   root: true,
+  ignorePatterns: ['build'],
   extends: '@react-native',
   env: { es2022: true },
-  rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  rules: { '@typescript-eslint/no-explicit-any': 'error', 'react/react-in-jsx-scope': 'off' },
   overrides: [
     {
       files: ['*.mjs', '*.mts'],

@@ -1,6 +1,27 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './src/components/ui/ToastHost/ToastHost';
+import { ServicesContext } from './src/hooks/useServices';
+import { navigationTheme } from './src/navigation/navigationTheme';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/types';
 
-export default function App(): ReactElement {
-  return <SafeAreaProvider />;
+export default function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <NavigationContainer theme={navigationTheme}>
+            <BottomSheetModalProvider>
+              <RootNavigator />
+            </BottomSheetModalProvider>
+          </NavigationContainer>
+          <ToastHost />
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
 }

@@ -27,3 +27,9 @@ export type RootScreenProps<RouteName extends keyof RootStackParamList> = Native
   RootStackParamList,
   RouteName
 >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,25 @@
+import type { Services } from '../src/services/types';
+
+/** Shows `text` in a dialog that stands in for the system share sheet. */
+function showShareDialog(text: string): Promise<void> {
+  const dialog = document.createElement('dialog');
+  dialog.ariaLabel = 'Share sheet';
+  dialog.innerHTML =
+    '<h3>Share sheet</h3><pre></pre><form method="dialog"><button>Done</button></form>';
+  dialog.querySelector('pre')?.append(text);
+  document.body.append(dialog);
+  dialog.showModal();
+  return new Promise(resolve => {
+    dialog.addEventListener('close', () => {
+      dialog.remove();
+      resolve();
+    });
+  });
+}
+
+export const previewServices: Services = {
+  sharer: { shareText: showShareDialog },
+  haptics: { playEvent: () => {} },
+  clipboard: { readText: () => navigator.clipboard.readText() },
+  wakeLock: { acquire: () => {}, release: () => {} },
+};

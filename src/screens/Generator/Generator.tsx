@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { StackHeader } from '../../components/ui/Header/Header';
+import { Screen } from '../../components/ui/Screen/Screen';
+
+export function Generator(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Generator" />
+    </Screen>
+  );
+}
