@@ -17,3 +17,18 @@ export function throwSyntaxError(message: string, start: number, end = start + 1
 export function throwLimitError(message: string, start: number, end = start + 1): never {
   throw new ParseError('limit', message, [{ start, end }]);
 }
+
+/** Returns the result of `parse(text)`, or the failure that its `ParseError` describes. */
+export function catchParseError<Result>(
+  parse: (text: string) => Result,
+  text: string,
+): Result | { isValid: false; error: SiteswapError } {
+  try {
+    return parse(text);
+  } catch (error) {
+    if (error instanceof ParseError) {
+      return { isValid: false, error: error.details };
+    }
+    throw error;
+  }
+}

@@ -3,7 +3,7 @@ import { findCollision } from './findCollision';
 import { formatLimit, MAX_PROP_COUNT, MAX_SITESWAP_LENGTH } from './limits';
 import { normalizeSiteswap } from './normalizeSiteswap';
 import { mapErrorToSource } from './normalizeText';
-import { ParseError, throwLimitError } from './ParseError';
+import { catchParseError, throwLimitError } from './ParseError';
 import { parseSiteswap } from './parseSiteswap';
 import type { SiteswapAnalysis, SiteswapError } from './types';
 
@@ -39,17 +39,6 @@ function validateNotation(notation: string): SiteswapAnalysis {
   };
 }
 
-function analyzeNotation(notation: string): SiteswapAnalysis {
-  try {
-    return validateNotation(notation);
-  } catch (error) {
-    if (error instanceof ParseError) {
-      return { isValid: false, error: error.details };
-    }
-    throw error;
-  }
-}
-
 /** Parses and validates `text` as typed. Error ranges index `text`. */
 export function analyzeSiteswap(text: string): SiteswapAnalysis {
   if (text.length > MAX_SITESWAP_LENGTH) {
@@ -62,7 +51,7 @@ export function analyzeSiteswap(text: string): SiteswapAnalysis {
     const message = 'Type a siteswap, such as 531.';
     return { isValid: false, error: { code: 'empty', message, ranges: [] } };
   }
-  const analysis = analyzeNotation(normalized.text);
+  const analysis = catchParseError(validateNotation, normalized.text);
   return analysis.isValid
     ? analysis
     : { isValid: false, error: mapErrorToSource(analysis.error, normalized) };

@@ -6,6 +6,8 @@ export const MAX_PROP_COUNT = 100;
 export const MAX_JUGGLER_COUNT = 8;
 export const MAX_BOUNCE_COUNT = 9;
 export const MAX_COORDINATES_LENGTH = 10000;
+export const MAX_COORDINATE_VALUE = 10000;
+export const MAX_COORDINATE_TOKEN_COUNT = 50000;
 export const MAX_LOOP_BEAT_COUNT = 5000;
 export const MAX_PASTED_LENGTH = 20000;
 

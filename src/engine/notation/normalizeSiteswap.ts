@@ -7,7 +7,7 @@ const ANY_CAPITAL = /[A-Z]/g;
 const NON_MODIFIER_CAPITAL = /[AC-EGI-KM-QSU-Z]/g;
 
 const SINGLE_THROW = '(?:[0-9a-z]|\\{\\d+\\})x?(?:B+H?[LF]?|[FHT])?';
-const THROW_LIST = new RegExp(`^${SINGLE_THROW}(?:(?: ?[,-] ?| )${SINGLE_THROW})+$`);
+const THROW_LIST = new RegExp(`^${SINGLE_THROW}(?:(?: ?(?:,|--?) ?| )${SINGLE_THROW})+$`);
 const LIST_SEPARATOR = /[ ,-]/;
 
 function normalizeLetterCase(text: string): string {

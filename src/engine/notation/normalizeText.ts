@@ -10,7 +10,16 @@ export interface NormalizedText {
 const INVISIBLE_CHARACTER = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/;
 const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/;
 const FULL_WIDTH_OFFSET = 0xfee0;
-const DASH = /[\u2010-\u2015\u2212]/;
+/** Includes the substitutions that phone keyboards make for `--` and `...`. */
+const ASCII_EQUIVALENTS: Record<string, string | undefined> = {
+  '×': 'x',
+  '‐': '-',
+  '‑': '-',
+  '–': '-',
+  '−': '-',
+  '—': '--',
+  '…': '...',
+};
 
 function normalizeCharacter(character: string): string {
   if (character >= ' ' && character <= '~') {
@@ -22,13 +31,7 @@ function normalizeCharacter(character: string): string {
   if (FULL_WIDTH_CHARACTER.test(character)) {
     return String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);
   }
-  if (DASH.test(character)) {
-    return '-';
-  }
-  if (character === '×') {
-    return 'x';
-  }
-  return /\s/.test(character) ? ' ' : character;
+  return /\s/.test(character) ? ' ' : (ASCII_EQUIVALENTS[character] ?? character);
 }
 
 /**
@@ -40,11 +43,12 @@ export function normalizeText(typedText: string): Required<NormalizedText> {
   const sourceIndices: number[] = [];
   let previousCharacter = ' ';
   for (let index = 0; index < typedText.length; index++) {
-    const character = normalizeCharacter(typedText[index]);
-    if (character !== '' && (character !== ' ' || previousCharacter !== ' ')) {
-      characters.push(character);
-      sourceIndices.push(index);
-      previousCharacter = character;
+    for (const character of normalizeCharacter(typedText[index])) {
+      if (character !== ' ' || previousCharacter !== ' ') {
+        characters.push(character);
+        sourceIndices.push(index);
+        previousCharacter = character;
+      }
     }
   }
   if (previousCharacter === ' ') {
