@@ -30,6 +30,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /** A bottom sheet as tall as its content. Its children render in a portal, outside the screen's contexts. */
 export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const topInset = top + spacing.section;
@@ -41,27 +42,41 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     const sheet = sheetRef.current;
     Keyboard.dismiss();
     sheet?.present();
+    isPresentedRef.current = true;
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheet?.dismiss();
       return true;
     });
     return () => {
       backSubscription.remove();
-      sheet?.dismiss();
+      // The library never presents a sheet again after a second call to `dismiss`.
+      if (isPresentedRef.current) {
+        isPresentedRef.current = false;
+        sheet?.dismiss();
+      }
     };
   }, [isOpen]);
+
+  function handleDismiss(): void {
+    const isClosedByUser = isPresentedRef.current;
+    isPresentedRef.current = false;
+    if (isClosedByUser) {
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
       backdropComponent={Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView>
         <View
