@@ -1,0 +1,81 @@
+import type { ParsedPattern, Throw } from '../notation/types';
+
+const BEAT_PREFIX = ';';
+
+/** One of the relabellings of hands and jugglers under which a pattern is the same pattern. */
+interface Symmetry {
+  isMirrored: boolean;
+  jugglerOffset: number;
+}
+
+function encodeThrow(thrown: Throw, jugglerCount: number, symmetry: Symmetry): string {
+  const fromJuggler = (thrown.fromJuggler + symmetry.jugglerOffset) % jugglerCount;
+  const toJuggler = (thrown.toJuggler + symmetry.jugglerOffset) % jugglerCount;
+  const hand = (thrown.fromHand === 'R') === symmetry.isMirrored ? 'L' : 'R';
+  const direction = thrown.fromHand === thrown.toHand ? '|' : 'x';
+  const manner = thrown.bounces > 0 ? `${thrown.bounceKind}${thrown.bounces}` : '';
+  return `${fromJuggler}${hand}${thrown.height}${direction}${toJuggler}${thrown.isHeld ? 'H' : manner}`;
+}
+
+function encodeBeats(pattern: ParsedPattern, symmetry: Symmetry): string {
+  let encodedBeats = '';
+  for (const beat of pattern.beats) {
+    const encodedThrows: string[] = [];
+    for (const thrown of beat) {
+      if (thrown.height > 0) {
+        encodedThrows.push(encodeThrow(thrown, pattern.jugglers, symmetry));
+      }
+    }
+    encodedBeats += BEAT_PREFIX + encodedThrows.sort().join();
+  }
+  return encodedBeats;
+}
+
+/** Returns the shortest prefix of `cycle` that repeats to form it. */
+function getShortestCycle(cycle: string): string {
+  return cycle.slice(0, (cycle + cycle).indexOf(cycle, 1));
+}
+
+/** Returns the lexicographically least rotation of `cycle` that starts on a beat. */
+function getLeastRotation(cycle: string): string {
+  const doubledCycle = cycle + cycle;
+  let leastRotation = cycle;
+  let offset = cycle.indexOf(BEAT_PREFIX, 1);
+  while (offset !== -1) {
+    const rotation = doubledCycle.slice(offset, offset + cycle.length);
+    if (rotation < leastRotation) {
+      leastRotation = rotation;
+    }
+    offset = cycle.indexOf(BEAT_PREFIX, offset + 1);
+  }
+  return leastRotation;
+}
+
+/** Returns the throws until the hands repeat, as written and with left and right exchanged. */
+function encodeCycles(pattern: ParsedPattern, jugglerOffset: number): [string, string] {
+  const written = encodeBeats(pattern, { isMirrored: false, jugglerOffset });
+  const mirrored = encodeBeats(pattern, { isMirrored: true, jugglerOffset });
+  return pattern.swapsHandsOnRepeat
+    ? [getShortestCycle(written + mirrored), getShortestCycle(mirrored + written)]
+    : [getShortestCycle(written), getShortestCycle(mirrored)];
+}
+
+/**
+ * Returns a string that is equal for two patterns exactly when they have the same throws, in any
+ * spelling, rotation, repetition, mirror image or cyclic order of jugglers.
+ */
+export function getPatternKey(pattern: ParsedPattern): string {
+  const rotations: string[] = [];
+  for (let jugglerOffset = 0; jugglerOffset < pattern.jugglers; jugglerOffset++) {
+    rotations.push(...encodeCycles(pattern, jugglerOffset).map(getLeastRotation));
+  }
+  return rotations.sort()[0];
+}
+
+/**
+ * Returns a string that is equal for two patterns exactly when the same hands make the same throws
+ * on the same beats. Hand coordinates are tied to beats, so under them a rotation is another trick.
+ */
+export function getAlignedPatternKey(pattern: ParsedPattern): string {
+  return encodeCycles(pattern, 0)[0];
+}
