@@ -1,5 +1,7 @@
 // Lengths are in metres. Heights are above the floor for a juggler at normal standing height.
 
+export const METRES_PER_CENTIMETRE = 0.01;
+
 export const GRAVITY = 9.8;
 /** Beats from a catch to the throw that follows it. */
 export const DWELL_BEATS = 0.5;

@@ -1,0 +1,127 @@
+import { getSideSign } from './bodySpace';
+import { createSegment, estimateKnotVelocity, getPeriodicPoint, type Knot } from './createSpline';
+import {
+  ARM_REACH,
+  PROP_RADIUS,
+  SHOULDER_HALF_WIDTH,
+  SHOULDER_HEIGHT,
+  TORSO_HALF_DEPTH,
+} from './dimensions';
+import type { HandPlan } from './planHands';
+import type { Vector3 } from './poseTypes';
+import { toBodyVelocity } from './sampleBody';
+import { getCatchVelocity } from './sampleFlight';
+import type { TossEndpoints } from './slots';
+import { sampleSegment } from './spline';
+import type { Flight, Spline, SplineSegment } from './timelineTypes';
+import { getDistance, getMeanVector } from './vector';
+import type { HandEvent } from './waypoints';
+
+/** The furthest that a clamped hand follows through after an event, or winds up before one. */
+const MAX_HANDLE_LENGTH = 0.08;
+/** The arch's height as a fraction of the sum of the two handles' heights. */
+const ARCH_FRACTION = 0.25;
+/** A clamped segment stays within this many handle lengths of the chord between its ends. */
+const MAX_EXCURSION_IN_HANDLES = 1 + 2 * ARCH_FRACTION;
+const MIN_CARRY_DEPTH = TORSO_HALF_DEPTH + PROP_RADIUS;
+const CARRY_TEST_FRACTIONS = [0.25, 0.5, 0.75];
+
+export interface HandKnot extends Knot {
+  event: HandEvent | null;
+  /** The velocity in body space of each of the event's tosses. */
+  propVelocities: Vector3[];
+}
+
+/** Returns the hand's waypoints with their times in seconds and their velocities in body space. */
+export function createHandKnots(
+  { body, waypoints }: HandPlan,
+  flights: Flight[],
+  endpoints: TossEndpoints[],
+  beatsPerSecond: number,
+  loopDuration: number,
+): HandKnot[] {
+  const points = waypoints.map(({ beat, position }) => ({ time: beat / beatsPerSecond, position }));
+  return waypoints.map(({ beat, position, event }, index) => {
+    const { time } = points[index];
+    if (event === null) {
+      const velocity = estimateKnotVelocity(
+        getPeriodicPoint(points, index - 1, loopDuration),
+        points[index],
+        getPeriodicPoint(points, index + 1, loopDuration),
+      );
+      return { time, position, velocity, event, propVelocities: [] };
+    }
+    const propVelocities = event.tosses.map(toss => {
+      const flight = flights[toss.index];
+      const velocity =
+        event.kind === 'throw' ? flight.arcs[0].startVelocity : getCatchVelocity(flight);
+      return toBodyVelocity(
+        body,
+        beat,
+        beatsPerSecond,
+        endpoints[toss.index][event.kind],
+        velocity,
+      );
+    });
+    return { time, position, velocity: getMeanVector(propVelocities), event, propVelocities };
+  });
+}
+
+/** True when the carry is within reach, in front of the torso and above the floor. */
+function isCarryFeasible(carry: SplineSegment, { hand, minHeight }: HandPlan): boolean {
+  const shoulder = { x: getSideSign(hand) * SHOULDER_HALF_WIDTH, y: 0, z: SHOULDER_HEIGHT };
+  return (
+    Math.min(carry.startControl.z, carry.endControl.z) >= minHeight &&
+    CARRY_TEST_FRACTIONS.every(fraction => {
+      const position = sampleSegment(carry, carry.startTime + fraction * carry.duration);
+      return position.y >= MIN_CARRY_DEPTH && getDistance(position, shoulder) <= ARM_REACH;
+    })
+  );
+}
+
+function getMaxHandleLength({ position, event }: HandKnot, minHeight: number): number {
+  const floorLimit = (position.z - minHeight) / MAX_EXCURSION_IN_HANDLES;
+  return event === null ? floorLimit : Math.min(floorLimit, MAX_HANDLE_LENGTH);
+}
+
+function createHandSegment(
+  start: HandKnot,
+  end: HandKnot,
+  plan: HandPlan,
+  beatDuration: number,
+): SplineSegment {
+  const isCarry =
+    start.event?.kind === 'catch' &&
+    end.event?.kind === 'throw' &&
+    end.time - start.time < beatDuration;
+  if (isCarry) {
+    const carry = createSegment(start, end);
+    if (isCarryFeasible(carry, plan)) {
+      return carry;
+    }
+  }
+  const segment = createSegment(
+    start,
+    end,
+    getMaxHandleLength(start, plan.minHeight),
+    getMaxHandleLength(end, plan.minHeight),
+  );
+  if (start.event !== null && end.event !== null) {
+    segment.archHeight = ARCH_FRACTION * (segment.startHandle.z + segment.endHandle.z);
+  }
+  return segment;
+}
+
+/** Joins `knots` into a closed path: a single cubic for each carry, and clamped splines elsewhere. */
+export function createHandPath(
+  plan: HandPlan,
+  knots: HandKnot[],
+  beatsPerSecond: number,
+  loopDuration: number,
+): Spline {
+  const closingKnot = { ...knots[0], time: knots[0].time + loopDuration };
+  const segments = knots.map((knot, index) =>
+    createHandSegment(knot, knots[index + 1] ?? closingKnot, plan, 1 / beatsPerSecond),
+  );
+  return { period: loopDuration, segments };
+}

@@ -1,0 +1,74 @@
+// The torso follows the hands, but is too heavy to follow each scoop. Its target is therefore
+// sampled twice a beat and smoothed with the weights (1, 2, 1)/4 into one knot a beat.
+
+import type { Hand } from '../notation/types';
+import { getSideSign } from './bodySpace';
+import { createPeriodicSpline } from './createSpline';
+import { HAND_REST_HEIGHT, TORSO_HALF_DEPTH } from './dimensions';
+import type { Vector3 } from './poseTypes';
+import { clampNumber, saturateNumber } from './scalar';
+import { sampleSpline } from './spline';
+import type { Spline } from './timelineTypes';
+import { addScaledVector, addVectors, scaleVector } from './vector';
+import { REST_DEPTH } from './waypoints';
+
+// Radians of twist per metre.
+const TWIST_PER_SIDEWAYS_OFFSET = 0.35;
+const TWIST_PER_CROSSING = 0.8;
+const TWIST_PER_DEPTH_DIFFERENCE = 0.5;
+const MAX_TWIST = 0.55;
+/** A hand nearer to the centre line than this pulls its shoulder after it. */
+const CROSSING_START_OUTWARD = 0.05;
+
+// Metres of lean per metre.
+const LEAN_PER_SIDEWAYS_OFFSET = 0.18;
+const LEAN_PER_DEPTH = 0.2;
+const LEAN_PER_HEIGHT = -0.08;
+const MAX_LEAN = 0.1;
+
+/** Returns how far the hand reaches across: positive in front of the body, and negative behind. */
+function getCrossing(position: Vector3, hand: Hand): number {
+  const distance = Math.max(0, CROSSING_START_OUTWARD - getSideSign(hand) * position.x);
+  return distance * clampNumber(position.y / TORSO_HALF_DEPTH, -1, 1);
+}
+
+function getTargetPosture(right: Vector3, left: Vector3): Vector3 {
+  const meanX = (right.x + left.x) / 2;
+  const forwardLean =
+    LEAN_PER_DEPTH * ((right.y + left.y) / 2 - REST_DEPTH) +
+    LEAN_PER_HEIGHT * ((right.z + left.z) / 2 - HAND_REST_HEIGHT);
+  const twist =
+    -TWIST_PER_SIDEWAYS_OFFSET * meanX +
+    TWIST_PER_CROSSING * (getCrossing(right, 'R') - getCrossing(left, 'L')) +
+    TWIST_PER_DEPTH_DIFFERENCE * (right.y - left.y);
+  return {
+    x: saturateNumber(LEAN_PER_SIDEWAYS_OFFSET * meanX, MAX_LEAN),
+    y: saturateNumber(forwardLean, MAX_LEAN),
+    z: saturateNumber(twist, MAX_TWIST),
+  };
+}
+
+/** Returns the lean and twist of the shoulders over one loop. See `JugglerTrack.posture`. */
+export function createPosture(
+  handPaths: Record<Hand, Spline>,
+  loopBeatCount: number,
+  beatsPerSecond: number,
+): Spline {
+  function sampleTarget(beat: number): Vector3 {
+    const time = beat / beatsPerSecond;
+    return getTargetPosture(sampleSpline(handPaths.R, time), sampleSpline(handPaths.L, time));
+  }
+
+  let targetBefore = sampleTarget(-0.5);
+  const points = Array.from({ length: loopBeatCount }, (_, beat) => {
+    const targetAfter = sampleTarget(beat + 0.5);
+    const weightedSum = addScaledVector(
+      addVectors(targetBefore, targetAfter),
+      sampleTarget(beat),
+      2,
+    );
+    targetBefore = targetAfter;
+    return { time: beat / beatsPerSecond, position: scaleVector(weightedSum, 1 / 4) };
+  });
+  return createPeriodicSpline(points, loopBeatCount / beatsPerSecond);
+}

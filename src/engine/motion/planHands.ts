@@ -1,0 +1,52 @@
+import type { HandEntry } from '../notation/coordinateTypes';
+import type { Hand } from '../notation/types';
+import { getHighestFloorLevel } from './createBodyTrack';
+import { separateCrossedArms } from './crossedArms';
+import { createCustomWaypoints } from './customWaypoints';
+import { PROP_RADIUS } from './dimensions';
+import { createPresetWaypoints, type BuiltInPreset } from './presetWaypoints';
+import { createByHand, type HandSchedule } from './schedule';
+import type { BodyTrack } from './timelineTypes';
+import type { Waypoint } from './waypoints';
+
+/** Keeps a held prop, with its multiplex residual, above the floor. */
+const FLOOR_MARGIN = PROP_RADIUS + 0.01;
+/** The least room that a waypoint leaves for the hand to dip. */
+const MIN_DIP = 0.015;
+
+/** Where one hand goes during a loop, before the tempo is known. */
+export interface HandPlan extends HandSchedule {
+  body: BodyTrack;
+  waypoints: Waypoint[];
+  /** The lowest z in body space that the hand may reach. */
+  minHeight: number;
+}
+
+/** Returns the plans of one juggler's hands, from a preset or from that juggler's custom entries. */
+export function planHands(
+  schedules: Record<Hand, HandSchedule>,
+  handSource: BuiltInPreset | HandEntry[],
+  body: BodyTrack,
+  loopBeatCount: number,
+): Record<Hand, HandPlan> {
+  const isPreset = typeof handSource === 'string';
+  const waypoints = createByHand(hand =>
+    isPreset
+      ? createPresetWaypoints(schedules[hand], handSource, loopBeatCount)
+      : createCustomWaypoints(schedules[hand], handSource, loopBeatCount),
+  );
+  if (!isPreset) {
+    separateCrossedArms(waypoints, loopBeatCount);
+  }
+
+  const minHeight = getHighestFloorLevel(body) + FLOOR_MARGIN;
+  return createByHand(hand => {
+    for (const waypoint of waypoints[hand]) {
+      if (waypoint.position.z < minHeight + MIN_DIP) {
+        waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
+      }
+    }
+    const { jugglerIndex, turns } = schedules[hand];
+    return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand], minHeight };
+  });
+}

@@ -1,0 +1,149 @@
+import type { Coordinates } from '../notation/coordinateTypes';
+import { OPPOSITE_HAND } from '../notation/hands';
+import type { Hand, ParsedPattern, Throw } from '../notation/types';
+
+export const HANDS: Hand[] = ['R', 'L'];
+
+/** A throw of the loop that leaves the hand. */
+export interface Toss {
+  /** Index in `Schedule.tosses` and in `Timeline.flights`. */
+  index: number;
+  beat: number;
+  height: number;
+  fromJuggler: number;
+  fromHand: Hand;
+  toJuggler: number;
+  toHand: Hand;
+  /** True when the thrower's other hand has a turn on the same beat. */
+  isSynchronous: boolean;
+  bounces: number;
+  bounceKind: Throw['bounceKind'];
+}
+
+/** A beat on which a hand has a throw, which may be a hold or a 0. */
+export interface Turn {
+  beat: number;
+  isSynchronous: boolean;
+  /** Tosses that the hand catches one dwell before `beat`. */
+  catches: Toss[];
+  throws: Toss[];
+  /** Props that stay in the hand after `throws` leave. */
+  retainedCount: number;
+}
+
+export interface HandSchedule {
+  jugglerIndex: number;
+  hand: Hand;
+  turns: Turn[];
+}
+
+export interface Schedule {
+  loopBeatCount: number;
+  /** In order of `beat`. */
+  tosses: Toss[];
+  /** One element for each juggler. */
+  jugglers: Record<Hand, HandSchedule>[];
+}
+
+/** Returns the beats after which `pattern` repeats with the same hands. */
+export function getHandPeriod(pattern: ParsedPattern): number {
+  return pattern.swapsHandsOnRepeat ? 2 * pattern.period : pattern.period;
+}
+
+/** Returns the throws on `beat`, which may lie past the written period. */
+export function getBeatThrows(pattern: ParsedPattern, beat: number): Throw[] {
+  const throws = pattern.beats[beat % pattern.period];
+  if (beat % getHandPeriod(pattern) < pattern.period) {
+    return throws;
+  }
+  return throws.map(written => ({
+    ...written,
+    fromHand: OPPOSITE_HAND[written.fromHand],
+    toHand: OPPOSITE_HAND[written.toHand],
+  }));
+}
+
+function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** Returns the least common multiple of the lengths of the pattern and of the sequences in use. */
+export function getLoopBeatCount(pattern: ParsedPattern, coordinates: Coordinates): number {
+  const { hands = [], body = [] } = coordinates;
+  return [...hands.slice(0, pattern.jugglers), ...body.slice(0, pattern.jugglers)].reduce(
+    (beatCount, { length }) => (beatCount / getGreatestCommonDivisor(beatCount, length)) * length,
+    getHandPeriod(pattern),
+  );
+}
+
+export function createByHand<Value>(createValue: (hand: Hand) => Value): Record<Hand, Value> {
+  return { R: createValue('R'), L: createValue('L') };
+}
+
+/** Returns how many repetitions of a hold from `beat` are under way just before beat 0's catches. */
+function countHoldsAtStart(beat: number, height: number, loopBeatCount: number): number {
+  return Math.floor((beat + height) / loopBeatCount);
+}
+
+/** Lists each hand's turns over one loop, with the tosses that arrive and leave at each. */
+export function createSchedule(pattern: ParsedPattern, loopBeatCount: number): Schedule {
+  const hands = Array.from({ length: pattern.jugglers }, () =>
+    createByHand(() => ({ turnByBeat: new Map<number, Turn>(), startHoldCount: 0 })),
+  );
+  const tosses: Toss[] = [];
+
+  for (let beat = 0; beat < loopBeatCount; beat++) {
+    const throws = getBeatThrows(pattern, beat);
+    for (const written of throws) {
+      const { height, fromJuggler, fromHand, toJuggler, toHand, bounces, bounceKind } = written;
+      const source = hands[fromJuggler][fromHand];
+      const isSynchronous = throws.some(
+        other => other.fromJuggler === fromJuggler && other.fromHand !== fromHand,
+      );
+      const turn = source.turnByBeat.get(beat) ?? {
+        beat,
+        isSynchronous,
+        catches: [],
+        throws: [],
+        retainedCount: 0,
+      };
+      source.turnByBeat.set(beat, turn);
+      if (written.isHeld) {
+        source.startHoldCount += countHoldsAtStart(beat, height, loopBeatCount);
+      } else if (height > 0) {
+        const toss: Toss = {
+          index: tosses.length,
+          beat,
+          height,
+          fromJuggler,
+          fromHand,
+          toJuggler,
+          toHand,
+          isSynchronous,
+          bounces,
+          bounceKind,
+        };
+        tosses.push(toss);
+        turn.throws.push(toss);
+      }
+    }
+  }
+
+  for (const toss of tosses) {
+    const landingBeat = (toss.beat + toss.height) % loopBeatCount;
+    hands[toss.toJuggler][toss.toHand].turnByBeat.get(landingBeat)?.catches.push(toss);
+  }
+
+  const jugglers = hands.map((jugglerHands, jugglerIndex) =>
+    createByHand(hand => {
+      const turns = Array.from(jugglerHands[hand].turnByBeat.values());
+      let heldCount = jugglerHands[hand].startHoldCount;
+      for (const turn of turns) {
+        heldCount += turn.catches.length - turn.throws.length;
+        turn.retainedCount = heldCount;
+      }
+      return { jugglerIndex, hand, turns };
+    }),
+  );
+  return { loopBeatCount, tosses, jugglers };
+}

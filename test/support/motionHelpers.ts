@@ -1,0 +1,53 @@
+import { buildTimeline } from '../../src/engine/motion/buildTimeline';
+import type { Vector3 } from '../../src/engine/motion/poseTypes';
+import type { Timeline } from '../../src/engine/motion/timelineTypes';
+import { scaleVector, subtractVectors } from '../../src/engine/motion/vector';
+import type { ParsedPattern } from '../../src/engine/notation/types';
+import type { HandPreset, TrickPattern } from '../../src/types/trick';
+import { getPattern } from '../notation/notationHelpers';
+
+export type PositionSampler = (timeSeconds: number) => Vector3;
+
+export interface BuiltTrick {
+  pattern: ParsedPattern;
+  timeline: Timeline;
+  warnings: string[];
+}
+
+const DIFFERENCE_STEP_SECONDS = 1e-7;
+
+/** Throws when the siteswap or the coordinates of `trick` are invalid. */
+export function buildTrick(trick: TrickPattern): BuiltTrick {
+  const pattern = getPattern(trick.siteswap);
+  const result = buildTimeline(pattern, trick);
+  if (!result.isValid) {
+    throw new Error(`customHands "${trick.customHands}" is invalid: ${result.error.message}`);
+  }
+  return { pattern, timeline: result.timeline, warnings: result.warnings };
+}
+
+export function buildPresetTimeline(siteswap: string, handPreset: HandPreset = 'normal'): Timeline {
+  return buildTrick({ siteswap, handPreset }).timeline;
+}
+
+export function buildCustomTimeline(siteswap: string, customHands: string): Timeline {
+  return buildTrick({ siteswap, handPreset: 'custom', customHands }).timeline;
+}
+
+/** Returns the one-sided finite-difference velocity just before or just after `timeSeconds`. */
+export function measureVelocity(
+  sample: PositionSampler,
+  timeSeconds: number,
+  side: 'before' | 'after' = 'after',
+): Vector3 {
+  const step = side === 'after' ? DIFFERENCE_STEP_SECONDS : -DIFFERENCE_STEP_SECONDS;
+  return scaleVector(subtractVectors(sample(timeSeconds + step), sample(timeSeconds)), 1 / step);
+}
+
+/** Returns evenly spaced times that cover one loop. */
+export function listLoopTimes(timeline: Timeline, samplesPerBeat: number): number[] {
+  return Array.from(
+    { length: timeline.loopBeatCount * samplesPerBeat },
+    (_, index) => index / samplesPerBeat / timeline.beatsPerSecond,
+  );
+}
