@@ -1,0 +1,166 @@
+// Two-tone shading. A solid is painted twice: its whole silhouette in the shade tone, then a smaller
+// copy, moved toward the light, in the lit tone. The shade that stays visible is a crescent on one
+// side and a thin contour on the other, which separates the solid from whatever lies behind it.
+import type { Point } from './camera';
+import type { Ellipse } from './pathData';
+import { traceCircle, traceEllipse, traceTangentBand, traceTubeSides } from './pathData';
+import type { ScreenPoint } from './projection';
+
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+/** Path data of the two tones, and the bounds of both. The `add` functions accumulate into it. */
+export interface CelShape extends Bounds {
+  shade: string;
+  lit: string;
+}
+
+/** A projected sphere: its silhouette and its lit circle, in pixels. */
+export interface Sphere extends Point {
+  radius: number;
+  litX: number;
+  litY: number;
+  litRadius: number;
+  depth: number;
+}
+
+/** A projected cross-section of a tube, and its lit counterpart. */
+export interface Section {
+  outline: Ellipse;
+  lit: Ellipse;
+}
+
+/** The direction of the light on screen: from the upper left. */
+export const LIGHT_X = -0.83;
+export const LIGHT_Y = -0.56;
+/** The shade crescent's greatest width, as a fraction of the solid's diameter. */
+export const SHADE_FRACTION = 0.17;
+const CONTOUR_METRES = 0.0022;
+
+export function createCelShape(): CelShape {
+  'worklet';
+  return { shade: '', lit: '', left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+}
+
+export function extendBounds(
+  bounds: Bounds,
+  center: Point,
+  radiusX: number,
+  radiusY: number,
+): void {
+  'worklet';
+  const { x, y } = center;
+  bounds.left = x - radiusX < bounds.left ? x - radiusX : bounds.left;
+  bounds.right = x + radiusX > bounds.right ? x + radiusX : bounds.right;
+  bounds.top = y - radiusY < bounds.top ? y - radiusY : bounds.top;
+  bounds.bottom = y + radiusY > bounds.bottom ? y + radiusY : bounds.bottom;
+}
+
+export function createSphere(
+  center: ScreenPoint,
+  radiusMetres: number,
+  shadeFraction: number,
+): Sphere {
+  'worklet';
+  const radius = radiusMetres * center.scale;
+  const shift = radius * shadeFraction;
+  return {
+    x: center.x,
+    y: center.y,
+    radius,
+    litX: center.x + LIGHT_X * shift,
+    litY: center.y + LIGHT_Y * shift,
+    litRadius: Math.max(0, radius - shift - CONTOUR_METRES * center.scale),
+    depth: center.depth,
+  };
+}
+
+/** Adds only the lit circle, so that no contour crosses the neighbouring solid at a joint. */
+export function addOpenJoint(shape: CelShape, sphere: Sphere): void {
+  'worklet';
+  shape.lit += traceCircle(sphere.litX, sphere.litY, sphere.litRadius);
+  extendBounds(shape, sphere, sphere.radius, sphere.radius);
+}
+
+export function addSphere(shape: CelShape, sphere: Sphere): void {
+  'worklet';
+  shape.shade += traceCircle(sphere.x, sphere.y, sphere.radius);
+  addOpenJoint(shape, sphere);
+}
+
+/** Adds the tapered band between two spheres, without the spheres. */
+export function addBand(shape: CelShape, start: Sphere, end: Sphere): void {
+  'worklet';
+  shape.shade += traceTangentBand(start.x, start.y, start.radius, end.x, end.y, end.radius);
+  shape.lit += traceTangentBand(
+    start.litX,
+    start.litY,
+    start.litRadius,
+    end.litX,
+    end.litY,
+    end.litRadius,
+  );
+}
+
+/** Adds a limb through `spheres`. The caller adds the first one, as a sphere or an open joint. */
+export function addLimb(shape: CelShape, spheres: Sphere[]): void {
+  'worklet';
+  for (let index = 1; index < spheres.length; index++) {
+    addBand(shape, spheres[index - 1], spheres[index]);
+    addSphere(shape, spheres[index]);
+  }
+}
+
+/** `u` and `v` are the projections of unit vectors along the section's two radii. */
+export function createSection(
+  center: ScreenPoint,
+  axes: { u: Point; v: Point },
+  uRadius: number,
+  vRadius: number,
+  shadeFraction: number,
+): Section {
+  'worklet';
+  const { u, v } = axes;
+  const shift = Math.min(uRadius, vRadius) * shadeFraction;
+  const uLitRadius = uRadius - shift - CONTOUR_METRES;
+  const vLitRadius = vRadius - shift - CONTOUR_METRES;
+  return {
+    outline: {
+      center,
+      u: { x: u.x * uRadius, y: u.y * uRadius },
+      v: { x: v.x * vRadius, y: v.y * vRadius },
+    },
+    lit: {
+      center: {
+        x: center.x + LIGHT_X * shift * center.scale,
+        y: center.y + LIGHT_Y * shift * center.scale,
+      },
+      u: { x: u.x * uLitRadius, y: u.y * uLitRadius },
+      v: { x: v.x * vLitRadius, y: v.y * vLitRadius },
+    },
+  };
+}
+
+export function extendBoundsByEllipse(bounds: Bounds, { center, u, v }: Ellipse): void {
+  'worklet';
+  extendBounds(bounds, center, Math.hypot(u.x, v.x), Math.hypot(u.y, v.y));
+}
+
+export function addSection(shape: CelShape, section: Section): void {
+  'worklet';
+  shape.shade += traceEllipse(section.outline);
+  shape.lit += traceEllipse(section.lit);
+  extendBoundsByEllipse(shape, section.outline);
+}
+
+/** Adds a smooth solid through `sections`. */
+export function addTube(shape: CelShape, sections: Section[]): void {
+  'worklet';
+  shape.shade += traceTubeSides(sections.map(section => section.outline));
+  shape.lit += traceTubeSides(sections.map(section => section.lit));
+  sections.forEach(section => addSection(shape, section));
+}

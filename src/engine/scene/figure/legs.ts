@@ -1,0 +1,114 @@
+import type { Vector3 } from '../../motion/poseTypes';
+import { addScaledVector, getLength, subtractVectors } from '../../motion/vector';
+import type { CelShape, Section, Sphere } from '../celShape';
+import {
+  SHADE_FRACTION,
+  addBand,
+  addLimb,
+  addSphere,
+  addTube,
+  createCelShape,
+  createSection,
+  createSphere,
+} from '../celShape';
+import type { Projection } from '../projection';
+import { projectPoint } from '../projection';
+import { getSmoothstep } from '../../motion/scalar';
+import { interpolateNumber } from '../scalar';
+import type { Basis } from './basis';
+import {
+  getDirection,
+  getLocalDirection,
+  getPerpendicularDirection,
+  getScreenPoint,
+  getWorldPoint,
+  projectBasis,
+} from './basis';
+import type { Side } from './gait';
+import type { Skeleton } from './skeleton';
+
+export interface LegShapes {
+  trousers: CelShape;
+  shoes: CelShape;
+}
+
+/** The length of the thigh and of the shin. */
+const BONE_LENGTH = 0.371;
+const ANKLE_HEIGHT = 0.108;
+/** The far leg of a figure seen from the side is mostly in shade, which sets it off from the near one. */
+const HIDDEN_LEG_SHADE_FRACTION = 0.9;
+
+/** Two-bone inverse kinematics with equal bones. A leg that cannot reach stays straight. */
+function getKnee(hip: Vector3, ankle: Vector3, foot: Basis): Vector3 {
+  'worklet';
+  const offset = subtractVectors(ankle, hip);
+  const halfLength = getLength(offset) / 2;
+  const bend = Math.sqrt(Math.max(0, BONE_LENGTH * BONE_LENGTH - halfLength * halfLength));
+  const bendDirection = getPerpendicularDirection(foot.forward, getDirection(offset));
+  return addScaledVector(addScaledVector(hip, offset, 0.5), bendDirection, bend);
+}
+
+function addShoe(
+  shape: CelShape,
+  projection: Projection,
+  foot: Basis,
+  shadeFraction: number,
+): void {
+  'worklet';
+  const basis = projectBasis(projection, foot);
+  const getSphere = (y: number, z: number, radius: number): Sphere =>
+    createSphere(getScreenPoint(basis, 0, y, z), radius, shadeFraction);
+  const toe = getSphere(0.135, 0.037, 0.04);
+  const heel = getSphere(-0.018, 0.041, 0.044);
+  const ankle = getSphere(0.002, 0.078, 0.038);
+  addSphere(shape, toe);
+  addLimb(shape, [toe, heel, ankle]);
+  addBand(shape, ankle, toe);
+}
+
+function addLeg(
+  shapes: LegShapes,
+  projection: Projection,
+  skeleton: Skeleton,
+  side: Side,
+  shadeFraction: number,
+): void {
+  'worklet';
+  const foot = side < 0 ? skeleton.leftFoot : skeleton.rightFoot;
+  const hip = getWorldPoint(skeleton.pelvis, side * 0.072, 0, -0.075);
+  const ankle = getWorldPoint(foot, 0, 0, ANKLE_HEIGHT);
+  const knee = getKnee(hip, ankle, foot);
+  const calf = addScaledVector(knee, subtractVectors(ankle, knee), 0.36);
+  const getSphere = (center: Vector3, radius: number): Sphere =>
+    createSphere(projectPoint(projection, center), radius, shadeFraction);
+  const hipSphere = getSphere(hip, 0.084);
+  addSphere(shapes.trousers, hipSphere);
+  addLimb(shapes.trousers, [
+    hipSphere,
+    getSphere(knee, 0.058),
+    getSphere(calf, 0.055),
+    getSphere(ankle, 0.039),
+  ]);
+  addShoe(shapes.shoes, projection, foot, shadeFraction);
+}
+
+export function createLegShapes(projection: Projection, skeleton: Skeleton): LegShapes {
+  'worklet';
+  const shapes = { trousers: createCelShape(), shoes: createCelShape() };
+  const eyeDirection = getLocalDirection(skeleton.pelvis, projection.eye);
+  const nearSide = eyeDirection.x < 0 ? -1 : 1;
+  const farShadeFraction = interpolateNumber(
+    SHADE_FRACTION,
+    HIDDEN_LEG_SHADE_FRACTION,
+    getSmoothstep(Math.abs(eyeDirection.x), 0.55, 0.92),
+  );
+  addLeg(shapes, projection, skeleton, nearSide < 0 ? 1 : -1, farShadeFraction);
+  addLeg(shapes, projection, skeleton, nearSide, SHADE_FRACTION);
+
+  const basis = projectBasis(projection, skeleton.pelvis);
+  const axes = { u: basis.right, v: basis.forward };
+  const getSection = (z: number, halfWidth: number, halfDepth: number): Section =>
+    createSection(getScreenPoint(basis, 0, 0, z), axes, halfWidth, halfDepth, SHADE_FRACTION);
+  addTube(shapes.trousers, [getSection(0.025, 0.146, 0.098), getSection(-0.08, 0.153, 0.09)]);
+  return shapes;
+}

@@ -1,0 +1,116 @@
+import { sampleBodyPlacement } from '../motion/samplePose';
+import type { Timeline } from '../motion/timelineTypes';
+import type { Camera, Region, Size } from './camera';
+import type { Bounds } from './celShape';
+import { createCelShape, extendBounds } from './celShape';
+import type { BoundingSphere, Extents } from './extents';
+import { getEnclosingSphere } from './extents';
+import type { Lens, Projection } from './projection';
+import { createProjection, projectPoint } from './projection';
+import { MIN_PROP_DIAMETER_PIXELS } from './props';
+
+/** Pixels at each edge of the viewport that other controls cover. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** `upperBody` lets the legs leave the picture, so that the pattern is larger. */
+export type Crop = 'wholeFigure' | 'upperBody';
+
+export interface FramingOptions {
+  viewport: Size;
+  insets: Insets;
+  crop: Crop;
+  /** The camera for which the pattern fits the uncovered area. */
+  camera: Camera;
+}
+
+export interface Framing {
+  lens: Lens;
+  /** The lit circle of the floor. */
+  floor: BoundingSphere;
+}
+
+const MARGIN_FRACTION = 0.12;
+/** The eye's distance in radii of the scene. Less than this exaggerates the perspective. */
+const DISTANCE_IN_RADII = 4.5;
+const FLOOR_MARGIN = 0.6;
+const MIN_AREA_PIXELS = 40;
+
+/** Returns the camera that a pattern opens with, and that a double tap returns to. */
+export function getHomeCamera(timeline: Timeline, isOwnView: boolean): Camera {
+  const { jugglerCount } = timeline;
+  const frontYaw = (sampleBodyPlacement(timeline, 0, 0).angle * 180) / Math.PI;
+  const createCamera = (yawOffset: number, pitch: number): Camera => ({
+    yaw: frontYaw + yawOffset,
+    pitch,
+    zoom: 1,
+    panX: 0,
+    panY: 0,
+  });
+  if (isOwnView) {
+    return createCamera(180, jugglerCount === 1 ? 8 : 16);
+  }
+  if (jugglerCount <= 2) {
+    return jugglerCount === 1 ? createCamera(0, 8) : createCamera(30, 25);
+  }
+  // On a circle, these yaws look through a gap between two jugglers.
+  return createCamera(jugglerCount % 2 === 0 ? 180 / jugglerCount : 12, 30);
+}
+
+function projectBounds(projection: Projection, spheres: BoundingSphere[]): Bounds {
+  const bounds = createCelShape();
+  for (const { center, radius } of spheres) {
+    const point = projectPoint(projection, center);
+    extendBounds(bounds, point, radius * point.scale, radius * point.scale);
+  }
+  return bounds;
+}
+
+/** Fits the whole loop into the part of the viewport that is not covered. */
+export function createFraming(extents: Extents, options: FramingOptions): Framing {
+  const { viewport, insets, crop, camera } = options;
+  const allSpheres = extents.upperSpheres.concat(extents.floorSpheres);
+  const fittedSpheres = crop === 'upperBody' ? extents.upperSpheres : allSpheres;
+  const footprint = getEnclosingSphere(extents.floorSpheres);
+  const unitLens = {
+    target: getEnclosingSphere(fittedSpheres).center,
+    distance: DISTANCE_IN_RADII * getEnclosingSphere(allSpheres).radius,
+    origin: { x: 0, y: 0 },
+    scale: 1,
+  };
+  const { left, top, right, bottom } = projectBounds(
+    createProjection(unitLens, camera),
+    fittedSpheres,
+  );
+  const width = Math.max(MIN_AREA_PIXELS, viewport.width - insets.left - insets.right);
+  const height = Math.max(MIN_AREA_PIXELS, viewport.height - insets.top - insets.bottom);
+  const scale = (1 - MARGIN_FRACTION) * Math.min(width / (right - left), height / (bottom - top));
+  const origin = {
+    x: insets.left + (width - scale * (left + right)) / 2,
+    y: insets.top + (height - scale * (top + bottom)) / 2,
+  };
+  return {
+    lens: { ...unitLens, origin, scale },
+    floor: { center: footprint.center, radius: footprint.radius + FLOOR_MARGIN },
+  };
+}
+
+/** Returns the part of the viewport in which anything moves while the camera rests. */
+export function getDrawnRegion(extents: Extents, projection: Projection, viewport: Size): Region {
+  const bounds = projectBounds(projection, extents.upperSpheres.concat(extents.floorSpheres));
+  const padding = MIN_PROP_DIAMETER_PIXELS;
+  const getSpan = (start: number, end: number, length: number): [number, number] => {
+    const limit = Math.floor(length);
+    const first = Math.max(0, Math.min(limit - 1, Math.floor(start - padding)));
+    return [first, Math.max(1, Math.min(limit, Math.ceil(end + padding)) - first)];
+  };
+  const [left, width] = getSpan(bounds.left, bounds.right, viewport.width);
+  const [top, height] = getSpan(bounds.top, bounds.bottom, viewport.height);
+  return { left, top, width, height };
+}

@@ -1,0 +1,78 @@
+import { samplePose } from '../motion/samplePose';
+import type { Timeline } from '../motion/timelineTypes';
+import { addScaledVector, subtractVectors } from '../motion/vector';
+import { createFigureParts } from './figure/createFigureParts';
+import { createSkeleton } from './figure/skeleton';
+import type { Layer } from './layers';
+import { mergeParts } from './layers';
+import type { Palette } from './palette';
+import type { Projection } from './projection';
+import { getGroundDepth } from './projection';
+import { createPropPart, createTrailPart } from './props';
+import { createShadowPart } from './shadows';
+
+export interface ViewAids {
+  showsTrails: boolean;
+  showsHandPaths: boolean;
+  /** Gives the first prop its own colour and a long trail. */
+  followsProp: boolean;
+  /** Looks from behind the first juggler, through the body. */
+  isOwnView: boolean;
+}
+
+export const DEFAULT_VIEW_AIDS: ViewAids = {
+  showsTrails: true,
+  showsHandPaths: false,
+  followsProp: false,
+  isOwnView: false,
+};
+
+/** What a frame depends on, apart from the camera and the time. */
+export interface Scene {
+  timeline: Timeline;
+  palette: Palette;
+  viewAids: ViewAids;
+}
+
+const SOLO_LAYER_COUNT = 29;
+const LAYERS_PER_EXTRA_JUGGLER = 20;
+const MAX_LAYER_COUNT = 99;
+
+/** Returns the number of SVG paths that the frames of a pattern are drawn with. */
+export function getLayerCount(jugglerCount: number): number {
+  'worklet';
+  return Math.min(
+    MAX_LAYER_COUNT,
+    SOLO_LAYER_COUNT + LAYERS_PER_EXTRA_JUGGLER * (jugglerCount - 1),
+  );
+}
+
+/** Returns the layers of one frame from bottom to top: at most `getLayerCount` of them. */
+export function renderFrame(scene: Scene, projection: Projection, time: number): Layer[] {
+  'worklet';
+  const { timeline, palette, viewAids } = scene;
+  const { propPositions, jugglerPoses } = samplePose(timeline, time);
+  const skeletons = jugglerPoses.map((pose, jugglerIndex) =>
+    createSkeleton(timeline, jugglerIndex, time, pose, propPositions),
+  );
+  const bodyDepths = skeletons.map(({ pelvis, chest }) => {
+    const spine = subtractVectors(chest.origin, pelvis.origin);
+    return getGroundDepth(projection, addScaledVector(pelvis.origin, spine, 0.5));
+  });
+  const context = { projection, palette, bodyDepths };
+
+  const parts = [createShadowPart(context, skeletons, propPositions)];
+  jugglerPoses.forEach((pose, jugglerIndex) => {
+    const isTranslucent = viewAids.isOwnView && jugglerIndex === 0;
+    const figure = { jugglerIndex, pose, skeleton: skeletons[jugglerIndex], isTranslucent };
+    parts.push(...createFigureParts(context, figure, propPositions));
+  });
+  propPositions.forEach((position, index) => {
+    const prop = { index, position, isFollowed: viewAids.followsProp && index === 0 };
+    parts.push(createPropPart(context, prop));
+    if (viewAids.showsTrails || prop.isFollowed) {
+      parts.push(createTrailPart(context, prop, timeline, time));
+    }
+  });
+  return mergeParts(parts, getLayerCount(timeline.jugglerCount));
+}
