@@ -6,9 +6,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../constants/theme';
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Sheet.style';
@@ -35,6 +36,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const { width, height } = useWindowDimensions();
   const topInset = top + spacing.section;
 
+  useAndroidBackButton(isOpen, onClose);
+
   useEffect(() => {
     if (!isOpen) {
       return;
@@ -43,12 +46,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     Keyboard.dismiss();
     sheet?.present();
     isPresentedRef.current = true;
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet?.dismiss();
-      return true;
-    });
     return () => {
-      backSubscription.remove();
       // The library never presents a sheet again after a second call to `dismiss`.
       if (isPresentedRef.current) {
         isPresentedRef.current = false;
