@@ -1,16 +1,32 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { colors, getThrowColor } from '../../constants/theme';
+import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
+import { splitNotation, type NotationSpan } from '../../engine/notation/splitNotation';
 import { AppText } from '../ui/AppText/AppText';
 
 interface SiteswapTextProps extends TextProps {
   siteswap: string;
 }
 
-/** A siteswap with each throw in the colour of its height. */
+/** A siteswap with each throw in the colour of its height. Invalid text has no colours. */
 export function SiteswapText({ siteswap, ...textProps }: SiteswapTextProps): ReactElement {
+  const spans = useMemo((): NotationSpan[] => {
+    const analysis = analyzeSiteswap(siteswap);
+    return analysis.isValid ? splitNotation(analysis.pattern) : [{ text: siteswap }];
+  }, [siteswap]);
+
   return (
-    <AppText variant="notation" {...textProps}>
-      <Text>{siteswap}</Text>
+    <AppText variant="notation" color={colors.textSecondary} {...textProps}>
+      {spans.map(({ text, height }, spanIndex) =>
+        height === undefined ? (
+          text
+        ) : (
+          <Text key={spanIndex} style={{ color: getThrowColor(height) }}>
+            {text}
+          </Text>
+        ),
+      )}
     </AppText>
   );
 }

@@ -13,7 +13,7 @@ export const styles = StyleSheet.create({
   },
   thumbnailTile: { padding: 3, borderRadius: radii.small, backgroundColor: colors.field },
   texts: { flex: 1, gap: 2 },
-  detailRow: { flexDirection: 'row', alignItems: 'baseline' },
+  detailRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.tiny },
   siteswap: { flexShrink: 1 },
   details: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../constants/theme';
+import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
 import type { TrickContent } from '../../types/trick';
+import { formatCount } from '../../utils/formatCount';
 import { SiteswapText } from '../SiteswapText/SiteswapText';
 import { Thumbnail } from '../Thumbnail/Thumbnail';
 import { AppText } from '../ui/AppText/AppText';
@@ -31,7 +33,9 @@ export function TrickRow({
   ...pressableProps
 }: TrickRowProps): ReactElement {
   const isNamedByNotation = trick.name === trick.siteswap;
-  const details = [note].filter(detail => detail !== undefined).join(' · ');
+  const analysis = useMemo(() => analyzeSiteswap(trick.siteswap), [trick.siteswap]);
+  const propCount = analysis.isValid ? formatCount(analysis.pattern.balls, 'prop') : 'Not valid';
+  const details = note === undefined ? propCount : `${propCount} · ${note}`;
 
   return (
     <Card style={[styles.card, style]}>
@@ -63,7 +67,7 @@ export function TrickRow({
               numberOfLines={1}
               style={styles.details}
             >
-              {isNamedByNotation ? details : ` · ${details}`}
+              {isNamedByNotation ? details : `· ${details}`}
             </AppText>
           </View>
           {footer}
