@@ -1,11 +1,87 @@
-import type { ReactElement } from 'react';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { SpeedSlider } from '../../components/SpeedSlider/SpeedSlider';
+import { Button } from '../../components/ui/Button/Button';
+import { Card } from '../../components/ui/Card/Card';
+import { Dialog } from '../../components/ui/Dialog/Dialog';
+import { Entrance } from '../../components/ui/Entrance/Entrance';
 import { StackHeader } from '../../components/ui/Header/Header';
 import { Screen } from '../../components/ui/Screen/Screen';
+import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { resetSettings, updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { About } from './About';
+import { COLOR_OPTIONS, type ColorKey } from './colorOptions';
+import { ColorSetting } from './ColorSetting';
+import { styles } from './Settings.style';
 
 export function Settings(): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const defaultSpeed = useSettingsStore(state => state.settings.defaultSpeed);
+  const [expandedKey, setExpandedKey] = useState<ColorKey>();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  function confirmReset(): void {
+    resetSettings();
+    setExpandedKey(undefined);
+    setIsConfirmingReset(false);
+  }
+
   return (
     <Screen>
       <StackHeader title="Settings" />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        <Entrance style={styles.section}>
+          <SectionTitle title="Colours" />
+          <Card style={styles.rowCard}>
+            {COLOR_OPTIONS.map(option => (
+              <ColorSetting
+                key={option.key}
+                option={option}
+                isExpanded={option.key === expandedKey}
+                onToggle={() => setExpandedKey(option.key === expandedKey ? undefined : option.key)}
+              />
+            ))}
+          </Card>
+        </Entrance>
+        <Entrance index={1} style={styles.section}>
+          <SectionTitle title="Default speed" />
+          <Card style={styles.rowCard}>
+            <SpeedSlider
+              label="Default speed"
+              speed={defaultSpeed}
+              onChange={speed => updateSettings({ defaultSpeed: speed })}
+            />
+          </Card>
+        </Entrance>
+        <Entrance index={2}>
+          <Button
+            label="Reset to defaults"
+            icon={RotateCcw}
+            variant="secondary"
+            onPress={() => setIsConfirmingReset(true)}
+          />
+        </Entrance>
+        <Entrance index={3} style={styles.section}>
+          <SectionTitle title="About" />
+          <About />
+        </Entrance>
+      </ScrollView>
+      {isConfirmingReset && (
+        <Dialog
+          icon={RotateCcw}
+          title="Reset to defaults?"
+          message="The colours and the default speed go back to how they started. Your tricks, lists and progress stay."
+          confirmLabel="Reset"
+          isDestructive
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
     </Screen>
   );
 }

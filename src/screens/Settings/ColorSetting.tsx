@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
+import { colors } from '../../constants/theme';
+import { updateSettings, useSettingsStore } from '../../store/settingsStore';
+import type { ColorOption } from './colorOptions';
+import { ColorPicker } from './ColorPicker';
+import { styles } from './Settings.style';
+
+interface ColorSettingProps {
+  option: ColorOption;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function ColorSetting({ option, isExpanded, onToggle }: ColorSettingProps): ReactElement {
+  const color = useSettingsStore(state => state.settings[option.key]);
+  return (
+    <View>
+      <MenuRow
+        icon={option.icon}
+        label={option.label}
+        aria-label={`${option.label} colour, ${color}`}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        trailing={
+          <>
+            <AppText
+              variant="notationDetail"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={1.2}
+            >
+              {color}
+            </AppText>
+            <View style={[styles.currentColor, { backgroundColor: color }]} />
+          </>
+        }
+      />
+      {isExpanded && (
+        <ColorPicker
+          palette={option.palette}
+          color={color}
+          onChange={newColor => updateSettings({ [option.key]: newColor })}
+        />
+      )}
+    </View>
+  );
+}
