@@ -1,3 +1,5 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+import { DATABASE_NAME, SqliteStorageRepo } from '../src/db/SqliteStorageRepo';
 import type { Services } from '../src/services/types';
 
 /** Shows `text` in a dialog that stands in for the system share sheet. */
@@ -18,6 +20,8 @@ function showShareDialog(text: string): Promise<void> {
 }
 
 export const previewServices: Services = {
+  // In a browser op-sqlite runs SQLite as WebAssembly, on a file in the origin's private storage.
+  storageRepo: new SqliteStorageRepo(() => openAsync({ name: DATABASE_NAME })),
   sharer: { shareText: showShareDialog },
   haptics: { playEvent: () => {} },
   clipboard: { readText: () => navigator.clipboard.readText() },

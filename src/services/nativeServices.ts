@@ -1,7 +1,9 @@
+import { openAsync } from '@op-engineering/op-sqlite';
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { HapticFeedbackTypes, trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
+import { DATABASE_NAME, SqliteStorageRepo } from '../db/SqliteStorageRepo';
 import type { HapticEvent, Services } from './types';
 
 const FEEDBACK_BY_EVENT: Record<HapticEvent, HapticFeedbackTypes> = {
@@ -12,6 +14,7 @@ const FEEDBACK_BY_EVENT: Record<HapticEvent, HapticFeedbackTypes> = {
 };
 
 export const nativeServices: Services = {
+  storageRepo: new SqliteStorageRepo(() => openAsync({ name: DATABASE_NAME })),
   sharer: {
     async shareText(text) {
       await Share.open({ message: text, failOnCancel: false });

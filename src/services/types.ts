@@ -1,3 +1,5 @@
+import type { StorageRepo } from '../db/StorageRepo';
+
 export interface Sharer {
   /** Opens the system share sheet. Resolves when it closes, also on cancel; rejects on failure. */
   shareText(text: string): Promise<void>;
@@ -20,6 +22,7 @@ export interface WakeLock {
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Services {
+  storageRepo: StorageRepo;
   sharer: Sharer;
   haptics: Haptics;
   clipboard: Clipboard;

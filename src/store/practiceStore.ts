@@ -25,23 +25,30 @@ export const selectRecentProgress = memoizeByIdentity(
     ),
 );
 
-function putProgress(targetTrickId: string, doneStepIds: readonly string[]): void {
-  const progress = { targetTrickId, doneStepIds, lastPractisedAt: new Date().toISOString() };
+export function getProgress(targetTrickId: string): PracticeProgress | undefined {
+  return usePracticeStore.getState().progressByTrickId.get(targetTrickId);
+}
+
+export function putProgress(progress: PracticeProgress): void {
   usePracticeStore.setState(({ progressByTrickId }) => ({
-    progressByTrickId: new Map(progressByTrickId).set(targetTrickId, progress),
+    progressByTrickId: new Map(progressByTrickId).set(progress.targetTrickId, progress),
   }));
+}
+
+function setDoneStepIds(targetTrickId: string, doneStepIds: readonly string[]): void {
+  putProgress({ targetTrickId, doneStepIds, lastPractisedAt: new Date().toISOString() });
 }
 
 /** Makes `targetTrickId` the goal last practised without changing its steps. */
 export function recordPractice(targetTrickId: string): void {
-  putProgress(targetTrickId, selectDoneStepIds(usePracticeStore.getState(), targetTrickId));
+  setDoneStepIds(targetTrickId, selectDoneStepIds(usePracticeStore.getState(), targetTrickId));
 }
 
 export function setStepDone(targetTrickId: string, stepId: string, isDone: boolean): void {
   const otherStepIds = selectDoneStepIds(usePracticeStore.getState(), targetTrickId).filter(
     doneStepId => doneStepId !== stepId,
   );
-  putProgress(targetTrickId, isDone ? [...otherStepIds, stepId] : otherStepIds);
+  setDoneStepIds(targetTrickId, isDone ? [...otherStepIds, stepId] : otherStepIds);
 }
 
 export function removeProgress(targetTrickIds: readonly string[]): void {

@@ -31,6 +31,10 @@ export function getStoredTrick(trickId: string): StoredTrick | undefined {
   return useTrickStore.getState().tricksById.get(trickId);
 }
 
+export function getListTricks(listId: string): readonly StoredTrick[] {
+  return selectListTricks(useTrickStore.getState(), listId);
+}
+
 /** Inserts or replaces records without validation. Screens use `trickActions`. */
 export function putTricks(tricks: readonly StoredTrick[]): void {
   const tricksById = new Map(useTrickStore.getState().tricksById);

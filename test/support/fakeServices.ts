@@ -1,4 +1,5 @@
 import type { HapticEvent, Sharer } from '../../src/services/types';
+import { FakeStorageRepo } from './FakeStorageRepo';
 
 export class FakeSharer implements Sharer {
   sharedTexts: string[] = [];
@@ -16,6 +17,7 @@ export class FakeSharer implements Sharer {
 
 export function createFakeServices() {
   return {
+    storageRepo: new FakeStorageRepo(),
     sharer: new FakeSharer(),
     haptics: { playEvent: jest.fn<void, [HapticEvent]>() },
     clipboard: { readText: jest.fn(async () => '') },

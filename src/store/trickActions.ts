@@ -1,0 +1,239 @@
+// Actions on tricks. Each keeps lists, favourites, practice progress and the draft consistent.
+import uuid from 'react-native-uuid';
+import { analyzeSiteswap } from '../engine/notation/analyzeSiteswap';
+import { parseCoordinates } from '../engine/notation/parseCoordinates';
+import type {
+  StoredTrick,
+  TrickContent,
+  TrickPattern,
+  TrickReference,
+  UnsavedTrick,
+} from '../types/trick';
+import { updateDraft, useDraftStore } from './draftStore';
+import { getFavourite, putFavourite, removeFavourites } from './favouriteStore';
+import { getList, removeList } from './listStore';
+import { getProgress, putProgress, removeProgress } from './practiceStore';
+import {
+  getStoredTrickName,
+  getTrickNameError,
+  MAX_DESCRIPTION_LENGTH,
+  truncateText,
+} from './textRules';
+import { getIdentifiedTrick, hasSameMovement, type IdentifiedTrick } from './trickLookup';
+import {
+  getListTricks,
+  getStoredTrick,
+  putTricks,
+  removeTricks,
+  useTrickStore,
+} from './trickStore';
+
+type ListPosition = Pick<StoredTrick, 'listId' | 'sortIndex'>;
+
+const UNLISTED_POSITION: ListPosition = { listId: undefined, sortIndex: 0 };
+
+function isValidPattern(trickPattern: TrickPattern): boolean {
+  const analysis = analyzeSiteswap(trickPattern.siteswap);
+  if (!analysis.isValid) {
+    return false;
+  }
+  // Only custom coordinates can make a valid siteswap fail, and a timeline is costly to build.
+  return (
+    trickPattern.handPreset !== 'custom' || parseCoordinates(trickPattern.customHands ?? '').isValid
+  );
+}
+
+/** Returns exactly the content fields, in their stored form. */
+function toStoredContent(content: TrickContent): TrickContent {
+  const { name, siteswap, description = '', handPreset, customHands } = content;
+  return {
+    name: getStoredTrickName(name, siteswap),
+    siteswap,
+    description: truncateText(description.trim(), MAX_DESCRIPTION_LENGTH) || undefined,
+    handPreset,
+    customHands: handPreset === 'custom' ? customHands : undefined,
+  };
+}
+
+function hasSameContent(left: TrickContent, right: TrickContent): boolean {
+  return (
+    left.name === right.name &&
+    left.siteswap === right.siteswap &&
+    left.description === right.description &&
+    hasSameMovement(left, right)
+  );
+}
+
+function getEndPosition(listId: string): ListPosition {
+  const lastTrick = getListTricks(listId).at(-1);
+  return { listId, sortIndex: lastTrick ? lastTrick.sortIndex + 1 : 0 };
+}
+
+function insertTrick(trick: UnsavedTrick, position: ListPosition): string {
+  const id = uuid.v4();
+  const createdAt = new Date().toISOString();
+  const { source } = trick;
+  putTricks([
+    { ...toStoredContent(trick), ...position, id, source, createdAt, updatedAt: createdAt },
+  ]);
+  return id;
+}
+
+function updateTrick(trick: StoredTrick, changedFields: Partial<StoredTrick>): void {
+  putTricks([{ ...trick, ...changedFields, updatedAt: new Date().toISOString() }]);
+}
+
+function isUnlisted(trick: IdentifiedTrick | undefined): trick is StoredTrick {
+  return trick !== undefined && trick.source !== 'bundled' && trick.listId === undefined;
+}
+
+function isUnreferenced(trick: IdentifiedTrick): trick is StoredTrick {
+  return (
+    isUnlisted(trick) &&
+    !getFavourite(trick.id) &&
+    !getProgress(trick.id) &&
+    useDraftStore.getState().draft.editedTrickId !== trick.id
+  );
+}
+
+/**
+ * Returns the id of `reference`, and stores an unsaved trick without a list if it has no record.
+ * Returns undefined for a deleted trick or an invalid pattern.
+ */
+export function ensureTrickId(reference: TrickReference): string | undefined {
+  const trick = getIdentifiedTrick(reference);
+  if ('trickId' in reference) {
+    return trick?.id;
+  }
+  const { unsavedTrick } = reference;
+  if (!trick) {
+    return isValidPattern(unsavedTrick) ? insertTrick(unsavedTrick, UNLISTED_POSITION) : undefined;
+  }
+  if (isUnreferenced(trick)) {
+    // The record is left from an earlier star, possibly under another name.
+    updateTrick(trick, { ...toStoredContent(unsavedTrick), source: unsavedTrick.source });
+  }
+  return trick.id;
+}
+
+/**
+ * Returns the id of the saved trick, or undefined for an invalid pattern or a deleted trick or
+ * list. An unlisted record moves into the list, which keeps its star and progress; any other trick
+ * is copied, unless the list already has the same content.
+ */
+export function saveTrickToList(reference: TrickReference, listId: string): string | undefined {
+  const record = getIdentifiedTrick(reference);
+  const trick = 'unsavedTrick' in reference ? reference.unsavedTrick : record;
+  if (!trick || !getList(listId) || !isValidPattern(trick)) {
+    return undefined;
+  }
+  const content = toStoredContent(trick);
+  if (isUnlisted(record)) {
+    updateTrick(record, { ...content, ...getEndPosition(listId) });
+    return record.id;
+  }
+  const duplicate = getListTricks(listId).find(listed => hasSameContent(listed, content));
+  const source = trick.source === 'bundled' ? 'user' : trick.source;
+  return duplicate?.id ?? insertTrick({ ...content, source }, getEndPosition(listId));
+}
+
+/** Gives the star and progress of `unlistedTrickId` to `trickId`, and deletes the former. */
+function mergeUnlistedTrick(unlistedTrickId: string, trickId: string): void {
+  const favourite = getFavourite(unlistedTrickId);
+  const progress = getProgress(unlistedTrickId);
+  if (favourite) {
+    putFavourite({ ...favourite, trickId });
+  }
+  if (progress) {
+    const earlierStepIds = getProgress(trickId)?.doneStepIds ?? [];
+    const doneStepIds = Array.from(new Set([...earlierStepIds, ...progress.doneStepIds]));
+    putProgress({ ...progress, targetTrickId: trickId, doneStepIds });
+  }
+  deleteTricks([unlistedTrickId]);
+}
+
+/** Overwrites the trick `trickId`, or saves a new trick if that one was deleted. */
+export function saveEditedTrick(
+  trickId: string,
+  content: TrickContent,
+  listId: string,
+): string | undefined {
+  const trick = getStoredTrick(trickId);
+  const previewReference: TrickReference = { unsavedTrick: { ...content, source: 'user' } };
+  if (!trick) {
+    return saveTrickToList(previewReference, listId);
+  }
+  if (!getList(listId) || !isValidPattern(content)) {
+    return undefined;
+  }
+  const previewRecord = getIdentifiedTrick(previewReference);
+  if (isUnlisted(previewRecord) && previewRecord.id !== trickId) {
+    mergeUnlistedTrick(previewRecord.id, trickId);
+  }
+  const position = trick.listId === listId ? {} : getEndPosition(listId);
+  updateTrick(trick, { ...toStoredContent(content), ...position });
+  return trickId;
+}
+
+/** Does nothing when `getTrickNameError` rejects `name`. */
+export function renameTrick(trickId: string, name: string): void {
+  const trick = getStoredTrick(trickId);
+  if (trick && !getTrickNameError(name)) {
+    updateTrick(trick, { name: getStoredTrickName(name, trick.siteswap) });
+  }
+}
+
+/** Moves a trick to the end of another list. */
+export function moveTrickToList(trickId: string, listId: string): void {
+  const trick = getStoredTrick(trickId);
+  if (trick && trick.listId !== listId && getList(listId)) {
+    updateTrick(trick, getEndPosition(listId));
+  }
+}
+
+/** Moves a trick to `toIndex` within its list. Does nothing for an index outside the list. */
+export function reorderTrick(trickId: string, toIndex: number): void {
+  const listId = getStoredTrick(trickId)?.listId;
+  const tricks = listId === undefined ? [] : getListTricks(listId);
+  if (tricks[toIndex] === undefined) {
+    return;
+  }
+  const reorderedTricks = [...tricks];
+  const fromIndex = tricks.findIndex(trick => trick.id === trickId);
+  reorderedTricks.splice(toIndex, 0, ...reorderedTricks.splice(fromIndex, 1));
+  // The tricks exchange their existing sort indices, so only those between the two ends change.
+  putTricks(
+    reorderedTricks.flatMap((trick, index) =>
+      trick === tricks[index] ? [] : [{ ...trick, sortIndex: tricks[index].sortIndex }],
+    ),
+  );
+}
+
+function deleteTricks(trickIds: readonly string[]): void {
+  removeFavourites(trickIds);
+  removeProgress(trickIds);
+  removeTricks(trickIds);
+  const { editedTrickId } = useDraftStore.getState().draft;
+  if (editedTrickId !== undefined && trickIds.includes(editedTrickId)) {
+    updateDraft({ editedTrickId: undefined });
+  }
+}
+
+/** Deletes a stored trick with its star and progress. Does nothing for a catalog trick. */
+export function deleteTrick(trickId: string): void {
+  if (getStoredTrick(trickId)) {
+    deleteTricks([trickId]);
+  }
+}
+
+/** Deletes a list with its tricks, their stars and their progress. */
+export function deleteList(listId: string): void {
+  deleteTricks(getListTricks(listId).map(trick => trick.id));
+  removeList(listId);
+}
+
+/** Runs only at launch: during a session an open screen or an Undo may still need the record. */
+export function deleteUnreferencedTricks(): void {
+  const tricks = Array.from(useTrickStore.getState().tricksById.values());
+  removeTricks(tricks.filter(isUnreferenced).map(trick => trick.id));
+}
