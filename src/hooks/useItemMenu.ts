@@ -1,0 +1,20 @@
+import { useCallback, useState } from 'react';
+
+export interface ItemMenu<Item> {
+  /** The item last opened. It outlasts `isOpen`, for the closing animation and follow-up dialogs. */
+  item: Item | undefined;
+  isOpen: boolean;
+  openMenu: (item: Item) => void;
+  closeMenu: () => void;
+}
+
+/** The state of one menu that serves every row of a list. */
+export function useItemMenu<Item>(): ItemMenu<Item> {
+  const [item, setItem] = useState<Item>();
+  const [isOpen, setIsOpen] = useState(false);
+  const openMenu = useCallback((openedItem: Item) => {
+    setItem(openedItem);
+    setIsOpen(true);
+  }, []);
+  return { item, isOpen, openMenu, closeMenu: () => setIsOpen(false) };
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useFavouriteTricks } from '../../hooks/useFavourite';
+import { useServices } from '../../hooks/useServices';
+import { restoreFavourite } from '../../store/favouriteActions';
+import { getFavourite, removeFavourites } from '../../store/favouriteStore';
+import type { IdentifiedTrick } from '../../store/trickLookup';
+import { showToast } from '../../utils/showToast';
+
+interface FavouritesModel {
+  tricks: IdentifiedTrick[];
+  openTrick: (trick: IdentifiedTrick) => void;
+  unstarTrick: (trick: IdentifiedTrick) => void;
+  openLibrary: () => void;
+}
+
+export function useFavourites(): FavouritesModel {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const tricks = useFavouriteTricks();
+
+  const openTrick = useCallback(
+    (trick: IdentifiedTrick) => navigation.navigate('Animation', { trickId: trick.id }),
+    [navigation],
+  );
+
+  const unstarTrick = useCallback(
+    (trick: IdentifiedTrick) => {
+      const favourite = getFavourite(trick.id);
+      if (!favourite) {
+        return;
+      }
+      removeFavourites([trick.id]);
+      haptics.playEvent('star');
+      showToast({
+        tone: 'info',
+        message: `Removed “${trick.name}” from Favourites.`,
+        action: { label: 'Undo', onPress: () => restoreFavourite(favourite) },
+      });
+    },
+    [haptics],
+  );
+
+  function openLibrary(): void {
+    navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
+  }
+
+  return { tricks, openTrick, unstarTrick, openLibrary };
+}

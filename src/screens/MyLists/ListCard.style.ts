@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { colors, gradients, radii, sizes, spacing } from '../../constants/theme';
+import { scaleSize } from '../../utils/scaleSize';
+
+export const THUMBNAIL_SIZE = scaleSize(46);
+
+export const styles = StyleSheet.create({
+  card: { gap: spacing.medium, backgroundImage: gradients.featureCard },
+  texts: { gap: 2, paddingRight: sizes.touchTarget - spacing.small },
+  menuButton: { position: 'absolute', top: spacing.medium, right: spacing.tiny },
+  strip: { flexDirection: 'row', gap: spacing.small },
+  tile: {
+    flexShrink: 1,
+    width: THUMBNAIL_SIZE + spacing.small,
+    height: THUMBNAIL_SIZE + spacing.small,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    backgroundColor: colors.field,
+  },
+});

@@ -1,0 +1,78 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { PressableCard } from '../../components/ui/Card/Card';
+import { IconButton } from '../../components/ui/IconButton/IconButton';
+import { colors } from '../../constants/theme';
+import { selectListTricks, useTrickStore } from '../../store/trickStore';
+import type { PatternList } from '../../types/storedData';
+import type { StoredTrick } from '../../types/trick';
+import { formatCount } from '../../utils/formatCount';
+import { styles, THUMBNAIL_SIZE } from './ListCard.style';
+
+const MAX_TILE_COUNT = 5;
+
+function ThumbnailStrip({ tricks }: { tricks: readonly StoredTrick[] }): ReactElement {
+  const shownCount = tricks.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : tricks.length;
+  return (
+    <View style={styles.strip} aria-hidden>
+      {tricks.slice(0, shownCount).map(trick => (
+        <View key={trick.id} style={styles.tile}>
+          <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
+        </View>
+      ))}
+      {shownCount < tricks.length && (
+        <View style={styles.tile}>
+          <AppText variant="label" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+            +{tricks.length - shownCount}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface ListCardProps {
+  list: PatternList;
+  onOpen: (listId: string) => void;
+  onOpenMenu: (list: PatternList) => void;
+}
+
+export const ListCard = memo(function ListCardContent({
+  list,
+  onOpen,
+  onOpenMenu,
+}: ListCardProps): ReactElement {
+  const tricks = useTrickStore(useShallow(state => selectListTricks(state, list.id)));
+  const countText = formatCount(tricks.length, 'trick');
+  return (
+    <View>
+      <PressableCard
+        aria-label={`${list.name}, ${countText}`}
+        onPress={() => onOpen(list.id)}
+        style={styles.card}
+      >
+        <View style={styles.texts}>
+          <AppText variant="heading" numberOfLines={2}>
+            {list.name}
+          </AppText>
+          <AppText variant="detail" color={colors.textSecondary}>
+            {countText}
+          </AppText>
+        </View>
+        {tricks.length > 0 && <ThumbnailStrip tricks={tricks} />}
+      </PressableCard>
+      <IconButton
+        icon={Ellipsis}
+        label={`Options for ${list.name}`}
+        variant="plain"
+        color={colors.textSecondary}
+        onPress={() => onOpenMenu(list)}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+});
