@@ -21,6 +21,7 @@ interface Traversal {
   beatIndex: number;
   /** The hand that makes async throws on even beats. */
   evenBeatHand: Hand;
+  lastAsyncHand: Hand | undefined;
   /** True inside the second half of a `*`. */
   isMirrored: boolean;
   /** An `R` or `L` that no throw has followed yet. */
@@ -82,11 +83,8 @@ function checkNoPendingHand({ pendingHandNode }: Traversal): void {
 function setNextHand(traversal: Traversal, node: HandNode): void {
   checkNoPendingHand(traversal);
   const isOddBeat = traversal.beatIndex % 2 === 1;
-  const evenBeatHand = isOddBeat === traversal.isMirrored ? node.hand : OPPOSITE_HAND[node.hand];
-  if (traversal.beatIndex > 0 && evenBeatHand !== traversal.evenBeatHand) {
-    traversal.expansion.swapsHandsOnRepeat = false;
-  }
-  traversal.evenBeatHand = evenBeatHand;
+  traversal.evenBeatHand =
+    isOddBeat === traversal.isMirrored ? node.hand : OPPOSITE_HAND[node.hand];
   traversal.pendingHandNode = node;
 }
 
@@ -107,9 +105,6 @@ function expandMirroredSequence(traversal: Traversal, sequence: SequenceNode): v
   expandChildren(traversal, sequence);
   traversal.isMirrored = !traversal.isMirrored;
   traversal.evenBeatHand = endHand;
-  if (!isOddLength) {
-    traversal.expansion.swapsHandsOnRepeat = false;
-  }
 }
 
 function expandNode(traversal: Traversal, node: SyntaxNode): void {
@@ -118,6 +113,10 @@ function expandNode(traversal: Traversal, node: SyntaxNode): void {
       const { beatIndex, evenBeatHand } = traversal;
       const hand = beatIndex % 2 === 0 ? evenBeatHand : OPPOSITE_HAND[evenBeatHand];
       addThrows(traversal, node.throws, hand);
+      if (hand === traversal.lastAsyncHand) {
+        traversal.expansion.swapsHandsOnRepeat = false;
+      }
+      traversal.lastAsyncHand = hand;
       traversal.beatIndex++;
       break;
     }
@@ -164,6 +163,7 @@ export function expandSyntaxTree({ root, jugglerCount }: SyntaxTree): Expansion 
       jugglerIndex,
       beatIndex: 0,
       evenBeatHand: 'R',
+      lastAsyncHand: undefined,
       isMirrored: false,
       pendingHandNode: undefined,
     };

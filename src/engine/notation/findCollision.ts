@@ -8,12 +8,12 @@ function getThrowSlot(expansion: Expansion, { beatIndex, toss }: ScheduledThrow)
   return getSlotIndex(expansion, beatIndex, toss.fromJuggler, toss.fromHand);
 }
 
-function getCatchSlot(expansion: Expansion, { beatIndex, toss }: ScheduledThrow): number {
+export function getCatchSlot(expansion: Expansion, { beatIndex, toss }: ScheduledThrow): number {
   return getSlotIndex(expansion, beatIndex + toss.height, toss.toJuggler, toss.toHand);
 }
 
 /** Returns catches minus throws for each beat, juggler and hand. */
-function countSurplusCatches(expansion: Expansion): number[] {
+export function countSurplusCatches(expansion: Expansion): number[] {
   const { period, jugglers, scheduledThrows } = expansion;
   const surpluses = new Array<number>(period * jugglers * 2).fill(0);
   for (let index = 0; index < scheduledThrows.length; index++) {

@@ -1,8 +1,9 @@
 import { getCodePointText, type Cursor } from './cursor';
 import { throwSyntaxError } from './ParseError';
 
-const MULTI_DIGIT_LIST = /^(?=.*\d\d)\d\d?(?: ?[,-] ?\d\d?)+$/;
-const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
+/** A list of decimal heights of which at least one has two digits, as in `10,8,6`. */
+export const MULTI_DIGIT_LIST = /^(?=.*\d\d)\d\d?(?:[ ,-]+\d\d?)+$/;
+export const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
 const BOUNCE_MESSAGE = 'A bounce goes straight after its throw, as in 3B, 3BF or 5BBHL.';
 
 const MESSAGES_BY_CHARACTER: Record<string, string | undefined> = {
@@ -28,19 +29,20 @@ const MESSAGES_BY_CHARACTER: Record<string, string | undefined> = {
   R: 'An R names the hand of a single throw and cannot go inside a pair or multiplex.',
 };
 
-function describeCharacter(character: string, text: string): string {
+function describeCharacter(character: string): string {
   if (SUPERSCRIPT_DIGIT.test(character)) {
     return 'Write a repeat with ^ inside round brackets, as in (5^3)1.';
-  }
-  if (MULTI_DIGIT_LIST.test(text)) {
-    return 'Heights above 9 are written as letters: a is 10, b is 11, and so on.';
   }
   return MESSAGES_BY_CHARACTER[character] ?? `“${character}” is not part of siteswap notation.`;
 }
 
 /** Reports the character at the cursor, which the grammar does not allow at that index. */
 export function throwUnexpectedCharacter(cursor: Cursor): never {
+  if (MULTI_DIGIT_LIST.test(cursor.text)) {
+    const start = cursor.text.search(/\d\d/);
+    const message = 'Heights above 9 are written as letters: a is 10, b is 11, and so on.';
+    throwSyntaxError(message, start, start + 2);
+  }
   const character = getCodePointText(cursor);
-  const message = describeCharacter(character, cursor.text);
-  throwSyntaxError(message, cursor.index, cursor.index + character.length);
+  throwSyntaxError(describeCharacter(character), cursor.index, cursor.index + character.length);
 }

@@ -1,0 +1,85 @@
+import { formatHeight } from './formatThrow';
+import { MULTI_DIGIT_LIST, SUPERSCRIPT_DIGIT } from './throwUnexpectedCharacter';
+import type { SiteswapError } from './types';
+
+const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const CLOSING_BRACKETS: Record<string, string | undefined> = {
+  '(': ')',
+  '[': ']',
+  '{': '}',
+  '<': '>',
+};
+
+/** `5³1` and `5^3 1` become `(5^3)1`; `(531)^3` becomes `(531^3)`. */
+function rewriteRepeats(text: string): string {
+  return text
+    .replace(/[⁰¹²³⁴-⁹]+/g, digits => {
+      const count = Array.from(digits, digit => SUPERSCRIPT_DIGITS.indexOf(digit)).join('');
+      return `^${count} `;
+    })
+    .replace(/(\([^()]*\)!?|\[[^[\]]*\]|[0-9a-z]x?[BFHLT]*)\^(\d+) ?/g, (_, repeated, count) => {
+      const isGroup = repeated.startsWith('(') && !repeated.includes(',');
+      return `(${isGroup ? repeated.slice(1, -1) : repeated}^${count})`;
+    });
+}
+
+/** `<3p33|3p33>` becomes `<3p 3 3|3p 3 3>`. The first `digitCount` digits name the juggler. */
+function separatePassDigits(text: string, digitCount: number): string {
+  return text.replace(/p(\d+)/g, (_, digits: string) =>
+    [`p${digits.slice(0, digitCount)}`, ...digits.slice(digitCount)].join(' '),
+  );
+}
+
+function closeBrackets(text: string): string {
+  const pendingBrackets: string[] = [];
+  for (const character of text) {
+    const closingBracket = CLOSING_BRACKETS[character];
+    if (closingBracket) {
+      pendingBrackets.push(closingBracket);
+    } else if (character === pendingBrackets[pendingBrackets.length - 1]) {
+      pendingBrackets.pop();
+    }
+  }
+  return text + pendingBrackets.reverse().join('');
+}
+
+function listSyntaxRewrites(text: string, { ranges: [{ start, end }] }: SiteswapError): string[] {
+  const replaceFault = (replacement: string): string =>
+    text.slice(0, start) + replacement + text.slice(end);
+  if (SUPERSCRIPT_DIGIT.test(text)) {
+    return [rewriteRepeats(text)];
+  }
+  return [
+    rewriteRepeats(text),
+    separatePassDigits(text, 0),
+    separatePassDigits(text, 1),
+    closeBrackets(text),
+    `<${text}>`,
+    // A juggler is short of one beat.
+    text.replace(/(?!^<)(.)\|/, '$1 3|'),
+    text.replace(/(?!^<)(.)>$/, '$1 3>'),
+    text.replace(/ (?=[BFHT])/g, ''),
+    text.replace(/^\((.*,.*,.*)\)$/, '$1'),
+    text.startsWith('<') ? text.replace(/ ?, ?/g, ' ') : text,
+    text.replace(/[^0-9a-zA-Z()[\]{}<>|,!*^ ]/g, ''),
+    replaceFault(text.slice(start, end).replace(/[BFHLT]|p\d+/g, '')),
+    replaceFault(''),
+  ];
+}
+
+/**
+ * Returns groups of other readings of the invalid `text`, most probable first. The caller offers
+ * the first valid reading of each group. `text` is normalised and is what `error.ranges` index.
+ */
+export function listRewrites(text: string, error: SiteswapError): string[][] {
+  if (MULTI_DIGIT_LIST.test(text)) {
+    return [[text.replace(/\d\d/g, digits => formatHeight(Number(digits)))]];
+  }
+  return [
+    error.code === 'syntax' ? listSyntaxRewrites(text, error) : [],
+    /^[^,()]+,[^,()]+$/.test(text) ? [`(${text})`] : [],
+    /[x(]/i.test(text) ? [`${text}*`] : [],
+    [text.replace(/\db+h?[lf]?/g, bounce => bounce.toUpperCase())],
+    [text.toLowerCase()],
+  ];
+}

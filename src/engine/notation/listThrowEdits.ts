@@ -1,0 +1,147 @@
+// An unbalanced pattern has slots (beat, juggler, hand) with more catches than throws, and slots
+// with fewer. Each edit redirects throws from the first kind to the second, or exchanges two throws.
+
+import type { Expansion, ScheduledThrow } from './expandSyntaxTree';
+import { countSurplusCatches, getCatchSlot } from './findCollision';
+import { formatThrow } from './formatThrow';
+import { getSlotIndex, getTargetHand } from './hands';
+import type { ThrowNode } from './syntaxTree';
+
+interface Replacement {
+  node: ThrowNode;
+  text: string;
+}
+
+interface Edit {
+  replacements: Replacement[];
+  /** Lower is nearer to the typed pattern. */
+  cost: number;
+}
+
+interface Redirection extends Replacement {
+  slotIndex: number;
+  cost: number;
+}
+
+/** Bounds the number of throws and slots that are combined, whatever the pattern's length. */
+const MAX_CANDIDATE_COUNT = 8;
+const MAX_REDIRECTED_THROW_COUNT = 3;
+const MAX_EXCHANGE_DISTANCE = 4;
+/** Costs are in units of one step in height. */
+const MODIFIER_COST = 0.9;
+const EXCHANGE_COST = 1.5;
+
+/** Returns the ways in which one throw can land in the slot at `slotIndex`. */
+function listRedirections(
+  expansion: Expansion,
+  { beatIndex, toss, node }: ScheduledThrow,
+  slotIndex: number,
+): Redirection[] {
+  const { period, jugglers } = expansion;
+  const toJuggler = Math.floor(slotIndex / 2) % jugglers;
+  const catchBeatIndex = Math.floor(slotIndex / 2 / jugglers);
+  const beatOffset = (catchBeatIndex - ((beatIndex + toss.height) % period) + period) % period;
+  const redirections: Redirection[] = [];
+  for (const periodOffset of [0, -1, 1, -2]) {
+    const height = toss.height + beatOffset + periodOffset * period;
+    const toHand = getTargetHand(toss.fromHand, height, toss.cross);
+    const isSameHand = getSlotIndex(expansion, beatIndex + height, toJuggler, toHand) === slotIndex;
+    const cross = toss.cross === isSameHand;
+    const modifierCount = Number(cross !== toss.cross) + Number(toJuggler !== toss.toJuggler);
+    if (height >= 0) {
+      redirections.push({
+        node,
+        text: formatThrow({ ...toss, height, cross, toJuggler, isHeld: false }, jugglers, false),
+        slotIndex,
+        cost: Math.abs(height - toss.height) + modifierCount * MODIFIER_COST,
+      });
+    }
+  }
+  return redirections;
+}
+
+/** Redirects each surplus throw, in the order of `arrivals`, to the cheapest slot still short. */
+function redirectGreedily(
+  expansion: Expansion,
+  arrivals: ScheduledThrow[],
+  shortSlots: number[],
+): Edit {
+  const surpluses = countSurplusCatches(expansion);
+  const edit: Edit = { replacements: [], cost: 0 };
+  for (const arrival of arrivals) {
+    const catchSlot = getCatchSlot(expansion, arrival);
+    const [cheapest] = shortSlots
+      .filter(slotIndex => surpluses[slotIndex] < 0)
+      .flatMap(slotIndex => listRedirections(expansion, arrival, slotIndex))
+      .sort((left, right) => left.cost - right.cost);
+    if (cheapest && surpluses[catchSlot] > 0) {
+      surpluses[catchSlot]--;
+      surpluses[cheapest.slotIndex]++;
+      edit.replacements.push(cheapest);
+      edit.cost += cheapest.cost;
+    }
+  }
+  return edit;
+}
+
+function listExchanges(expansion: Expansion, arrivals: ScheduledThrow[], text: string): Edit[] {
+  const getText = (node: ThrowNode): string => text.slice(node.start, node.end);
+  return arrivals.flatMap(arrival => {
+    const index = expansion.scheduledThrows.indexOf(arrival);
+    return expansion.scheduledThrows
+      .slice(Math.max(index - MAX_EXCHANGE_DISTANCE, 0), index + MAX_EXCHANGE_DISTANCE + 1)
+      .filter(other => getText(other.node) !== getText(arrival.node))
+      .map(other => ({
+        replacements: [
+          { node: arrival.node, text: getText(other.node) },
+          { node: other.node, text: getText(arrival.node) },
+        ],
+        cost: EXCHANGE_COST + Math.abs(other.beatIndex - arrival.beatIndex) / 10,
+      }));
+  });
+}
+
+function applyEdit(text: string, { replacements }: Edit): string {
+  return [...replacements]
+    .sort((left, right) => right.node.start - left.node.start)
+    .reduce((editedText, { node, text: throwText }) => {
+      const rest = editedText.slice(node.end);
+      // Digits after a `p` would be read as a juggler number.
+      const separator = /p\d*$/.test(throwText) && /^\d/.test(rest) ? ' ' : '';
+      return editedText.slice(0, node.start) + throwText + separator + rest;
+    }, text);
+}
+
+/** Returns `text` with throws changed or exchanged, nearest first, for the caller to validate. */
+export function listThrowEdits(expansion: Expansion, text: string, maxCount: number): string[] {
+  const surpluses = countSurplusCatches(expansion);
+  // Later throws come first, because the last throw typed is the likeliest mistake.
+  const arrivals = expansion.scheduledThrows
+    .filter(scheduled => surpluses[getCatchSlot(expansion, scheduled)] > 0)
+    .slice(-MAX_CANDIDATE_COUNT)
+    .reverse();
+  const shortSlots = surpluses
+    .flatMap((surplus, slotIndex) => (surplus < 0 ? [slotIndex] : []))
+    .slice(0, MAX_CANDIDATE_COUNT);
+
+  // One written throw can fill several slots only when `*` or `^` repeats it.
+  const hasRepeats =
+    new Set(expansion.scheduledThrows.map(({ node }) => node)).size <
+    expansion.scheduledThrows.length;
+  const singleChanges = (shortSlots.length === 1 || hasRepeats ? arrivals : [])
+    .flatMap(arrival => shortSlots.flatMap(slot => listRedirections(expansion, arrival, slot)))
+    .map(redirection => ({ replacements: [redirection], cost: redirection.cost }));
+  const multipleChanges = [arrivals, [...arrivals].reverse()]
+    .map(order => redirectGreedily(expansion, order, shortSlots))
+    .filter(({ replacements: { length } }) => length > 1 && length <= MAX_REDIRECTED_THROW_COUNT);
+  // Exchanging throws keeps the sum, so it cannot repair the average.
+  const heightSum = expansion.scheduledThrows.reduce((sum, { toss }) => sum + toss.height, 0);
+  const exchanges =
+    heightSum % expansion.period === 0 ? listExchanges(expansion, arrivals, text) : [];
+
+  return [...singleChanges, ...exchanges, ...multipleChanges]
+    .map((edit, index) => ({ edit, index }))
+    .sort((left, right) => left.edit.cost - right.edit.cost || left.index - right.index)
+    .slice(0, maxCount)
+    .map(({ edit }) => applyEdit(text, edit));
+}

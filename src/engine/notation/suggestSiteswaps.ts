@@ -1,0 +1,62 @@
+import { analyzeSiteswap } from './analyzeSiteswap';
+import { expandSyntaxTree } from './expandSyntaxTree';
+import { MAX_SITESWAP_LENGTH } from './limits';
+import { listRewrites } from './listRewrites';
+import { listThrowEdits } from './listThrowEdits';
+import { normalizeSiteswap } from './normalizeSiteswap';
+import { normalizeText } from './normalizeText';
+import { parseSiteswap } from './parseSiteswap';
+
+const MAX_SUGGESTION_COUNT = 3;
+/** The number of throws and characters that the validation of all throw edits may process. */
+const VALIDATION_BUDGET = 6000;
+const MAX_EDIT_COUNT = 40;
+
+/** `text` must parse, so its only fault is the average or a collision. */
+function listEditsWithinBudget(text: string): string[] {
+  const notation = normalizeSiteswap(text).text;
+  const expansion = expandSyntaxTree(parseSiteswap(notation));
+  const validationCost = notation.length + expansion.scheduledThrows.length;
+  const editCount = Math.min(Math.floor(VALIDATION_BUDGET / validationCost), MAX_EDIT_COUNT);
+  return editCount > 0 ? listThrowEdits(expansion, notation, editCount) : [];
+}
+
+function findValidNotation(candidates: string[], invalidText: string): string | undefined {
+  for (const candidate of candidates.filter(text => text !== invalidText)) {
+    const analysis = analyzeSiteswap(candidate);
+    if (analysis.isValid) {
+      return analysis.pattern.notation;
+    }
+  }
+  return undefined;
+}
+
+/** True for equal texts and for rotations such as `534` and `453`. */
+function isRotation(first: string, second: string): boolean {
+  return first.length === second.length && first.repeat(2).includes(second);
+}
+
+/** Returns up to three valid patterns near the invalid `typedText`, nearest first. */
+export function suggestSiteswaps(typedText: string): string[] {
+  if (typedText.length > MAX_SITESWAP_LENGTH) {
+    return [];
+  }
+  const { text } = normalizeText(typedText);
+  const analysis = analyzeSiteswap(text);
+  if (analysis.isValid || analysis.error.code === 'empty' || analysis.error.code === 'limit') {
+    return [];
+  }
+  const edits = analysis.error.code === 'syntax' ? [] : listEditsWithinBudget(text);
+  const candidateGroups = [...listRewrites(text, analysis.error), ...edits.map(edit => [edit])];
+  const suggestions: string[] = [];
+  for (const candidates of candidateGroups) {
+    const notation = findValidNotation(candidates, text);
+    if (notation && !suggestions.some(suggestion => isRotation(suggestion, notation))) {
+      suggestions.push(notation);
+    }
+    if (suggestions.length === MAX_SUGGESTION_COUNT) {
+      break;
+    }
+  }
+  return suggestions;
+}

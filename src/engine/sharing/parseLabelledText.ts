@@ -1,0 +1,167 @@
+// Reads the app's own `Trick:`, `Siteswap:`, `Hands:` and `Custom:` message. Only a name can contain
+// a label, so once the right `Siteswap:` is chosen, each later value runs to the next label.
+
+import { HAND_PRESETS, type HandPreset, type Movement } from '../../types/trick';
+import { analyzeSiteswap } from '../notation/analyzeSiteswap';
+import { normalizeText } from '../notation/normalizeText';
+import {
+  createFailure,
+  createResult,
+  listSiteswapReadings,
+  quoteValue,
+  removeProseAfterCoordinates,
+  SEVERAL_TRICKS_WARNING,
+} from './readValues';
+import type { SharedTextResult } from './types';
+
+interface Field {
+  label: string;
+  start: number;
+  valueStart: number;
+  /** The text from the label to the next label. */
+  value: string;
+}
+
+/** Asterisks are the bold markup of chat apps. */
+const LABEL = /(trick|siteswap|hands|custom)\*{0,2}\s?[:：]\*{0,2}/gi;
+const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
+const ESCAPED_LINE_BREAK = /(?:\\r)?\\n/;
+/** What can precede a label that starts a line: quoting, bold markup and direction marks. */
+const LINE_PREFIX = /^[\s>*\u200b-\u200f]*$/;
+const QUOTE_PREFIX = /^[\s>]+/;
+const QUOTE_SUFFIX = /(?:\s>{1,4}){1,4}$/;
+const COORDINATES_LINE = /^(?:(?:hands|body) ?=|[tc]?\(-?\d)/i;
+
+function listFields(text: string): Field[] {
+  const matches = Array.from(text.matchAll(LABEL));
+  return matches.map((match, index) => {
+    const valueStart = match.index + match[0].length;
+    const value = text.slice(valueStart, matches[index + 1]?.index);
+    return { label: match[1].toLowerCase(), start: match.index, valueStart, value };
+  });
+}
+
+function getLinePrefix(text: string, { start }: Field): string {
+  return text.slice(text.lastIndexOf('\n', start) + 1, start);
+}
+
+function isAtLineStart(text: string, field: Field): boolean {
+  return LINE_PREFIX.test(getLinePrefix(text, field));
+}
+
+/** Returns the unquoted lines of `value` up to the first blank one. Mail apps wrap long lines. */
+function listValueLines(value: string): string[] {
+  const lines = value
+    .split('\n')
+    .map((line, index) => (index === 0 ? line : line.replace(QUOTE_PREFIX, '')).trim());
+  const blankIndex = lines.findIndex((line, index) => index > 0 && /^\**$/.test(line));
+  return blankIndex < 0 ? lines : lines.slice(0, blankIndex);
+}
+
+function listFieldLines({ value }: Field): string[] {
+  return listValueLines(value.split(ESCAPED_LINE_BREAK).join('\n').trimStart());
+}
+
+function readFirstWord(field: Field): string {
+  const { text } = normalizeText(listFieldLines(field)[0]);
+  return /[a-z]+/i.exec(text)?.[0] ?? text;
+}
+
+function readPreset(field: Field | undefined): HandPreset | undefined {
+  const word = field?.label === 'hands' ? readFirstWord(field).toLowerCase() : undefined;
+  return HAND_PRESETS.find(preset => preset === word);
+}
+
+function listReadings(field: Field, nextField: Field | undefined): string[] {
+  const lines = listFieldLines(field);
+  const firstLineReadings = listSiteswapReadings(lines[0].replace(QUOTE_SUFFIX, ''));
+  return nextField?.label === 'hands' ? [lines.join(' '), ...firstLineReadings] : firstLineReadings;
+}
+
+/** Prefers a label that starts a line, then the last of a run of labels, as before `Hands:`. */
+function findSiteswapIndex(text: string, fields: Field[]): number {
+  const indices = fields.flatMap(({ label }, index) => (label === 'siteswap' ? [index] : []));
+  const lastOfRunIndices = indices.filter(index => fields[index + 1]?.label !== 'siteswap');
+  const isComplete = (index: number): boolean =>
+    readPreset(fields[index + 1]) !== undefined ||
+    analyzeSiteswap(listReadings(fields[index], fields[index + 1])[0]).isValid;
+  return (
+    indices.find(index => isAtLineStart(text, fields[index])) ??
+    lastOfRunIndices.find(isComplete) ??
+    lastOfRunIndices[0]
+  );
+}
+
+/** Returns the label that introduces the name: on the nearest line, and not a word of a sentence. */
+function findNameField(text: string, precedingFields: Field[]): Field | undefined {
+  const nameFields = precedingFields.filter(({ label }) => label === 'trick');
+  const lastField = nameFields[nameFields.length - 1];
+  const lineStart = lastField && text.lastIndexOf('\n', lastField.start);
+  const lineFields = nameFields.filter(({ start }) => start > lineStart);
+  const isLabel = (field: Field): boolean =>
+    text[field.start] === 'T' || isAtLineStart(text, field);
+  return lineFields.find(isLabel) ?? lineFields[0];
+}
+
+function readName(text: string, nameField: Field, siteswapField: Field): string {
+  const value = text.slice(nameField.valueStart, siteswapField.start);
+  if (value.includes('\n')) {
+    const lines = listValueLines(value);
+    return isAtLineStart(text, siteswapField) ? lines.join(' ').trim() : lines[0];
+  }
+  const isQuoted = />\s*$/.test(getLinePrefix(text, nameField));
+  const name = value.trim().replace(/(?:(?:\\r)?\\n[> ]{0,8}){1,2}$/, '');
+  return (isQuoted ? name.replace(QUOTE_SUFFIX, '') : name).trim();
+}
+
+function readCoordinates(field: Field): string {
+  const lines = listFieldLines(field);
+  const endIndex = lines.findIndex((line, index) => index > 0 && !COORDINATES_LINE.test(line));
+  return removeProseAfterCoordinates((endIndex < 0 ? lines : lines.slice(0, endIndex)).join(' '));
+}
+
+/** `fields` are those after the siteswap. Returns undefined for an unknown preset. */
+function readMovement([firstField, secondField]: (Field | undefined)[]): Movement | undefined {
+  if (firstField?.label === 'custom') {
+    return { handPreset: 'custom', customHands: readCoordinates(firstField) };
+  }
+  const handPreset = firstField?.label === 'hands' ? readPreset(firstField) : 'normal';
+  if (handPreset === 'custom' && secondField?.label === 'custom') {
+    return { handPreset, customHands: readCoordinates(secondField) };
+  }
+  return handPreset && { handPreset };
+}
+
+/** True when `text` has `Siteswap:` and is more than a trick name that contains that label. */
+export function containsLabelledTrick(text: string): boolean {
+  const labels = listFields(text).map(({ label }) => label);
+  const hasOtherLabel = labels.includes('trick') || labels.includes('hands');
+  return labels.includes('siteswap') && (hasOtherLabel || /^\s*siteswap:\s*[\d([<{]/i.test(text));
+}
+
+/** Returns undefined when `pastedText` has no `Siteswap:` label. */
+export function parseLabelledText(pastedText: string): SharedTextResult | undefined {
+  const text = pastedText.replace(LINE_BREAK, '\n');
+  const fields = listFields(text);
+  if (!fields.some(({ label }) => label === 'siteswap')) {
+    return undefined;
+  }
+  const siteswapIndex = findSiteswapIndex(text, fields);
+  const [siteswapField, ...laterFields] = fields.slice(siteswapIndex);
+  const movement = readMovement(laterFields);
+  if (!movement) {
+    const preset = quoteValue(readFirstWord(laterFields[0]));
+    return createFailure(`Hands must be normal, reverse, windmill or custom, not ${preset}.`);
+  }
+  const warnings: string[] = [];
+  if (laterFields.some(({ label }) => label === 'siteswap')) {
+    warnings.push(SEVERAL_TRICKS_WARNING);
+  }
+  if (movement.handPreset === 'custom' && !movement.customHands) {
+    warnings.push('The custom hand coordinates are missing from that text.');
+  }
+  const nameField = findNameField(text, fields.slice(0, siteswapIndex));
+  const name = nameField && readName(text, nameField, siteswapField);
+  const trickFields = name ? { name, ...movement } : movement;
+  return createResult(listReadings(siteswapField, laterFields[0]), trickFields, warnings);
+}
