@@ -26,6 +26,8 @@ module.exports = {
       parser: '@typescript-eslint/parser',
       parserOptions: { sourceType: 'module' },
     },
+    // The search stores small sets as bit masks.
+    { files: ['src/engine/generator/**'], rules: { 'no-bitwise': 'off' } },
     { files: ['dev/**', 'e2e/**'], env: { browser: true } },
     { files: ['bench/**', 'dev/**', 'e2e/**', 'test/**'], env: { node: true } },
     {

@@ -15,6 +15,7 @@ export const test = baseTest.extend({
 
 /** Starts the app again with the data that it has stored. */
 export async function launchApp(page: Page): Promise<void> {
+  await page.evaluate('window.flushWrites?.()');
   await page.goto('/app.html');
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible({ timeout: 60_000 });
 }
