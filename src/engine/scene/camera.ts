@@ -1,6 +1,6 @@
 import { clampNumber } from '../motion/scalar';
 
-export interface Camera {
+export type Camera = {
   /** Degrees anticlockwise seen from above. At 0 the camera is on the +y side of the scene. */
   yaw: number;
   /** Degrees above the horizontal. */
@@ -9,7 +9,7 @@ export interface Camera {
   /** Pixels by which zooming toward a focal point has moved the picture. */
   panX: number;
   panY: number;
-}
+};
 
 export interface Size {
   width: number;
@@ -35,10 +35,9 @@ const ORBIT_DEGREES_PER_PIXEL = 0.5;
 /** Returns the camera after a drag of `change` pixels. The scene turns with the finger. */
 export function orbitCamera(camera: Camera, change: Point): Camera {
   'worklet';
-  const yaw = camera.yaw - change.x * ORBIT_DEGREES_PER_PIXEL;
   return {
     ...camera,
-    yaw: yaw - 360 * Math.floor(yaw / 360),
+    yaw: camera.yaw - change.x * ORBIT_DEGREES_PER_PIXEL,
     pitch: clampNumber(camera.pitch + change.y * ORBIT_DEGREES_PER_PIXEL, -MAX_PITCH, MAX_PITCH),
   };
 }
@@ -70,16 +69,8 @@ export function pinchCamera(
   };
 }
 
-/** Blends two cameras. The yaw takes the shorter way. */
-export function interpolateCamera(start: Camera, end: Camera, fraction: number): Camera {
+/** Returns `target` with the equivalent yaw that is the shortest turn away from `camera`. */
+export function getNearestEquivalentCamera(target: Camera, camera: Camera): Camera {
   'worklet';
-  const yawChange = end.yaw - start.yaw - 360 * Math.round((end.yaw - start.yaw) / 360);
-  const remainder = 1 - fraction;
-  return {
-    yaw: end.yaw - yawChange * remainder,
-    pitch: end.pitch - (end.pitch - start.pitch) * remainder,
-    zoom: end.zoom - (end.zoom - start.zoom) * remainder,
-    panX: end.panX - (end.panX - start.panX) * remainder,
-    panY: end.panY - (end.panY - start.panY) * remainder,
-  };
+  return { ...target, yaw: target.yaw + 360 * Math.round((camera.yaw - target.yaw) / 360) };
 }

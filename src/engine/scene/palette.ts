@@ -90,7 +90,7 @@ function createFigureMaterials(
     skin: createMaterial({ ...color, lightness: clampNumber(color.lightness, 0.88, 0.97) }, 0.14),
     shirt: createMaterial(shirt, 0.11),
     trousers: createMaterial(trousers, 0.1),
-    hair: createMaterial(trousers, 0.1),
+    hair: createMaterial(adjustColor(trousers, 0.03), 0.1),
     face: formatColor({ ...muted, lightness: 0.2 }),
   };
 }

@@ -15,7 +15,6 @@ import { traceEllipse, traceTubeSides } from '../pathData';
 import type { Projection } from '../projection';
 import type { ScreenBasis } from './basis';
 import {
-  getDirection,
   getLocalDirection,
   getScreenPoint,
   getScreenVector,
@@ -23,21 +22,14 @@ import {
   projectBasis,
 } from './basis';
 import { traceFace } from './face';
+import { createHairShape } from './hair';
 import type { Skeleton } from './skeleton';
-import { traceSphereCap } from './sphereCap';
 
 const CRANIUM_RADIUS = 0.1;
-const HAIR_RADIUS = 0.109;
 const HEAD_SHADE_FRACTION = 0.1;
 const NECK_RADIUS = 0.041;
 /** The collar is lower at the front. This is the normal of its plane, in the chest's coordinates. */
 const COLLAR_NORMAL: Vector3 = { x: 0, y: 0.5, z: 0.866 };
-
-/** The hair is the union of these caps of the cranium: the crown and nape, and a swept fringe. */
-const HAIR_CAPS = [
-  { axis: getDirection({ x: 0, y: -0.72, z: 0.7 }), offset: -0.03 },
-  { axis: getDirection({ x: 0.4, y: 0.32, z: 0.86 }), offset: 0.64 },
-];
 
 function addNeck(skin: CelShape, chest: ScreenBasis, head: ScreenBasis): void {
   'worklet';
@@ -68,31 +60,6 @@ function createSkinShape(head: ScreenBasis): CelShape {
   addSphere(skin, getSphere(0.099, 0, -0.026, 0.02));
   addSphere(skin, getSphere(0, 0.103, -0.04, 0.015));
   return skin;
-}
-
-function createHairShape(head: ScreenBasis, eyeDirection: Vector3): CelShape {
-  'worklet';
-  const hair = createCelShape();
-  const sphere = createSphere(getScreenPoint(head, 0, -0.003, 0.004), HAIR_RADIUS, 0.1);
-  const litCenter = { x: sphere.litX, y: sphere.litY };
-  HAIR_CAPS.forEach(({ axis, offset }) => {
-    const { x, y } = getScreenVector(head, axis.x, axis.y, axis.z);
-    const screenAxis = { x, y, z: getDotProduct(axis, eyeDirection) };
-    hair.shade += traceSphereCap(sphere, sphere.radius, screenAxis, offset);
-    hair.lit += traceSphereCap(litCenter, sphere.litRadius, screenAxis, offset + 0.1);
-  });
-  extendBounds(hair, sphere, sphere.radius, sphere.radius);
-
-  const getSphere = (x: number, y: number, z: number, radius: number): Sphere =>
-    createSphere(getScreenPoint(head, x, y, z), radius, 0.2);
-  const quiffStart = getSphere(0.052, 0.035, 0.068, 0.036);
-  addSphere(hair, quiffStart);
-  addLimb(hair, [
-    quiffStart,
-    getSphere(0.005, 0.052, 0.088, 0.042),
-    getSphere(-0.058, 0.062, 0.106, 0.014),
-  ]);
-  return hair;
 }
 
 /** True when the eye is above the collar's plane, so that the neck and head cover the torso. */

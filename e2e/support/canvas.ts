@@ -1,0 +1,108 @@
+// Reads what the canvas draws from its SVG paths. Positions are CSS pixels in the page.
+import type { Locator, Page } from '@playwright/test';
+import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
+import { QUIFF } from '../../src/engine/scene/figure/hair';
+import { createPalette, type SceneColors } from '../../src/engine/scene/palette';
+import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
+import { expect } from './app';
+import type { Point } from './touch';
+
+export interface DrawnCircle extends Point {
+  radius: number;
+}
+
+export interface DrawnFrame {
+  /** The page's clock when the frame was read, in milliseconds. */
+  timestamp: number;
+  /** From left to right. The order changes as props cross. */
+  props: DrawnCircle[];
+  /** The props in the colour of "follow one ball". They are in `props` too. */
+  followedProps: DrawnCircle[];
+  /** A point of each juggler's hair, from left to right. A translucent juggler has none. */
+  heads: DrawnCircle[];
+  hasTrails: boolean;
+}
+
+const CIRCLE_PATTERN = /M(-?\d+) (-?\d+)a(\d+) /g;
+
+/** The Animation screen's canvas. */
+export function getCanvas(page: Page): Locator {
+  return page.getByTestId('pattern-canvas').filter({ visible: true });
+}
+
+/** The preview on the screen that is showing. */
+export function getPreview(page: Page): Locator {
+  return page.getByTestId('pattern-preview').filter({ visible: true });
+}
+
+function parseCircles(pathData: string, origin: Point): DrawnCircle[] {
+  return [...pathData.matchAll(CIRCLE_PATTERN)]
+    .map(match => match.slice(1).map(units => Number(units) / PATH_UNITS_PER_PIXEL))
+    .map(([left, y, radius]) => ({ x: origin.x + left + radius, y: origin.y + y, radius }));
+}
+
+function sortFromLeft(circles: DrawnCircle[]): DrawnCircle[] {
+  return circles.sort((first, second) => first.x - second.x);
+}
+
+/** Reads `frameCount` consecutive animation frames. `colors` are those of the user's settings. */
+export async function recordFrames(
+  canvas: Locator,
+  frameCount: number,
+  colors: SceneColors = DEFAULT_SETTINGS,
+): Promise<DrawnFrame[]> {
+  await expect(canvas.getByTestId('canvas-layer').first()).toBeAttached();
+  const snapshots = await canvas.evaluate(async (element, count) => {
+    const frames = [];
+    while (frames.length < count) {
+      const timestamp = await new Promise<number>(requestAnimationFrame);
+      const { x, y } = element.getBoundingClientRect();
+      const layers = [...element.querySelectorAll('[data-testid="canvas-layer"]')].map(path => ({
+        fill: path.getAttribute('color'),
+        d: path.getAttribute('d'),
+      }));
+      frames.push({ timestamp, origin: { x, y }, layers });
+    }
+    return frames;
+  }, frameCount);
+
+  const palette = createPalette(colors);
+  return snapshots.map(({ timestamp, origin, layers }) => {
+    const getPathData = (...fills: string[]): string =>
+      layers.map(({ fill, d }) => (fills.includes(fill ?? '') ? d : '')).join('');
+    const getCircles = (...fills: string[]) => parseCircles(getPathData(...fills), origin);
+    return {
+      timestamp,
+      props: sortFromLeft(getCircles(palette.prop.shade, palette.followedProp.shade)),
+      followedProps: getCircles(palette.followedProp.shade),
+      heads: sortFromLeft(
+        getCircles(palette.hair.shade).filter((_, index) => index % QUIFF.length === 0),
+      ),
+      hasTrails: getPathData(palette.prop.trail) !== '',
+    };
+  });
+}
+
+export async function readFrame(canvas: Locator, colors?: SceneColors): Promise<DrawnFrame> {
+  const [frame] = await recordFrames(canvas, 1, colors);
+  return frame;
+}
+
+/** Waits until the canvas draws these numbers of props and jugglers. */
+export async function expectDrawn(
+  canvas: Locator,
+  expected: { propCount: number; jugglerCount: number },
+  colors?: SceneColors,
+): Promise<void> {
+  await expect
+    .poll(async () => {
+      const { props, heads } = await readFrame(canvas, colors);
+      return { propCount: props.length, jugglerCount: heads.length };
+    })
+    .toEqual(expected);
+}
+
+/** Returns the colour of the floor's gradient at its middle stop, as `#RRGGBB`. */
+export async function readFloorColor(canvas: Locator): Promise<string | null> {
+  return canvas.getByTestId('canvas-floor').locator('stop').nth(1).getAttribute('stop-color');
+}

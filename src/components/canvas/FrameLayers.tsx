@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import type { ReactElement } from 'react';
+import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import type { Layer } from '../../engine/scene/layers';
+import type { Projection } from '../../engine/scene/projection';
+import { getLayerCount, renderFrame } from '../../engine/scene/renderFrame';
+import type { Scene } from '../../engine/scene/renderFrame';
+import { AnimatedPath } from './AnimatedPath';
+
+interface FrameLayerProps {
+  layers: DerivedValue<Layer[]>;
+  index: number;
+}
+
+interface FrameLayersProps {
+  scene: Scene;
+  projection: DerivedValue<Projection>;
+  time: SharedValue<number>;
+}
+
+const UNUSED_LAYER: Layer = { d: 'M0 0', fill: '#000000' };
+
+const FrameLayer = memo(function FrameLayerContent({
+  layers,
+  index,
+}: FrameLayerProps): ReactElement {
+  const animatedProps = useAnimatedProps(() => {
+    const { d, fill } = layers.get()[index] ?? UNUSED_LAYER;
+    return { d, color: fill };
+  });
+  // `color` is a plain colour in the native component's spec; `fill` is a brush that React builds.
+  return <AnimatedPath testID="canvas-layer" fill="currentColor" animatedProps={animatedProps} />;
+});
+
+/** A fixed stack of paths, which a worklet fills on every frame without a React render. */
+export function FrameLayers({ scene, projection, time }: FrameLayersProps): ReactElement {
+  const layers = useDerivedValue(() => renderFrame(scene, projection.get(), time.get()));
+  return (
+    <>
+      {Array.from({ length: getLayerCount(scene.timeline.jugglerCount) }, (_, index) => (
+        <FrameLayer key={index} layers={layers} index={index} />
+      ))}
+    </>
+  );
+}

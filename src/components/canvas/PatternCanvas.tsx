@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { Size } from '../../engine/scene/camera';
+import type { Insets } from '../../engine/scene/framing';
+import type { Palette, SceneColors } from '../../engine/scene/palette';
+import { styles } from './canvas.style';
+import { SceneView } from './SceneView';
+import { Surface } from './Surface';
+import { useCameraGesture } from './useCameraGesture';
+import type { Player } from './usePlayer';
+import { useStage } from './useStage';
+
+interface PatternCanvasProps {
+  player: Player;
+  colors: SceneColors;
+  /** The edges that the header and the controls cover. The pattern is fitted between them. */
+  insets: Insets;
+}
+
+interface InteractiveSceneProps {
+  player: Player;
+  insets: Insets;
+  viewport: Size;
+  palette: Palette;
+}
+
+function InteractiveScene(props: InteractiveSceneProps): ReactElement {
+  const { player, insets, viewport, palette } = props;
+  const stage = useStage(player, viewport, insets, 'wholeFigure');
+  const gesture = useCameraGesture(stage, player.store);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={styles.touchArea} collapsable={false}>
+        <SceneView player={player} stage={stage} palette={palette} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The animation with its camera gestures. It fills its parent. */
+export function PatternCanvas({ player, colors, insets }: PatternCanvasProps): ReactElement {
+  return (
+    <Surface
+      testID="pattern-canvas"
+      timeline={player.timeline}
+      colors={colors}
+      hasBackdrop
+      renderScene={(viewport, palette) => (
+        <InteractiveScene player={player} insets={insets} viewport={viewport} palette={palette} />
+      )}
+    />
+  );
+}

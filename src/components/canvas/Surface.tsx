@@ -1,0 +1,53 @@
+import { useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import type { Timeline } from '../../engine/motion/timelineTypes';
+import type { Size } from '../../engine/scene/camera';
+import { createPalette, getBackdropGradient } from '../../engine/scene/palette';
+import type { Palette, SceneColors } from '../../engine/scene/palette';
+import { styles } from './canvas.style';
+import { describeTimeline } from './describeTimeline';
+
+interface SurfaceProps {
+  testID: string;
+  timeline: Timeline;
+  colors: SceneColors;
+  hasBackdrop: boolean;
+  /** Called once the surface has a size. */
+  renderScene(viewport: Size, palette: Palette): ReactElement;
+}
+
+/** Fills its parent with the backdrop, measures it, and describes the pattern to screen readers. */
+export function Surface(props: SurfaceProps): ReactElement {
+  const { testID, timeline, colors, hasBackdrop, renderScene } = props;
+  const { bgColor, propColor, jugglerColor, floorColor } = colors;
+  const [viewport, setViewport] = useState<Size | null>(null);
+  const description = useMemo(() => describeTimeline(timeline), [timeline]);
+  const palette = useMemo(
+    () => createPalette({ bgColor, propColor, jugglerColor, floorColor }),
+    [bgColor, propColor, jugglerColor, floorColor],
+  );
+
+  const measureViewport = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // react-native-svg truncates an SVG's size to whole pixels.
+    const width = Math.floor(layout.width);
+    const height = Math.floor(layout.height);
+    if (width > 0 && height > 0 && (width !== viewport?.width || height !== viewport.height)) {
+      setViewport({ width, height });
+    }
+  };
+  const backdrop = { backgroundColor: bgColor, backgroundImage: getBackdropGradient(palette) };
+  return (
+    <View
+      testID={testID}
+      accessible
+      role="img"
+      aria-label={description}
+      style={[styles.surface, hasBackdrop && backdrop]}
+      onLayout={measureViewport}
+    >
+      {viewport && renderScene(viewport, palette)}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useMemo } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import type { Camera, Region, Size } from '../../engine/scene/camera';
+import { measureExtents } from '../../engine/scene/extents';
+import { createFraming, getDrawnRegion, getHomeCamera } from '../../engine/scene/framing';
+import type { Crop, Framing, Insets } from '../../engine/scene/framing';
+import { createProjection } from '../../engine/scene/projection';
+import type { Player } from './usePlayer';
+
+/** A pattern fitted to a viewport. */
+export interface Stage {
+  viewport: Size;
+  framing: Framing;
+  homeCamera: Camera;
+  /** The live camera, which gestures write on the UI thread. */
+  camera: SharedValue<Camera>;
+  /** The part of the viewport that the animated SVG covers. */
+  region: Region;
+}
+
+export function useStage(player: Player, viewport: Size, insets: Insets, crop: Crop): Stage {
+  const { timeline, store } = player;
+  const { top, right, bottom, left } = insets;
+  const isOwnView = useStore(store, state => state.viewAids.isOwnView);
+  const committedCamera = useStore(store, state => state.camera);
+  const isCameraMoving = useStore(store, state => state.isCameraMoving);
+
+  const extents = useMemo(() => measureExtents(timeline), [timeline]);
+  const homeCamera = useMemo(() => getHomeCamera(timeline, isOwnView), [timeline, isOwnView]);
+  const framing = useMemo(
+    () =>
+      createFraming(extents, {
+        viewport,
+        insets: { top, right, bottom, left },
+        crop,
+        camera: homeCamera,
+      }),
+    [extents, viewport, top, right, bottom, left, crop, homeCamera],
+  );
+
+  const restingCamera = committedCamera ?? homeCamera;
+  const camera = useSharedValue(restingCamera);
+  useEffect(() => {
+    if (committedCamera === null) {
+      camera.set(homeCamera);
+    }
+  }, [camera, committedCamera, homeCamera]);
+
+  const region = useMemo(
+    () =>
+      isCameraMoving
+        ? { left: 0, top: 0, ...viewport }
+        : getDrawnRegion(extents, createProjection(framing.lens, restingCamera), viewport),
+    [isCameraMoving, viewport, extents, framing, restingCamera],
+  );
+  return { viewport, framing, homeCamera, camera, region };
+}

@@ -1,0 +1,46 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import type { Camera } from '../engine/scene/camera';
+import { DEFAULT_VIEW_AIDS } from '../engine/scene/renderFrame';
+import type { ViewAids } from '../engine/scene/renderFrame';
+
+export interface PlayerState {
+  isPlaying: boolean;
+  /** A multiple of real time. */
+  speed: number;
+  viewAids: ViewAids;
+  /** Where the last gesture left the camera, or `null` for the pattern's home camera. */
+  camera: Camera | null;
+  /** True while a gesture or a reset changes the camera, when `camera` is out of date. */
+  isCameraMoving: boolean;
+
+  setIsPlaying(isPlaying: boolean): void;
+  setSpeed(speed: number): void;
+  setViewAid(name: keyof ViewAids, isEnabled: boolean): void;
+  startCameraMove(): void;
+  commitCamera(camera: Camera): void;
+}
+
+export type PlayerStore = StoreApi<PlayerState>;
+
+/** Each canvas has a store of its own, because screens stack and previews play too. */
+export function createPlayerStore(
+  initialState: Pick<PlayerState, 'isPlaying' | 'speed'>,
+): PlayerStore {
+  return createStore<PlayerState>()(setState => ({
+    ...initialState,
+    viewAids: DEFAULT_VIEW_AIDS,
+    camera: null,
+    isCameraMoving: false,
+
+    setIsPlaying: isPlaying => setState({ isPlaying }),
+    setSpeed: speed => setState({ speed }),
+    setViewAid: (name, isEnabled) =>
+      setState(({ viewAids, camera }) => ({
+        viewAids: { ...viewAids, [name]: isEnabled },
+        camera: name === 'isOwnView' ? null : camera,
+      })),
+    startCameraMove: () => setState({ isCameraMoving: true }),
+    commitCamera: camera => setState({ camera, isCameraMoving: false }),
+  }));
+}
