@@ -22,6 +22,7 @@ export const colors = {
   textSecondary: '#CDBBEB',
   textPlaceholder: '#A993D4',
   success: '#5BE3A6',
+  warning: '#FF9F5A',
   error: '#FF8C9C',
   errorSurface: 'rgba(255, 140, 156, 0.14)',
   info: '#7FE7FF',

@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
   thumbnailTile: { padding: 3, borderRadius: radii.small, backgroundColor: colors.field },
   texts: { flex: 1, gap: 2 },
   detailRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.tiny },
+  accessory: { paddingRight: spacing.small },
   siteswap: { flexShrink: 1 },
   details: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -19,6 +19,8 @@ interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'>
   note?: string;
   /** A third line, such as the difficulty. */
   footer?: ReactNode;
+  /** Non-interactive content at the right edge, inside the pressable area. */
+  accessory?: ReactNode;
   /** Controls at the right edge, outside the pressable area. */
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -28,6 +30,7 @@ export function TrickRow({
   trick,
   note,
   footer,
+  accessory,
   trailing,
   style,
   ...pressableProps
@@ -51,7 +54,7 @@ export function TrickRow({
           {isNamedByNotation ? (
             <SiteswapText siteswap={trick.siteswap} numberOfLines={1} />
           ) : (
-            <AppText variant="row" numberOfLines={1}>
+            <AppText variant="row" numberOfLines={2}>
               {trick.name}
             </AppText>
           )}
@@ -72,6 +75,7 @@ export function TrickRow({
           </View>
           {footer}
         </View>
+        {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
       </SpringPressable>
       {trailing}
     </Card>
