@@ -31,6 +31,8 @@ const LINE_PREFIX = /^[\s>*\u200b-\u200f]*$/;
 const QUOTE_PREFIX = /^[\s>]+/;
 const QUOTE_SUFFIX = /(?:\s>{1,4}){1,4}$/;
 const COORDINATES_LINE = /^(?:(?:hands|body) ?=|[tc]?\(-?\d)/i;
+/** The number of `Siteswap:` labels, each followed by another label, that fit in a name. */
+const MAX_LABELS_IN_NAME = 4;
 
 function listFields(text: string): Field[] {
   const matches = Array.from(text.matchAll(LABEL));
@@ -87,7 +89,7 @@ function findSiteswapIndex(text: string, fields: Field[]): number {
     analyzeSiteswap(listReadings(fields[index], fields[index + 1])[0]).isValid;
   return (
     indices.find(index => isAtLineStart(text, fields[index])) ??
-    lastOfRunIndices.find(isComplete) ??
+    lastOfRunIndices.slice(0, MAX_LABELS_IN_NAME + 1).find(isComplete) ??
     lastOfRunIndices[0]
   );
 }

@@ -1,0 +1,71 @@
+import { useLayoutEffect, useState } from 'react';
+import type { EditorParams } from '../../navigation/routes';
+import { clearDraft, replaceDraft, updateDraft, useDraftStore } from '../../store/draftStore';
+import { getStoredTrick } from '../../store/trickStore';
+import type { EditorDraft } from '../../types/storedData';
+import { showToast } from '../../utils/showToast';
+import { createDraft, hasDraftContent, isDraftEmpty } from './draftContent';
+
+interface OpenedTrick {
+  /** The trick that is waiting for permission to replace the draft. */
+  pendingDraft: EditorDraft | undefined;
+  acceptPendingDraft: () => void;
+  rejectPendingDraft: () => void;
+}
+
+/** Returns undefined when the trick to edit has been deleted. */
+function createOpenedDraft(params: NonNullable<EditorParams>): EditorDraft | undefined {
+  if ('copiedTrick' in params) {
+    return createDraft(params.copiedTrick);
+  }
+  const trick = getStoredTrick(params.editedTrickId);
+  return trick && createDraft(trick, trick.id);
+}
+
+function hasUnsavedWork(draft: EditorDraft): boolean {
+  const editedTrick = draft.editedTrickId && getStoredTrick(draft.editedTrickId);
+  return editedTrick ? !hasDraftContent(draft, editedTrick) : !isDraftEmpty(draft);
+}
+
+/** Loads the trick that `params` names into the draft, and asks first if that would lose work. */
+export function useOpenedTrick(params: EditorParams): OpenedTrick {
+  const [pendingDraft, setPendingDraft] = useState<EditorDraft>();
+
+  useLayoutEffect(() => {
+    if (!params) {
+      return;
+    }
+    const openedDraft = createOpenedDraft(params);
+    if (!openedDraft) {
+      showToast({ tone: 'info', message: 'That trick has been deleted.' });
+      return;
+    }
+    const { draft } = useDraftStore.getState();
+    const { editedTrickId } = openedDraft;
+    const isSameTrick = editedTrickId !== undefined && editedTrickId === draft.editedTrickId;
+    if (hasDraftContent(draft, openedDraft)) {
+      updateDraft({ editedTrickId });
+    } else if (!hasUnsavedWork(draft)) {
+      replaceDraft(openedDraft);
+    } else if (!isSameTrick) {
+      setPendingDraft(openedDraft);
+    }
+    return () => {
+      // A trick that was opened and left unchanged is not work in progress.
+      if (useDraftStore.getState().draft === openedDraft) {
+        clearDraft();
+      }
+    };
+  }, [params]);
+
+  return {
+    pendingDraft,
+    acceptPendingDraft: () => {
+      if (pendingDraft) {
+        replaceDraft(pendingDraft);
+      }
+      setPendingDraft(undefined);
+    },
+    rejectPendingDraft: () => setPendingDraft(undefined),
+  };
+}

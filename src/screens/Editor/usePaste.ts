@@ -1,0 +1,45 @@
+import { containsSharedText, parseSharedText } from '../../engine/sharing/parseSharedText';
+import { useServices } from '../../hooks/useServices';
+import { showToast } from '../../utils/showToast';
+import { applySharedTrick } from './draftContent';
+import { replaceDraftWithUndo } from './replaceDraftWithUndo';
+
+interface Paste {
+  pasteText: (text: string) => void;
+  pasteClipboard: () => Promise<void>;
+}
+
+/** Reads a trick into the draft. Unreadable text gets a message and changes nothing. */
+export function usePaste(): Paste {
+  const { clipboard, haptics } = useServices();
+
+  function showFailure(message: string): void {
+    haptics.playEvent('error');
+    showToast({ tone: 'error', message });
+  }
+
+  function pasteText(text: string): void {
+    const result = parseSharedText(text);
+    if (!result.isValid) {
+      showFailure(result.error.message);
+      return;
+    }
+    const { trick, warnings } = result;
+    // A bare siteswap says nothing about the hands, so the chosen preset stays.
+    const isBare =
+      trick.name === undefined && trick.handPreset === 'normal' && !containsSharedText(text);
+    replaceDraftWithUndo(
+      draft => (isBare ? { ...draft, siteswap: trick.siteswap } : applySharedTrick(draft, trick)),
+      ['Trick pasted.', ...warnings].join(' '),
+      warnings.length > 0 ? 'info' : 'success',
+    );
+  }
+
+  function pasteClipboard(): Promise<void> {
+    return clipboard
+      .readText()
+      .then(pasteText, () => showFailure('The clipboard could not be read. Paste into a field.'));
+  }
+
+  return { pasteText, pasteClipboard };
+}
