@@ -15,6 +15,7 @@ import { About } from './About';
 import { COLOR_OPTIONS, type ColorKey } from './colorOptions';
 import { ColorSetting } from './ColorSetting';
 import { styles } from './Settings.style';
+import { SettingsPreview } from './SettingsPreview';
 
 export function Settings(): ReactElement {
   const paddingBottom = useBottomPadding();
@@ -31,6 +32,7 @@ export function Settings(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Settings" />
+      <SettingsPreview />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom }]}
