@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Eye from 'lucide-react-native/icons/eye';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { IconButton } from '../../components/ui/IconButton/IconButton';
+import { Sheet } from '../../components/ui/Sheet/Sheet';
+import { colors } from '../../constants/theme';
+import type { AnimatedTrick } from '../../engine/analyzeTrick';
+import type { PlayerStore } from '../../store/playerStore';
+import type { Trick } from '../../store/trickLookup';
+import type { TrickReference } from '../../types/trick';
+import { formatCount } from '../../utils/formatCount';
+import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { GestureHint } from './GestureHint';
+import { TrickInfo } from './TrickInfo';
+import { ViewAidSwitches } from './ViewAidSwitches';
+
+interface CanvasOverlayProps {
+  reference: TrickReference;
+  trick: Trick;
+  animatedTrick: AnimatedTrick;
+  playerStore: PlayerStore;
+}
+
+/** The header, the View and Info buttons with their sheets, and the gesture hint. */
+export function CanvasOverlay({
+  reference,
+  trick,
+  animatedTrick,
+  playerStore,
+}: CanvasOverlayProps): ReactElement {
+  const navigation = useNavigation();
+  const [openSheet, setOpenSheet] = useState<'view' | 'info'>();
+  const { balls, period } = animatedTrick.pattern;
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          variant="overCanvas"
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.titlePlate}>
+          <AppText
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
+            {trick.name}
+          </AppText>
+          <AppText
+            variant="detail"
+            color={colors.textSecondary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >{`${formatCount(balls, 'prop')} · period ${period}`}</AppText>
+        </View>
+        <FavouriteButton reference={reference} trickName={trick.name} variant="overCanvas" />
+      </View>
+      <View style={styles.sideButtons}>
+        <IconButton
+          icon={Eye}
+          label="View"
+          variant="overCanvas"
+          style={styles.roundButton}
+          onPress={() => setOpenSheet('view')}
+        />
+        <IconButton
+          icon={Info}
+          label="Info"
+          variant="overCanvas"
+          style={styles.roundButton}
+          onPress={() => setOpenSheet('info')}
+        />
+      </View>
+      <GestureHint playerStore={playerStore} />
+      <Sheet isOpen={openSheet === 'view'} title="View" onClose={closeSheet}>
+        <ViewAidSwitches playerStore={playerStore} />
+      </Sheet>
+      <Sheet isOpen={openSheet === 'info'} title={trick.name} onClose={closeSheet}>
+        <TrickInfo trick={trick} animatedTrick={animatedTrick} />
+      </Sheet>
+    </>
+  );
+}

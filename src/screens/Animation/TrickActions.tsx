@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
+import { colors, sizes } from '../../constants/theme';
+import { formatSharedText } from '../../engine/sharing/formatSharedText';
+import { useServices } from '../../hooks/useServices';
+import { getList } from '../../store/listStore';
+import { saveTrickToList } from '../../store/trickActions';
+import type { Trick } from '../../store/trickLookup';
+import type { TrickReference } from '../../types/trick';
+import { showToast } from '../../utils/showToast';
+import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { useEditAction } from './useEditAction';
+
+interface ActionButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}
+
+function ActionButton({ icon: Icon, label, onPress }: ActionButtonProps): ReactElement {
+  return (
+    <SpringPressable pressedScale={0.92} style={styles.action} onPress={onPress}>
+      <Icon size={sizes.icon} color={colors.text} />
+      <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
+        {label}
+      </AppText>
+    </SpringPressable>
+  );
+}
+
+export function TrickActions({
+  reference,
+  trick,
+}: {
+  reference: TrickReference;
+  trick: Trick;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { sharer, haptics } = useServices();
+  const editAction = useEditAction(trick);
+  const [isChoosingList, setIsChoosingList] = useState(false);
+
+  function saveToList(listId: string): void {
+    saveTrickToList(reference, listId);
+    haptics.playEvent('save');
+    showToast({
+      tone: 'success',
+      message: `Saved to ${getList(listId)?.name}.`,
+      action: { label: 'Open', onPress: () => navigation.navigate('List', { listId }) },
+    });
+  }
+
+  async function shareTrick(): Promise<void> {
+    try {
+      await sharer.shareText(formatSharedText(trick));
+    } catch {
+      haptics.playEvent('error');
+      showToast({
+        tone: 'error',
+        message: 'The trick couldn’t be shared.',
+        action: { label: 'Retry', onPress: shareTrick },
+      });
+    }
+  }
+
+  return (
+    <View style={styles.actions}>
+      <ActionButton
+        icon={ListChecks}
+        label="Practice steps"
+        onPress={() => navigation.navigate('Practice', reference)}
+      />
+      <ActionButton icon={Pencil} label={editAction.label} onPress={editAction.openEditor} />
+      <ActionButton icon={ListPlus} label="Save to list" onPress={() => setIsChoosingList(true)} />
+      <ActionButton icon={Share2} label="Share" onPress={shareTrick} />
+      <SaveSheet
+        isVisible={isChoosingList}
+        currentListId={'listId' in trick ? trick.listId : undefined}
+        onSelectList={saveToList}
+        onClose={() => setIsChoosingList(false)}
+      />
+    </View>
+  );
+}

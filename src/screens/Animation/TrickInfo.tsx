@@ -1,0 +1,87 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { Card } from '../../components/ui/Card/Card';
+import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
+import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
+import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
+import { colors } from '../../constants/theme';
+import type { AnimatedTrick } from '../../engine/analyzeTrick';
+import { countStartingProps } from '../../engine/motion/countStartingProps';
+import type { ParsedPattern } from '../../engine/notation/types';
+import type { Trick } from '../../store/trickLookup';
+import { styles } from './TrickInfo.style';
+
+function HandCount({ label, propCount }: { label: string; propCount: number }): ReactElement {
+  return (
+    <Card accessible aria-label={`${label}: ${propCount}`} style={styles.handCard}>
+      <AppText variant="heading" color={colors.accent}>
+        {propCount}
+      </AppText>
+      <AppText variant="detail" color={colors.textSecondary} style={styles.grow}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+function StartingProps({ pattern }: { pattern: ParsedPattern }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionTitle title="Props at the start" />
+      {countStartingProps(pattern).map(({ L: leftCount, R: rightCount }, jugglerIndex) => (
+        <View key={jugglerIndex} style={styles.section}>
+          {pattern.jugglers > 1 && <AppText variant="label">Juggler {jugglerIndex + 1}</AppText>}
+          <View style={styles.row}>
+            <HandCount label="Left hand" propCount={leftCount} />
+            <HandCount label="Right hand" propCount={rightCount} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function TrickInfo({
+  trick,
+  animatedTrick,
+}: {
+  trick: Trick;
+  animatedTrick: AnimatedTrick;
+}): ReactElement {
+  const { playbackFactor } = animatedTrick.timeline;
+  return (
+    <View style={styles.content}>
+      <View style={styles.section}>
+        <SiteswapText siteswap={trick.siteswap} selectable />
+        {trick.source === 'bundled' && (
+          <AppText variant="detail" color={colors.textSecondary}>
+            Difficulty {trick.difficulty} of 10
+            {trick.aliases?.length ? ` · Also called ${trick.aliases.join(', ')}` : ''}
+          </AppText>
+        )}
+      </View>
+      {trick.description ? <AppText>{trick.description}</AppText> : null}
+      {trick.source === 'bundled' && (
+        <Card style={styles.row}>
+          <IconBubble icon={Lightbulb} color={colors.accent} />
+          <View style={styles.grow}>
+            <AppText variant="section" color={colors.accent}>
+              Tip
+            </AppText>
+            <AppText>{trick.tip}</AppText>
+          </View>
+        </Card>
+      )}
+      <StartingProps pattern={animatedTrick.pattern} />
+      {playbackFactor < 1 && (
+        <StatusMessage
+          tone="info"
+          message={`This pattern is too quick to follow, so 1.0× shows it at ${Math.round(playbackFactor * 100)}% of its real speed.`}
+        />
+      )}
+    </View>
+  );
+}
