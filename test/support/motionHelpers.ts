@@ -1,7 +1,7 @@
 import { buildTimeline } from '../../src/engine/motion/buildTimeline';
 import type { Vector3 } from '../../src/engine/motion/poseTypes';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
-import { scaleVector, subtractVectors } from '../../src/engine/motion/vector';
+import { addScaledVector, scaleVector, subtractVectors } from '../../src/engine/motion/vector';
 import type { ParsedPattern } from '../../src/engine/notation/types';
 import type { HandPreset, TrickPattern } from '../../src/types/trick';
 import { getPattern } from '../notation/notationHelpers';
@@ -34,14 +34,17 @@ export function buildCustomTimeline(siteswap: string, customHands: string): Time
   return buildTrick({ siteswap, handPreset: 'custom', customHands }).timeline;
 }
 
-/** Returns the one-sided finite-difference velocity just before or just after `timeSeconds`. */
+/** Returns the second-order finite-difference velocity just before or just after `timeSeconds`. */
 export function measureVelocity(
   sample: PositionSampler,
   timeSeconds: number,
   side: 'before' | 'after' = 'after',
 ): Vector3 {
   const step = side === 'after' ? DIFFERENCE_STEP_SECONDS : -DIFFERENCE_STEP_SECONDS;
-  return scaleVector(subtractVectors(sample(timeSeconds + step), sample(timeSeconds)), 1 / step);
+  const origin = sample(timeSeconds);
+  const oneStep = subtractVectors(sample(timeSeconds + step), origin);
+  const twoSteps = subtractVectors(sample(timeSeconds + 2 * step), origin);
+  return addScaledVector(scaleVector(oneStep, 2 / step), twoSteps, -0.5 / step);
 }
 
 /** Returns evenly spaced times that cover one loop. */

@@ -24,13 +24,11 @@ import { addScaledVector, getLength, scaleVector, subtractVectors } from './vect
 const SHRUG_PER_HAND_HEIGHT = 0.07;
 const MAX_SHRUG = 0.05;
 
-// The shoulder slides toward a hand that is near the limit of reach.
-const PROTRACTION_START_DISTANCE = 0.54;
-const PROTRACTION_FULL_DISTANCE = 0.68;
-const MAX_PROTRACTION = 0.07;
-
 /** The arm stretches rather than straightening further, because a locked elbow snaps. */
 const MAX_UNSTRETCHED_DISTANCE = ARM_REACH - 0.005;
+// The shoulder slides toward a distant hand, so that the arm's span approaches that limit smoothly.
+const PROTRACTION_START_DISTANCE = 0.55;
+const MAX_PROTRACTION = 0.1;
 /** A hand nearer to the shoulder than this shortens the arm, which cannot fold any further. */
 const MIN_UNSHORTENED_DISTANCE = 0.12;
 /** Keeps the transport finite for a hand that is exactly on or behind its shoulder. */
@@ -60,9 +58,9 @@ function getShoulder(hand: Vector3, sideSign: number, tilt: number): Vector3 {
   if (distance <= PROTRACTION_START_DISTANCE) {
     return shoulder;
   }
-  const protraction =
-    MAX_PROTRACTION *
-    getSmoothstep(distance, PROTRACTION_START_DISTANCE, PROTRACTION_FULL_DISTANCE);
+  const excess = distance - PROTRACTION_START_DISTANCE;
+  const spannedExcess = saturateNumber(excess, MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE);
+  const protraction = Math.min(excess - spannedExcess, MAX_PROTRACTION);
   return addScaledVector(shoulder, toHand, protraction / distance);
 }
 
