@@ -3,6 +3,7 @@
 
 import { FOREARM_LENGTH, PROP_RADIUS, UPPER_ARM_LENGTH } from '../../src/engine/motion/dimensions';
 import type { Vector3 } from '../../src/engine/motion/poseTypes';
+import { sampleFlightPosition } from '../../src/engine/motion/sampleFlight';
 import {
   sampleHandPosition,
   samplePose,
@@ -79,10 +80,12 @@ function findFlyingProp(
   propSamplers: PositionSampler[],
   flight: Flight,
 ): PositionSampler | undefined {
-  return propSamplers.find(
-    sample =>
-      getDistance(sample(flight.throwTime), flight.arcs[0].startPosition) < POSITION_TOLERANCE &&
-      areVelocitiesEqual(measureVelocity(sample, flight.throwTime), flight.arcs[0].startVelocity),
+  return propSamplers.find(sample =>
+    [0, flight.duration / 3].every(
+      elapsed =>
+        getDistance(sample(flight.throwTime + elapsed), sampleFlightPosition(flight, elapsed)) <
+        POSITION_TOLERANCE,
+    ),
   );
 }
 

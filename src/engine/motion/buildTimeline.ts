@@ -10,7 +10,7 @@ import { createOrbits } from './createOrbits';
 import { createPosture } from './createPosture';
 import { traceHolds, type HandHolds } from './heldPhases';
 import { planHands } from './planHands';
-import type { BuiltInPreset } from './presetWaypoints';
+import type { BuiltInPreset } from './presetPositions';
 import { createByHand, createSchedule, getLoopBeatCount, type Toss } from './schedule';
 import { placeTosses } from './slots';
 import { getPlaybackFactor } from './tempo';
@@ -75,7 +75,7 @@ function buildFromCoordinates(
       const plan = handPlans[hand];
       const knots = createHandKnots(plan, flights, endpoints, beatsPerSecond, loopDuration);
       handHolds.push(traceHolds(plan, knots, beatsPerSecond, loopDuration));
-      return createHandPath(plan, knots, beatsPerSecond, loopDuration);
+      return createHandPath(hand, knots, beatsPerSecond, loopDuration);
     });
     const posture = createPosture(handPaths, loopBeatCount, beatsPerSecond);
     return { body: handPlans.R.body, handPaths, posture };

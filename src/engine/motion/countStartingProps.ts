@@ -1,5 +1,5 @@
 import type { Hand, ParsedPattern } from '../notation/types';
-import { getBeatThrows, getHandPeriod } from './schedule';
+import { countPendingArrivals, getBeatThrows, getHandPeriod } from './schedule';
 
 /**
  * Returns, for each juggler, the props that each hand holds when the pattern is started on beat 0:
@@ -10,7 +10,7 @@ export function countStartingProps(pattern: ParsedPattern): Record<Hand, number>
   const handPeriod = getHandPeriod(pattern);
   for (let beat = 0; beat < handPeriod; beat++) {
     for (const { height, toJuggler, toHand } of getBeatThrows(pattern, beat)) {
-      counts[toJuggler][toHand] += Math.floor((beat + height) / handPeriod);
+      counts[toJuggler][toHand] += countPendingArrivals(beat, height, handPeriod);
     }
   }
   return counts;

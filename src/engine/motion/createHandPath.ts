@@ -1,3 +1,4 @@
+import type { Hand } from '../notation/types';
 import { getSideSign } from './bodySpace';
 import { createSegment, estimateKnotVelocity, getPeriodicPoint, type Knot } from './createSpline';
 import {
@@ -15,7 +16,7 @@ import type { TossEndpoints } from './slots';
 import { sampleSegment } from './spline';
 import type { Flight, Spline, SplineSegment } from './timelineTypes';
 import { getDistance, getMeanVector } from './vector';
-import type { HandEvent } from './waypoints';
+import type { Waypoint } from './waypoints';
 
 /** The furthest that a clamped hand follows through after an event, or winds up before one. */
 const MAX_HANDLE_LENGTH = 0.08;
@@ -26,9 +27,8 @@ const MAX_EXCURSION_IN_HANDLES = 1 + 2 * ARCH_FRACTION;
 const MIN_CARRY_DEPTH = TORSO_HALF_DEPTH + PROP_RADIUS;
 const CARRY_TEST_FRACTIONS = [0.25, 0.5, 0.75];
 
-export interface HandKnot extends Knot {
-  event: HandEvent | null;
-  /** The velocity in body space of each of the event's tosses. */
+export interface HandKnot extends Knot, Omit<Waypoint, 'beat'> {
+  /** The velocity in body space of the prop in each of the event's slots. */
   propVelocities: Vector3[];
 }
 
@@ -41,7 +41,7 @@ export function createHandKnots(
   loopDuration: number,
 ): HandKnot[] {
   const points = waypoints.map(({ beat, position }) => ({ time: beat / beatsPerSecond, position }));
-  return waypoints.map(({ beat, position, event }, index) => {
+  return waypoints.map(({ beat, position, event, maxRise, maxDip }, index) => {
     const { time } = points[index];
     if (event === null) {
       const velocity = estimateKnotVelocity(
@@ -49,9 +49,9 @@ export function createHandKnots(
         points[index],
         getPeriodicPoint(points, index + 1, loopDuration),
       );
-      return { time, position, velocity, event, propVelocities: [] };
+      return { time, position, velocity, event, maxRise, maxDip, propVelocities: [] };
     }
-    const propVelocities = event.tosses.map(toss => {
+    const propVelocities = event.slots.map(({ toss }) => {
       const flight = flights[toss.index];
       const velocity =
         event.kind === 'throw' ? flight.arcs[0].startVelocity : getCatchVelocity(flight);
@@ -63,31 +63,51 @@ export function createHandKnots(
         velocity,
       );
     });
-    return { time, position, velocity: getMeanVector(propVelocities), event, propVelocities };
+    return {
+      time,
+      position,
+      velocity: getMeanVector(propVelocities),
+      event,
+      maxRise,
+      maxDip,
+      propVelocities,
+    };
   });
 }
 
-/** True when the carry is within reach, in front of the torso and above the floor. */
-function isCarryFeasible(carry: SplineSegment, { hand, minHeight }: HandPlan): boolean {
+/** Returns how far the hand may move from `knot` in the vertical direction of `handleHeight`. */
+function getVerticalRoom({ maxRise, maxDip }: HandKnot, handleHeight: number): number {
+  return handleHeight > 0 ? maxRise : maxDip;
+}
+
+/** True when the carry has vertical room, is within reach and stays in front of the torso. */
+function isCarryFeasible(
+  carry: SplineSegment,
+  start: HandKnot,
+  end: HandKnot,
+  hand: Hand,
+): boolean {
+  const { startTime, duration, startHandle, endHandle } = carry;
   const shoulder = { x: getSideSign(hand) * SHOULDER_HALF_WIDTH, y: 0, z: SHOULDER_HEIGHT };
   return (
-    Math.min(carry.startControl.z, carry.endControl.z) >= minHeight &&
+    Math.abs(startHandle.z) <= getVerticalRoom(start, startHandle.z) &&
+    Math.abs(endHandle.z) <= getVerticalRoom(end, endHandle.z) &&
     CARRY_TEST_FRACTIONS.every(fraction => {
-      const position = sampleSegment(carry, carry.startTime + fraction * carry.duration);
+      const position = sampleSegment(carry, startTime + fraction * duration);
       return position.y >= MIN_CARRY_DEPTH && getDistance(position, shoulder) <= ARM_REACH;
     })
   );
 }
 
-function getMaxHandleLength({ position, event }: HandKnot, minHeight: number): number {
-  const floorLimit = (position.z - minHeight) / MAX_EXCURSION_IN_HANDLES;
-  return event === null ? floorLimit : Math.min(floorLimit, MAX_HANDLE_LENGTH);
+function getMaxHandleLength(knot: HandKnot, handleHeight: number): number {
+  const roomLimit = getVerticalRoom(knot, handleHeight) / MAX_EXCURSION_IN_HANDLES;
+  return knot.event === null ? roomLimit : Math.min(roomLimit, MAX_HANDLE_LENGTH);
 }
 
 function createHandSegment(
   start: HandKnot,
   end: HandKnot,
-  plan: HandPlan,
+  hand: Hand,
   beatDuration: number,
 ): SplineSegment {
   const isCarry =
@@ -96,15 +116,15 @@ function createHandSegment(
     end.time - start.time < beatDuration;
   if (isCarry) {
     const carry = createSegment(start, end);
-    if (isCarryFeasible(carry, plan)) {
+    if (isCarryFeasible(carry, start, end, hand)) {
       return carry;
     }
   }
   const segment = createSegment(
     start,
     end,
-    getMaxHandleLength(start, plan.minHeight),
-    getMaxHandleLength(end, plan.minHeight),
+    getMaxHandleLength(start, start.velocity.z),
+    getMaxHandleLength(end, -end.velocity.z),
   );
   if (start.event !== null && end.event !== null) {
     segment.archHeight = ARCH_FRACTION * (segment.startHandle.z + segment.endHandle.z);
@@ -114,14 +134,14 @@ function createHandSegment(
 
 /** Joins `knots` into a closed path: a single cubic for each carry, and clamped splines elsewhere. */
 export function createHandPath(
-  plan: HandPlan,
+  hand: Hand,
   knots: HandKnot[],
   beatsPerSecond: number,
   loopDuration: number,
 ): Spline {
   const closingKnot = { ...knots[0], time: knots[0].time + loopDuration };
   const segments = knots.map((knot, index) =>
-    createHandSegment(knot, knots[index + 1] ?? closingKnot, plan, 1 / beatsPerSecond),
+    createHandSegment(knot, knots[index + 1] ?? closingKnot, hand, 1 / beatsPerSecond),
   );
   return { period: loopDuration, segments };
 }

@@ -13,15 +13,15 @@ import { addScaledVector, addVectors, scaleVector } from './vector';
 import { REST_DEPTH } from './waypoints';
 
 // Radians of twist per metre.
-const TWIST_PER_SIDEWAYS_OFFSET = 0.35;
-const TWIST_PER_CROSSING = 0.8;
+const TWIST_PER_SIDEWAYS_OFFSET = 0.55;
+const TWIST_PER_CROSSING = 1.1;
 const TWIST_PER_DEPTH_DIFFERENCE = 0.5;
 const MAX_TWIST = 0.55;
 /** A hand nearer to the centre line than this pulls its shoulder after it. */
 const CROSSING_START_OUTWARD = 0.05;
 
 // Metres of lean per metre.
-const LEAN_PER_SIDEWAYS_OFFSET = 0.18;
+const LEAN_PER_SIDEWAYS_OFFSET = 0.22;
 const LEAN_PER_DEPTH = 0.2;
 const LEAN_PER_HEIGHT = -0.08;
 const MAX_LEAN = 0.1;

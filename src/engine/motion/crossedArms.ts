@@ -1,6 +1,6 @@
 // Forearms slope down from the elbows, so where two of them cross, the one whose hand is further
 // forward is on top. Each stretch of crossed arms therefore moves the upper hand forward and the
-// lower hand back. Only depths change: the written x and z are kept.
+// lower hand back, and limits how far each swings toward the other. The written x and z are kept.
 
 import type { Hand } from '../notation/types';
 import type { Vector3 } from './poseTypes';
@@ -20,6 +20,9 @@ const MIN_DECISIVE_HEIGHT_DIFFERENCE = 0.02;
 /** Hands that are written this far apart in depth, or in height, need no separation. */
 const SEPARATED_DEPTH_DIFFERENCE = UPPER_HAND_DEPTH_SHIFT - LOWER_HAND_DEPTH_SHIFT;
 const SEPARATED_HEIGHT_DIFFERENCE = 0.4;
+/** The height difference that a scoop or a follow-through must leave between crossed hands. */
+const FOREARM_CLEARANCE = 0.16;
+const MIN_VERTICAL_ROOM = 0.04;
 
 interface CrossingSample {
   hand: Hand;
@@ -80,7 +83,17 @@ function getSeparationWeight({ gap, waypoint }: CrossingSample): number {
   );
 }
 
-/** Changes the depths of `waypoints` in place, so that crossed arms pass one over the other. */
+function separateSample(sample: CrossingSample, isUpper: boolean): void {
+  const { waypoint, gap } = sample;
+  const weight = getSeparationWeight(sample);
+  const { x, y, z } = waypoint.position;
+  const shift = isUpper ? UPPER_HAND_DEPTH_SHIFT : LOWER_HAND_DEPTH_SHIFT;
+  waypoint.position = { x, y: y + shift * weight, z };
+  const room = Math.max(MIN_VERTICAL_ROOM, Math.abs(gap.z) - FOREARM_CLEARANCE) / weight;
+  waypoint[isUpper ? 'maxDip' : 'maxRise'] = room;
+}
+
+/** Changes `waypoints` in place, so that crossed arms pass one over the other. */
 export function separateCrossedArms(
   waypoints: Record<Hand, Waypoint[]>,
   loopBeatCount: number,
@@ -99,9 +112,7 @@ export function separateCrossedArms(
   for (const crossing of findCrossings(samples)) {
     const upperHand = chooseUpperHand(crossing);
     for (const sample of crossing) {
-      const shift = sample.hand === upperHand ? UPPER_HAND_DEPTH_SHIFT : LOWER_HAND_DEPTH_SHIFT;
-      const { x, y, z } = sample.waypoint.position;
-      sample.waypoint.position = { x, y: y + shift * getSeparationWeight(sample), z };
+      separateSample(sample, sample.hand === upperHand);
     }
   }
 }

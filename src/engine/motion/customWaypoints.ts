@@ -1,24 +1,25 @@
 import type { HandEntry, HandPoint } from '../notation/coordinateTypes';
+import type { Hand } from '../notation/types';
 import { getSideSign } from './bodySpace';
 import { DWELL_BEATS, HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from './dimensions';
-import type { HandSchedule } from './schedule';
+import type { Vector3 } from './poseTypes';
+import type { HandSchedule, Turn } from './schedule';
 import {
-  getCatchBeat,
-  getCatchEvent,
+  createEventWaypoint,
+  createWaypoint,
   getMirrorDepthOffset,
   getRestPosition,
-  getThrowEvent,
   REST_DEPTH,
-  type HandEvent,
+  type EventKind,
   type Waypoint,
 } from './waypoints';
 
-function getMeanDepthOffset(event: HandEvent | null): number {
-  if (event === null) {
-    return 0;
-  }
-  const offsetSum = event.tosses.reduce((sum, toss) => sum + getMirrorDepthOffset(toss), 0);
-  return offsetSum / event.tosses.length;
+function toHandPosition(point: HandPoint, hand: Hand): Vector3 {
+  return {
+    x: getSideSign(hand) * point.x * METRES_PER_CENTIMETRE,
+    y: REST_DEPTH + point.y * METRES_PER_CENTIMETRE,
+    z: HAND_REST_HEIGHT + point.z * METRES_PER_CENTIMETRE,
+  };
 }
 
 /**
@@ -31,36 +32,44 @@ export function createCustomWaypoints(
   loopBeatCount: number,
 ): Waypoint[] {
   if (turns.length === 0) {
-    return [{ beat: 0, position: getRestPosition(hand), event: null }];
+    return [createWaypoint(0, getRestPosition(hand))];
   }
 
   const waypoints: Waypoint[] = [];
-  function addPoint(beat: number, point: HandPoint | null, event: HandEvent | null): void {
-    if (point !== null) {
-      const position = {
-        x: getSideSign(hand) * point.x * METRES_PER_CENTIMETRE,
-        y: REST_DEPTH + point.y * METRES_PER_CENTIMETRE + getMeanDepthOffset(event),
-        z: HAND_REST_HEIGHT + point.z * METRES_PER_CENTIMETRE,
-      };
-      waypoints.push({ beat, position, event });
+  function addPoint(
+    point: HandPoint | null,
+    beat: number,
+    event?: { turn: Turn; kind: EventKind },
+  ): void {
+    if (point === null) {
+      return;
     }
+    const position = toHandPosition(point, hand);
+    const eventWaypoint =
+      event &&
+      createEventWaypoint(event.turn, event.kind, beat, toss => ({
+        x: position.x,
+        y: position.y + getMirrorDepthOffset(toss),
+        z: position.z,
+      }));
+    waypoints.push(eventWaypoint ?? createWaypoint(beat, position));
   }
 
   turns.forEach((turn, turnIndex) => {
     const isLastTurn = turnIndex === turns.length - 1;
     const nextTurn = turns[isLastTurn ? 0 : turnIndex + 1];
-    const catchBeat = getCatchBeat(nextTurn.beat) + (isLastTurn ? loopBeatCount : 0);
+    const catchBeat = nextTurn.beat - DWELL_BEATS + (isLastTurn ? loopBeatCount : 0);
     const entryIndex = turn.beat + (turn.isSynchronous && hand === 'R' ? 1 : 0);
     const { points, catchIndex } = entries[entryIndex % entries.length];
 
-    addPoint(turn.beat, points[0], getThrowEvent(turn));
+    addPoint(points[0], turn.beat, { turn, kind: 'throw' });
     for (let index = 1; index < catchIndex; index++) {
-      addPoint(turn.beat + ((catchBeat - turn.beat) * index) / catchIndex, points[index], null);
+      addPoint(points[index], turn.beat + ((catchBeat - turn.beat) * index) / catchIndex);
     }
-    addPoint(catchBeat, points[catchIndex], getCatchEvent(nextTurn));
+    addPoint(points[catchIndex], catchBeat, { turn: nextTurn, kind: 'catch' });
     for (let index = catchIndex + 1; index < points.length; index++) {
       const carryFraction = (index - catchIndex) / (points.length - catchIndex);
-      addPoint(catchBeat + DWELL_BEATS * carryFraction, points[index], null);
+      addPoint(points[index], catchBeat + DWELL_BEATS * carryFraction);
     }
   });
   return waypoints;

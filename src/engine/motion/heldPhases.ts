@@ -5,7 +5,7 @@ import type { HandKnot } from './createHandPath';
 import { createSegment, type Knot } from './createSpline';
 import { DWELL_BEATS } from './dimensions';
 import type { HandSchedule } from './schedule';
-import { getEventCentreLevel, getSlotOffset } from './slots';
+import { getEventSlotOffset, getSlotOffset } from './slots';
 import type { HeldPhase } from './timelineTypes';
 import { getLength, subtractVectors, ZERO_VECTOR } from './vector';
 import type { HandEvent } from './waypoints';
@@ -48,14 +48,14 @@ function createOffsetKnot(
   const slotIndex = level - knot.event.retainedCount;
   return {
     time,
-    position: getSlotOffset(context.schedule.hand, level, getEventCentreLevel(knot.event)),
+    position: getEventSlotOffset(knot.event, context.schedule.hand, level),
     velocity:
       slotIndex < 0 ? ZERO_VECTOR : subtractVectors(knot.propVelocities[slotIndex], knot.velocity),
   };
 }
 
 function isAtHand({ position, velocity }: Knot): boolean {
-  return position.x === 0 && getLength(velocity) === 0;
+  return getLength(position) === 0 && getLength(velocity) === 0;
 }
 
 function createHeldPhase(start: Knot, end: Knot, { jugglerIndex, hand }: HandSchedule): HeldPhase {
@@ -81,8 +81,8 @@ function traceLevel(
   }
 
   for (let index = startIndex + 1; index <= startIndex + eventKnots.length; index++) {
-    const { kind, tosses, retainedCount } = knot.event;
-    const propCount = retainedCount + (kind === 'catch' ? tosses.length : 0);
+    const { kind, slots, retainedCount } = knot.event;
+    const propCount = retainedCount + (kind === 'catch' ? slots.length : 0);
     knot = eventKnots[index % eventKnots.length];
     const time = knot.time - startTime + (index < eventKnots.length ? 0 : loopDuration);
     if (time - offsetKnot.time > MAX_BEATS_WITHOUT_SETTLING * beatDuration) {
@@ -126,10 +126,10 @@ export function traceHolds(
   eventKnots.forEach(({ event }, eventIndex) => {
     permanentCount = Math.min(permanentCount, event.retainedCount);
     if (event.kind === 'catch') {
-      event.tosses.forEach((toss, slotIndex) => {
+      event.slots.forEach(({ toss }, slotIndex) => {
         const level = event.retainedCount + slotIndex;
         const { phases, endEvent, duration } = traceLevel(eventIndex, level, context);
-        const thrownFlightIndex = endEvent.tosses[level - endEvent.retainedCount].index;
+        const thrownFlightIndex = endEvent.slots[level - endEvent.retainedCount].toss.index;
         holds.push({ caughtFlightIndex: toss.index, thrownFlightIndex, duration, phases });
       });
     }

@@ -4,7 +4,8 @@ import { getHighestFloorLevel } from './createBodyTrack';
 import { separateCrossedArms } from './crossedArms';
 import { createCustomWaypoints } from './customWaypoints';
 import { PROP_RADIUS } from './dimensions';
-import { createPresetWaypoints, type BuiltInPreset } from './presetWaypoints';
+import type { BuiltInPreset } from './presetPositions';
+import { createPresetWaypoints } from './presetWaypoints';
 import { createByHand, type HandSchedule } from './schedule';
 import type { BodyTrack } from './timelineTypes';
 import type { Waypoint } from './waypoints';
@@ -18,8 +19,6 @@ const MIN_DIP = 0.015;
 export interface HandPlan extends HandSchedule {
   body: BodyTrack;
   waypoints: Waypoint[];
-  /** The lowest z in body space that the hand may reach. */
-  minHeight: number;
 }
 
 /** Returns the plans of one juggler's hands, from a preset or from that juggler's custom entries. */
@@ -35,7 +34,7 @@ export function planHands(
       ? createPresetWaypoints(schedules[hand], handSource, loopBeatCount)
       : createCustomWaypoints(schedules[hand], handSource, loopBeatCount),
   );
-  if (!isPreset) {
+  if (!isPreset || handSource === 'windmill') {
     separateCrossedArms(waypoints, loopBeatCount);
   }
 
@@ -45,8 +44,9 @@ export function planHands(
       if (waypoint.position.z < minHeight + MIN_DIP) {
         waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
       }
+      waypoint.maxDip = Math.min(waypoint.maxDip, waypoint.position.z - minHeight);
     }
     const { jugglerIndex, turns } = schedules[hand];
-    return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand], minHeight };
+    return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand] };
   });
 }

@@ -16,6 +16,8 @@ export interface Toss {
   toHand: Hand;
   /** True when the thrower's other hand has a turn on the same beat. */
   isSynchronous: boolean;
+  /** True for a pass whose mirror image the partner throws back on the same beat. */
+  hasOncomingPass: boolean;
   bounces: number;
   bounceKind: Throw['bounceKind'];
 }
@@ -80,9 +82,19 @@ export function createByHand<Value>(createValue: (hand: Hand) => Value): Record<
   return { R: createValue('R'), L: createValue('L') };
 }
 
-/** Returns how many repetitions of a hold from `beat` are under way just before beat 0's catches. */
-function countHoldsAtStart(beat: number, height: number, loopBeatCount: number): number {
-  return Math.floor((beat + height) / loopBeatCount);
+function isOncoming(pass: Throw, other: Throw): boolean {
+  return (
+    other.fromJuggler === pass.toJuggler &&
+    other.toJuggler === pass.fromJuggler &&
+    other.fromHand !== pass.fromHand &&
+    other.toHand !== pass.toHand &&
+    other.height === pass.height
+  );
+}
+
+/** Returns how many earlier repetitions of a throw on `beat` arrive on beat 0 or later. */
+export function countPendingArrivals(beat: number, height: number, period: number): number {
+  return Math.floor((beat + height) / period);
 }
 
 /** Lists each hand's turns over one loop, with the tosses that arrive and leave at each. */
@@ -109,7 +121,7 @@ export function createSchedule(pattern: ParsedPattern, loopBeatCount: number): S
       };
       source.turnByBeat.set(beat, turn);
       if (written.isHeld) {
-        source.startHoldCount += countHoldsAtStart(beat, height, loopBeatCount);
+        source.startHoldCount += countPendingArrivals(beat, height, loopBeatCount);
       } else if (height > 0) {
         const toss: Toss = {
           index: tosses.length,
@@ -120,6 +132,8 @@ export function createSchedule(pattern: ParsedPattern, loopBeatCount: number): S
           toJuggler,
           toHand,
           isSynchronous,
+          hasOncomingPass:
+            fromJuggler !== toJuggler && throws.some(other => isOncoming(written, other)),
           bounces,
           bounceKind,
         };

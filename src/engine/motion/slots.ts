@@ -8,14 +8,13 @@ import { DWELL_BEATS } from './dimensions';
 import type { HandPlan } from './planHands';
 import type { BodyPlacement, Vector3 } from './poseTypes';
 import { sampleBodyTrack } from './sampleBody';
-import type { Toss } from './schedule';
 import { addVectors, subtractVectors } from './vector';
-import type { HandEvent } from './waypoints';
+import type { EventKind, HandEvent, Slot } from './waypoints';
 
 const SLOT_SPACING = 0.08;
 
 /** The world positions of a toss's prop at its throw and at its catch. */
-export type TossEndpoints = Record<HandEvent['kind'], Vector3>;
+export type TossEndpoints = Record<EventKind, Vector3>;
 
 /** Returns the offset from the hand of the prop at `level` when the hand is at `centreLevel`. */
 export function getSlotOffset(hand: Hand, level: number, centreLevel: number): Vector3 {
@@ -23,8 +22,14 @@ export function getSlotOffset(hand: Hand, level: number, centreLevel: number): V
 }
 
 /** At an event, the hand is at the mean position of the props that it throws or catches. */
-export function getEventCentreLevel({ tosses, retainedCount }: HandEvent): number {
-  return retainedCount + (tosses.length - 1) / 2;
+export function getEventSlotOffset(
+  { slots, retainedCount }: HandEvent,
+  hand: Hand,
+  level: number,
+): Vector3 {
+  const offset = getSlotOffset(hand, level, retainedCount + (slots.length - 1) / 2);
+  offset.y = level < retainedCount ? 0 : slots[level - retainedCount].depthOffset;
+  return offset;
 }
 
 interface PlacedEvent {
@@ -34,40 +39,39 @@ interface PlacedEvent {
   handPosition: Vector3;
 }
 
-/** Sorts the event's tosses from the outer slot to the inner, and moves each endpoint to its slot. */
+/** Sorts the event's slots from outer to inner, and moves each endpoint to its slot. */
 function assignSlots(placedEvent: PlacedEvent, endpoints: TossEndpoints[]): void {
   const { event, hand, placement, handPosition } = placedEvent;
   const otherKind = event.kind === 'throw' ? 'catch' : 'throw';
-  function getOutwardSpeed({ index, height }: Toss): number {
+  function getOutwardSpeed({ toss: { index, height } }: Slot): number {
     const travel = subtractVectors(endpoints[index][otherKind], endpoints[index][event.kind]);
     return (getSideSign(hand) * rotateVector(travel, -placement.angle).x) / (height - DWELL_BEATS);
   }
-  event.tosses.sort((first, second) => getOutwardSpeed(second) - getOutwardSpeed(first));
+  event.slots.sort((first, second) => getOutwardSpeed(second) - getOutwardSpeed(first));
 
-  const centreLevel = getEventCentreLevel(event);
-  event.tosses.forEach((toss, slotIndex) => {
-    const offset = getSlotOffset(hand, event.retainedCount + slotIndex, centreLevel);
+  event.slots.forEach(({ toss }, slotIndex) => {
+    const offset = getEventSlotOffset(event, hand, event.retainedCount + slotIndex);
     endpoints[toss.index][event.kind] = toWorldSpace(placement, addVectors(handPosition, offset));
   });
 }
 
 /**
- * Returns the endpoints of each toss by its index. The tosses of each multiplex event are sorted in
+ * Returns the endpoints of each toss by its index. The slots of each multiplex event are sorted in
  * place by direction of travel, so that their flights diverge instead of crossing.
  */
 export function placeTosses(plans: HandPlan[]): TossEndpoints[] {
   const endpoints: TossEndpoints[] = [];
-  const multiplexEvents: Record<HandEvent['kind'], PlacedEvent[]> = { throw: [], catch: [] };
+  const multiplexEvents: Record<EventKind, PlacedEvent[]> = { throw: [], catch: [] };
   for (const { hand, body, waypoints } of plans) {
     for (const { beat, position, event } of waypoints) {
       if (event !== null) {
         const placement = sampleBodyTrack(body, beat);
         const worldPosition = toWorldSpace(placement, position);
-        for (const { index } of event.tosses) {
-          endpoints[index] ??= { throw: worldPosition, catch: worldPosition };
-          endpoints[index][event.kind] = worldPosition;
+        for (const { toss } of event.slots) {
+          endpoints[toss.index] ??= { throw: worldPosition, catch: worldPosition };
+          endpoints[toss.index][event.kind] = worldPosition;
         }
-        if (event.tosses.length > 1) {
+        if (event.slots.length > 1) {
           multiplexEvents[event.kind].push({ event, hand, placement, handPosition: position });
         }
       }

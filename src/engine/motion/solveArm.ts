@@ -35,12 +35,12 @@ const MIN_UNSHORTENED_DISTANCE = 0.12;
 const EPSILON = 1e-9;
 
 // The swivel is the elbow's angle outward from straight down, in radians.
-const REST_SWIVEL = 0.5;
-const CROSSING_SWIVEL = 0.75;
+const REST_SWIVEL = 0.32;
+const CROSSING_SWIVEL = 0.95;
 const CROSSING_START_OUTWARD = 0.14;
 const CROSSING_FULL_OUTWARD = -0.2;
 
-const ELBOW_RADIUS = 0.03;
+const ELBOW_RADIUS = 0.02;
 
 export interface Arm {
   shoulder: Vector3;
@@ -59,7 +59,10 @@ function getShoulder(hand: Vector3, sideSign: number, tilt: number): Vector3 {
     return shoulder;
   }
   const excess = distance - PROTRACTION_START_DISTANCE;
-  const spannedExcess = saturateNumber(excess, MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE);
+  const spannedExcess = saturateNumber(
+    excess,
+    MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE,
+  );
   const protraction = Math.min(excess - spannedExcess, MAX_PROTRACTION);
   return addScaledVector(shoulder, toHand, protraction / distance);
 }

@@ -7,14 +7,17 @@ const SEED = 97531;
 describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
   const siteswapArbitrary = createSiteswapArbitrary(family);
 
-  test.each(['normal', 'reverse', 'windmill'] as const)('keep the invariants with %s hands', handPreset => {
-    fc.assert(
-      fc.property(siteswapArbitrary, siteswap => {
-        expect(findMotionViolations({ siteswap, handPreset })).toEqual([]);
-      }),
-      { seed: SEED, numRuns: 40 },
-    );
-  });
+  test.each(['normal', 'reverse', 'windmill'] as const)(
+    'keep the invariants with %s hands',
+    handPreset => {
+      fc.assert(
+        fc.property(siteswapArbitrary, siteswap => {
+          expect(findMotionViolations({ siteswap, handPreset })).toEqual([]);
+        }),
+        { seed: SEED, numRuns: 40 },
+      );
+    },
+  );
 
   test('keep the invariants with random hands and bodies', () => {
     fc.assert(

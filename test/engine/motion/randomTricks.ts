@@ -8,7 +8,12 @@ export interface Family {
 }
 
 const BOUNCES = ['', 'B', 'BF', 'BHL', 'BHF', 'BB', 'BBF', 'BBHL', 'BBBHF'];
-const VANILLA: Family = { rhythm: 'async', maxJugglerCount: 1, maxPropsPerTurn: 1, modifiers: [''] };
+const VANILLA: Family = {
+  rhythm: 'async',
+  maxJugglerCount: 1,
+  maxPropsPerTurn: 1,
+  modifiers: [''],
+};
 
 export const FAMILIES: Record<string, Family> = {
   vanilla: VANILLA,
@@ -36,11 +41,17 @@ interface Turn {
 type DrawInteger = (min: number, max: number) => number;
 
 /** Each step is one async turn or the two turns of a pair. */
-function createSteps(family: Family, jugglerIndex: number, period: number, draw: DrawInteger): Turn[][] {
+function createSteps(
+  family: Family,
+  jugglerIndex: number,
+  period: number,
+  draw: DrawInteger,
+): Turn[][] {
   const steps: Turn[][] = [];
   for (let beat = 0; beat < period; beat++) {
     const isPair =
-      beat % 2 === 0 && (family.rhythm === 'sync' || (family.rhythm === 'mixed' && draw(0, 1) === 1));
+      beat % 2 === 0 &&
+      (family.rhythm === 'sync' || (family.rhythm === 'mixed' && draw(0, 1) === 1));
     const hands = isPair ? [false, true] : [beat % 2 === 0];
     steps.push(hands.map(isRightHand => ({ beat, jugglerIndex, isRightHand, throwTexts: [] })));
     beat += isPair ? 1 : 0;
@@ -48,11 +59,18 @@ function createSteps(family: Family, jugglerIndex: number, period: number, draw:
   return steps;
 }
 
-function formatThrow(source: Turn, target: Turn, height: number, family: Family, draw: DrawInteger): string {
+function formatThrow(
+  source: Turn,
+  target: Turn,
+  height: number,
+  family: Family,
+  draw: DrawInteger,
+): string {
   if (height === 0) {
     return '0';
   }
-  const changesHand = family.rhythm === 'async' ? height % 2 === 1 : source.isRightHand !== target.isRightHand;
+  const changesHand =
+    family.rhythm === 'async' ? height % 2 === 1 : source.isRightHand !== target.isRightHand;
   const cross = changesHand === (height % 2 === 1) ? '' : 'x';
   const pass = source.jugglerIndex === target.jugglerIndex ? '' : `p${target.jugglerIndex + 1}`;
   const modifier = family.modifiers[draw(0, family.modifiers.length - 1)];
@@ -88,7 +106,9 @@ function createSiteswap(family: Family, draw: DrawInteger): string {
     const beatDifference = (target.beat - source.beat + period) % period;
     const minPeriodCount = beatDifference === 0 && target !== source ? 1 : 0;
     const periodCount = draw(minPeriodCount, Math.ceil(4 / period));
-    source.throwTexts.push(formatThrow(source, target, beatDifference + periodCount * period, family, draw));
+    source.throwTexts.push(
+      formatThrow(source, target, beatDifference + periodCount * period, family, draw),
+    );
   }
   const sequences = jugglers.map(formatSteps);
   return jugglerCount === 1 ? sequences[0] : `<${sequences.join('|')}>`;
@@ -107,9 +127,7 @@ function createPointArbitrary(...ranges: [number, number][]): fc.Arbitrary<strin
 }
 
 function createSlotsArbitrary(point: fc.Arbitrary<string>): fc.Arbitrary<string> {
-  return fc
-    .array(fc.oneof(point, fc.constant('-')), { maxLength: 2 })
-    .map(slots => slots.join(''));
+  return fc.array(fc.oneof(point, fc.constant('-')), { maxLength: 2 }).map(slots => slots.join(''));
 }
 
 function createSequencesArbitrary(entry: fc.Arbitrary<string>): fc.Arbitrary<string> {
@@ -121,7 +139,10 @@ const handPoint = createPointArbitrary([-50, 70], [-70, 90], [-50, 30]);
 const handSlots = createSlotsArbitrary(handPoint);
 const handEntry = fc
   .tuple(handPoint, handSlots, handPoint, handSlots)
-  .map(([throwPoint, emptySlots, catchPoint, carrySlots]) => `${throwPoint}${emptySlots}C${catchPoint}${carrySlots}.`);
+  .map(
+    ([throwPoint, emptySlots, catchPoint, carrySlots]) =>
+      `${throwPoint}${emptySlots}C${catchPoint}${carrySlots}.`,
+  );
 
 const bodyPoint = createPointArbitrary([-360, 360], [-150, 150], [-150, 150], [70, 130]);
 const bodyEntry = fc

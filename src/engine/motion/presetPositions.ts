@@ -1,0 +1,94 @@
+import type { HandPreset } from '../../types/trick';
+import type { Hand } from '../notation/types';
+import { getSideSign } from './bodySpace';
+import { HAND_REST_HEIGHT } from './dimensions';
+import type { Vector3 } from './poseTypes';
+import type { Toss } from './schedule';
+import { getMirrorDepthOffset, MIRROR_OFFSET, type EventKind } from './waypoints';
+
+export type BuiltInPreset = Exclude<HandPreset, 'custom'>;
+
+/** Distances from the centre line, from the spine and from the hands' rest height. */
+interface HandPoint {
+  outward: number;
+  depth: number;
+  lift: number;
+}
+
+type PointPair = Record<EventKind, HandPoint>;
+
+function createLevelPair(throwOutward: number, catchOutward: number, depth: number): PointPair {
+  return {
+    throw: { outward: throwOutward, depth, lift: 0 },
+    catch: { outward: catchOutward, depth, lift: 0 },
+  };
+}
+
+// Crossing and same-hand flights use different planes, which keeps them from colliding.
+const CROSSING = createLevelPair(0.07, 0.36, 0.27);
+const SAME_HAND = createLevelPair(0.07, 0.36, 0.195);
+/** A crossing 1 or 2 is too low to clear the other hand's scoop, so it goes straight across. */
+const HAND_ACROSS = createLevelPair(0.18, 0.18, 0.27);
+// A bounce falls back past the hands, so it is thrown clear of the forearms: between them when it
+// crosses, and in front of them when it does not.
+const CROSSING_BOUNCE = createLevelPair(0.28, 0.2, 0.27);
+const SAME_HAND_BOUNCE = createLevelPair(0.14, 0.36, 0.34);
+const PASS: PointPair = {
+  throw: { outward: 0.08, depth: 0.33, lift: 0.04 },
+  catch: { outward: 0.38, depth: 0.33, lift: 0.16 },
+};
+const ONCOMING_PASS: PointPair = {
+  throw: { ...PASS.throw, outward: 0.23 },
+  catch: { ...PASS.catch, outward: 0.23 },
+};
+const MULTIPLEX_OUTWARD_SHIFT = 0.04;
+
+// The right hand throws under the left arm, and the left hand reaches over the right to catch.
+const WINDMILL: Record<Hand, PointPair> = {
+  R: {
+    throw: { outward: -0.23, depth: 0.3, lift: 0.07 },
+    catch: { outward: 0.28, depth: 0.2, lift: 0.05 },
+  },
+  L: {
+    throw: { outward: 0.22, depth: 0.23, lift: 0.09 },
+    catch: { outward: -0.2, depth: 0.35, lift: 0.2 },
+  },
+};
+
+function getNormalPoints(toss: Toss): PointPair {
+  if (toss.fromJuggler !== toss.toJuggler) {
+    return toss.hasOncomingPass ? ONCOMING_PASS : PASS;
+  }
+  if (toss.fromHand === toss.toHand) {
+    return toss.bounces > 0 ? SAME_HAND_BOUNCE : SAME_HAND;
+  }
+  if (toss.bounces > 0) {
+    return CROSSING_BOUNCE;
+  }
+  return toss.height <= 2 ? HAND_ACROSS : CROSSING;
+}
+
+/** Returns the position in body space at which `toss` is thrown or caught. */
+export function getPresetPosition(
+  preset: BuiltInPreset,
+  toss: Toss,
+  kind: EventKind,
+  isMultiplex: boolean,
+): Vector3 {
+  const hand = kind === 'throw' ? toss.fromHand : toss.toHand;
+  if (preset === 'windmill' && toss.fromJuggler === toss.toJuggler) {
+    const { outward, depth, lift } = WINDMILL[hand][kind];
+    return { x: getSideSign(hand) * outward, y: depth, z: HAND_REST_HEIGHT + lift };
+  }
+
+  const points = getNormalPoints(toss);
+  const { depth, lift } = points[kind];
+  const { outward } = points[(kind === 'throw') === (preset === 'reverse') ? 'catch' : 'throw'];
+  // Two passes that would meet head-on fly in parallel lanes, each on its thrower's right.
+  const laneShift = toss.hasOncomingPass ? (kind === 'throw' ? MIRROR_OFFSET : -MIRROR_OFFSET) : 0;
+  return {
+    x: getSideSign(hand) * (outward + (isMultiplex ? MULTIPLEX_OUTWARD_SHIFT : 0)) + laneShift,
+    y: depth + getMirrorDepthOffset(toss),
+    z: HAND_REST_HEIGHT + lift,
+  };
+}
