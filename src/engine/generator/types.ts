@@ -11,3 +11,23 @@ export interface GeneratorPrefs {
   excluded?: string;
   limit?: number;
 }
+
+export type NumberFieldName = 'balls' | 'maxThrow' | 'period' | 'jugglers' | 'limit';
+
+/** Preferences with every default filled in. */
+export interface GeneratorSettings extends Required<Omit<GeneratorPrefs, 'excluded'>> {
+  excludedHeights: number[];
+}
+
+export interface SearchStep {
+  /** The results found during this step. */
+  siteswaps: string[];
+  /** The share of the search space passed, from 0 to 1. */
+  progress: number;
+  /** True once the search is exhausted or has reached its limit. */
+  isDone: boolean;
+}
+
+export interface PatternSearch {
+  runStep(): SearchStep;
+}

@@ -1,0 +1,20 @@
+import { createPatternSearch } from '../../../src/engine/generator/createPatternSearch';
+import type { GeneratorPrefs, SearchStep } from '../../../src/engine/generator/types';
+
+export function createPrefs(prefs: Partial<GeneratorPrefs> = {}): GeneratorPrefs {
+  return { sync: false, multiplex: false, groundOnly: false, ...prefs };
+}
+
+export function collectSteps(prefs: Partial<GeneratorPrefs>): SearchStep[] {
+  const search = createPatternSearch(createPrefs(prefs));
+  const steps = [search.runStep()];
+  while (!steps[steps.length - 1].isDone) {
+    steps.push(search.runStep());
+  }
+  return steps;
+}
+
+/** Without a limit in `prefs`, lists every result. */
+export function listSiteswaps(prefs: Partial<GeneratorPrefs>): string[] {
+  return collectSteps({ limit: Infinity, ...prefs }).flatMap(step => step.siteswaps);
+}
