@@ -27,16 +27,20 @@ function diffRecords<Value>(
   if (previous === current) {
     return changes;
   }
+  let insertedCount = 0;
   current.forEach((record, key) => {
     if (previous.get(key) !== record) {
       changes.putRecords.push(record);
+      insertedCount += previous.has(key) ? 0 : 1;
     }
   });
-  previous.forEach((_record, key) => {
-    if (!current.has(key)) {
-      changes.deletedKeys.push(key);
-    }
-  });
+  if (current.size < previous.size + insertedCount) {
+    previous.forEach((_record, key) => {
+      if (!current.has(key)) {
+        changes.deletedKeys.push(key);
+      }
+    });
+  }
   return changes;
 }
 

@@ -5,13 +5,13 @@ import { useGeneratorPrefsStore } from './generatorPrefsStore';
 import { useListStore } from './listStore';
 import { usePracticeStore } from './practiceStore';
 import { useSettingsStore } from './settingsStore';
-import { useTrickStore } from './trickStore';
+import { replaceAllTricks, useTrickStore } from './trickStore';
 
 /** Returns a snapshot of all stores whose data survives a restart. */
 export function getStoredData(): StoredData {
   return {
     ...useListStore.getState(),
-    ...useTrickStore.getState(),
+    tricksById: useTrickStore.getState().tricksById,
     ...useFavouriteStore.getState(),
     ...usePracticeStore.getState(),
     ...useSettingsStore.getState(),
@@ -22,7 +22,7 @@ export function getStoredData(): StoredData {
 
 export function setStoredData(data: StoredData): void {
   useListStore.setState({ listsById: data.listsById });
-  useTrickStore.setState({ tricksById: data.tricksById });
+  replaceAllTricks(data.tricksById);
   useFavouriteStore.setState({ favouritesByTrickId: data.favouritesByTrickId });
   usePracticeStore.setState({ progressByTrickId: data.progressByTrickId });
   useSettingsStore.setState({ settings: data.settings });

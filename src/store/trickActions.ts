@@ -1,7 +1,7 @@
 // Actions on tricks. Each keeps lists, favourites, practice progress and the draft consistent.
 import uuid from 'react-native-uuid';
+import { analyzeTrick } from '../engine/analyzeTrick';
 import { analyzeSiteswap } from '../engine/notation/analyzeSiteswap';
-import { parseCoordinates } from '../engine/notation/parseCoordinates';
 import type {
   StoredTrick,
   TrickContent,
@@ -9,6 +9,7 @@ import type {
   TrickReference,
   UnsavedTrick,
 } from '../types/trick';
+import { moveElement } from '../utils/moveElement';
 import { updateDraft, useDraftStore } from './draftStore';
 import { getFavourite, putFavourite, removeFavourites } from './favouriteStore';
 import { getList, removeList } from './listStore';
@@ -33,14 +34,10 @@ type ListPosition = Pick<StoredTrick, 'listId' | 'sortIndex'>;
 const UNLISTED_POSITION: ListPosition = { listId: undefined, sortIndex: 0 };
 
 function isValidPattern(trickPattern: TrickPattern): boolean {
-  const analysis = analyzeSiteswap(trickPattern.siteswap);
-  if (!analysis.isValid) {
-    return false;
-  }
   // Only custom coordinates can make a valid siteswap fail, and a timeline is costly to build.
-  return (
-    trickPattern.handPreset !== 'custom' || parseCoordinates(trickPattern.customHands ?? '').isValid
-  );
+  return trickPattern.handPreset === 'custom'
+    ? analyzeTrick(trickPattern).isValid
+    : analyzeSiteswap(trickPattern.siteswap).isValid;
 }
 
 /** Returns exactly the content fields, in their stored form. */
@@ -198,12 +195,10 @@ export function reorderTrick(trickId: string, toIndex: number): void {
   if (tricks[toIndex] === undefined) {
     return;
   }
-  const reorderedTricks = [...tricks];
   const fromIndex = tricks.findIndex(trick => trick.id === trickId);
-  reorderedTricks.splice(toIndex, 0, ...reorderedTricks.splice(fromIndex, 1));
   // The tricks exchange their existing sort indices, so only those between the two ends change.
   putTricks(
-    reorderedTricks.flatMap((trick, index) =>
+    moveElement(tricks, fromIndex, toIndex).flatMap((trick, index) =>
       trick === tricks[index] ? [] : [{ ...trick, sortIndex: tricks[index].sortIndex }],
     ),
   );

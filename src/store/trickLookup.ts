@@ -1,17 +1,11 @@
 import { getCatalogTrick } from '../data/catalogQueries';
 import type { CatalogTrick } from '../types/catalog';
 import type { Movement, StoredTrick, TrickReference, UnsavedTrick } from '../types/trick';
-import { groupValuesBy } from '../utils/maps';
-import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { getStoredTrickName } from './textRules';
 import { useTrickStore, type TrickState } from './trickStore';
 
 export type IdentifiedTrick = CatalogTrick | StoredTrick;
 export type Trick = IdentifiedTrick | UnsavedTrick;
-
-const groupTricksBySiteswap = memoizeByIdentity(({ tricksById }: TrickState) =>
-  groupValuesBy(tricksById, trick => trick.siteswap),
-);
 
 export function hasSameMovement(left: Movement, right: Movement): boolean {
   return (
@@ -35,7 +29,7 @@ function selectStoredCounterpart(
   state: TrickState,
   unsavedTrick: UnsavedTrick,
 ): StoredTrick | undefined {
-  const candidates = groupTricksBySiteswap(state)
+  const candidates = state.tricksBySiteswap
     .get(unsavedTrick.siteswap)
     ?.filter(trick => hasSameMovement(trick, unsavedTrick));
   if (!candidates) {

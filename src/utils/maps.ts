@@ -8,13 +8,14 @@ export function indexBy<Value>(
   return valuesByKey;
 }
 
-/** Groups the values of `map` by `getKey(value)`, and skips those whose key is undefined. */
-export function groupValuesBy<Value>(
-  map: ReadonlyMap<string, Value>,
+export type Groups<Value> = ReadonlyMap<string, readonly Value[]>;
+
+function groupBy<Value>(
+  values: readonly Value[],
   getKey: (value: Value) => string | undefined,
-): Map<string, Value[]> {
+): Groups<Value> {
   const groups = new Map<string, Value[]>();
-  map.forEach(value => {
+  values.forEach(value => {
     const key = getKey(value);
     if (key === undefined) {
       return;
@@ -27,6 +28,27 @@ export function groupValuesBy<Value>(
     }
   });
   return groups;
+}
+
+/**
+ * Returns a copy of `groups` without `removedValues` and with `addedValues`. A value whose key is
+ * undefined belongs to no group. A group that does not change keeps its identity.
+ */
+export function updateGroups<Value>(
+  groups: Groups<Value>,
+  removedValues: readonly Value[],
+  addedValues: readonly Value[],
+  getKey: (value: Value) => string | undefined,
+): Groups<Value> {
+  const updatedGroups = new Map(groups);
+  const removedSet = new Set(removedValues);
+  groupBy(removedValues, getKey).forEach((_group, key) => {
+    updatedGroups.set(key, groups.get(key)?.filter(value => !removedSet.has(value)) ?? []);
+  });
+  groupBy(addedValues, getKey).forEach((group, key) => {
+    updatedGroups.set(key, updatedGroups.get(key)?.concat(group) ?? group);
+  });
+  return updatedGroups;
 }
 
 /** Returns a copy of `map` without `keys`, or `map` itself when it has none of them. */

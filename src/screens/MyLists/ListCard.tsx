@@ -1,7 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { PressableCard } from '../../components/ui/Card/Card';
@@ -46,7 +45,7 @@ export const ListCard = memo(function ListCardContent({
   onOpen,
   onOpenMenu,
 }: ListCardProps): ReactElement {
-  const tricks = useTrickStore(useShallow(state => selectListTricks(state, list.id)));
+  const tricks = useTrickStore(state => selectListTricks(state, list.id));
   const countText = formatCount(tricks.length, 'trick');
   return (
     <View>
