@@ -9,6 +9,7 @@ import type { HapticEvent, Services } from './types';
 const FEEDBACK_BY_EVENT: Record<HapticEvent, HapticFeedbackTypes> = {
   star: HapticFeedbackTypes.impactLight,
   tick: HapticFeedbackTypes.impactMedium,
+  drag: HapticFeedbackTypes.selection,
   save: HapticFeedbackTypes.notificationSuccess,
   error: HapticFeedbackTypes.notificationError,
 };

@@ -5,7 +5,7 @@ export interface Sharer {
   shareText(text: string): Promise<void>;
 }
 
-export type HapticEvent = 'star' | 'save' | 'tick' | 'error';
+export type HapticEvent = 'star' | 'save' | 'tick' | 'drag' | 'error';
 
 export interface Haptics {
   playEvent(event: HapticEvent): void;

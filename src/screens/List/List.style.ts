@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { HANDLE_WIDTH, ROW_GAP } from './ReorderableList/ReorderableList.style';
+
+/** A name of two lines and the details, at the default font size. */
+const TEXT_HEIGHT = 62;
+const MIN_TEXT_MARGIN = 8;
+const TRICK_ROW_PADDING = 10;
+
+/** Returns the height of the tallest `TrickRow` and its gap at the system's `fontScale`. */
+export function getRowHeight(fontScale: number): number {
+  return Math.ceil(TEXT_HEIGHT * Math.max(1, fontScale)) + 2 * MIN_TEXT_MARGIN + ROW_GAP;
+}
+
+export const styles = StyleSheet.create({
+  emptyContent: { flexGrow: 1 },
+  row: { flex: 1 },
+  rowWithHandle: { paddingLeft: HANDLE_WIDTH - TRICK_ROW_PADDING },
+  bottomBar: {
+    paddingTop: spacing.medium,
+    paddingHorizontal: spacing.screenEdge,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.tabBar,
+  },
+});

@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native';
+import { reorderTrick } from '../../store/trickActions';
+import { getListTricks } from '../../store/trickStore';
+import type { StoredTrick } from '../../types/trick';
+
+/** Moves a trick up (-1) or down (1) by one row, and tells a screen reader where it is. */
+export function stepTrick({ id, listId, name }: StoredTrick, indexOffset: -1 | 1): void {
+  const tricks = listId === undefined ? [] : getListTricks(listId);
+  const fromIndex = tricks.findIndex(trick => trick.id === id);
+  const toIndex = Math.max(0, Math.min(fromIndex + indexOffset, tricks.length - 1));
+  reorderTrick(id, toIndex);
+  AccessibilityInfo.announceForAccessibility(`${name} is ${toIndex + 1} of ${tricks.length}.`);
+}
