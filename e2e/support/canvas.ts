@@ -73,12 +73,12 @@ export async function recordFrames(
     const getCircles = (...fills: string[]) => parseCircles(getPathData(...fills), origin);
     return {
       timestamp,
-      props: sortFromLeft(getCircles(palette.prop.shade, palette.followedProp.shade)),
-      followedProps: getCircles(palette.followedProp.shade),
+      props: sortFromLeft(getCircles(palette.prop.ball[0], palette.followedProp.ball[0])),
+      followedProps: getCircles(palette.followedProp.ball[0]),
       heads: sortFromLeft(
-        getCircles(palette.hair.shade).filter((_, index) => index % QUIFF.length === 0),
+        getCircles(palette.head[2]).filter((_, index) => index % QUIFF.length === 0),
       ),
-      hasTrails: getPathData(palette.prop.trail) !== '',
+      hasTrails: getPathData(palette.prop.trail[0]) !== '',
     };
   });
 }

@@ -35,11 +35,17 @@ export interface Section {
 }
 
 /** The direction of the light on screen: from the upper left. */
-export const LIGHT_X = -0.83;
-export const LIGHT_Y = -0.56;
+export const LIGHT_X = -0.88;
+export const LIGHT_Y = -0.47;
 /** The shade crescent's greatest width, as a fraction of the solid's diameter. */
 export const SHADE_FRACTION = 0.17;
 const CONTOUR_METRES = 0.0022;
+
+/** Creates bounds that contain nothing. */
+export function createBounds(): Bounds {
+  'worklet';
+  return { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+}
 
 export function createCelShape(): CelShape {
   'worklet';
@@ -58,6 +64,12 @@ export function extendBounds(
   bounds.right = x + radiusX > bounds.right ? x + radiusX : bounds.right;
   bounds.top = y - radiusY < bounds.top ? y - radiusY : bounds.top;
   bounds.bottom = y + radiusY > bounds.bottom ? y + radiusY : bounds.bottom;
+}
+
+export function includeBounds(bounds: Bounds, other: Bounds): void {
+  'worklet';
+  extendBounds(bounds, { x: other.left, y: other.top }, 0, 0);
+  extendBounds(bounds, { x: other.right, y: other.bottom }, 0, 0);
 }
 
 export function createSphere(
@@ -79,10 +91,27 @@ export function createSphere(
   };
 }
 
+export function traceLitCircle(sphere: Sphere): string {
+  'worklet';
+  return traceCircle(sphere.litX, sphere.litY, sphere.litRadius);
+}
+
+export function traceLitBand(start: Sphere, end: Sphere): string {
+  'worklet';
+  return traceTangentBand(
+    start.litX,
+    start.litY,
+    start.litRadius,
+    end.litX,
+    end.litY,
+    end.litRadius,
+  );
+}
+
 /** Adds only the lit circle, so that no contour crosses the neighbouring solid at a joint. */
 export function addOpenJoint(shape: CelShape, sphere: Sphere): void {
   'worklet';
-  shape.lit += traceCircle(sphere.litX, sphere.litY, sphere.litRadius);
+  shape.lit += traceLitCircle(sphere);
   extendBounds(shape, sphere, sphere.radius, sphere.radius);
 }
 
@@ -96,14 +125,7 @@ export function addSphere(shape: CelShape, sphere: Sphere): void {
 export function addBand(shape: CelShape, start: Sphere, end: Sphere): void {
   'worklet';
   shape.shade += traceTangentBand(start.x, start.y, start.radius, end.x, end.y, end.radius);
-  shape.lit += traceTangentBand(
-    start.litX,
-    start.litY,
-    start.litRadius,
-    end.litX,
-    end.litY,
-    end.litRadius,
-  );
+  shape.lit += traceLitBand(start, end);
 }
 
 /** Adds a limb through `spheres`. The caller adds the first one, as a sphere or an open joint. */
@@ -157,10 +179,33 @@ export function addSection(shape: CelShape, section: Section): void {
   extendBoundsByEllipse(shape, section.outline);
 }
 
-/** Adds a smooth solid through `sections`. */
-export function addTube(shape: CelShape, sections: Section[]): void {
+/** True when a section reaches past neither end of a tube, so that the tube's sides enclose it. */
+function isEnclosed({ center, u, v }: Ellipse, start: Point, end: Point): boolean {
+  'worklet';
+  const axisX = end.x - start.x;
+  const axisY = end.y - start.y;
+  const reach = Math.hypot(u.x * axisX + u.y * axisY, v.x * axisX + v.y * axisY);
+  const position = (center.x - start.x) * axisX + (center.y - start.y) * axisY;
+  return position > 2 * reach && axisX * axisX + axisY * axisY - position > 2 * reach;
+}
+
+export function addTubeSides(shape: CelShape, sections: Section[]): void {
   'worklet';
   shape.shade += traceTubeSides(sections.map(section => section.outline));
   shape.lit += traceTubeSides(sections.map(section => section.lit));
-  sections.forEach(section => addSection(shape, section));
+}
+
+/** Adds a smooth solid through `sections`. */
+export function addTube(shape: CelShape, sections: Section[]): void {
+  'worklet';
+  addTubeSides(shape, sections);
+  const start = sections[0].outline.center;
+  const end = sections[sections.length - 1].outline.center;
+  sections.forEach(section => {
+    if (isEnclosed(section.outline, start, end)) {
+      extendBoundsByEllipse(shape, section.outline);
+    } else {
+      addSection(shape, section);
+    }
+  });
 }

@@ -2,7 +2,7 @@ import { sampleBodyPlacement } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Camera, Region, Size } from './camera';
 import type { Bounds } from './celShape';
-import { createCelShape, extendBounds } from './celShape';
+import { createBounds, extendBounds } from './celShape';
 import type { BoundingSphere, Extents } from './extents';
 import { getEnclosingSphere } from './extents';
 import type { Lens, Projection } from './projection';
@@ -64,7 +64,7 @@ export function getHomeCamera(timeline: Timeline, isOwnView: boolean): Camera {
 }
 
 function projectBounds(projection: Projection, spheres: BoundingSphere[]): Bounds {
-  const bounds = createCelShape();
+  const bounds = createBounds();
   for (const { center, radius } of spheres) {
     const point = projectPoint(projection, center);
     extendBounds(bounds, point, radius * point.scale, radius * point.scale);

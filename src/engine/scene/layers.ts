@@ -7,85 +7,137 @@ export interface Layer {
   d: string;
 }
 
-/** Something that has one position in the depth order, and its layers from bottom to top. */
+/** Something that has one position in the depth order. */
 export interface Part {
   /** Parts are painted in increasing order. */
   order: number;
   bounds: Bounds;
-  layers: Layer[];
+  material: Material;
+  /** Path data for each colour of `material`. */
+  paths: string[];
+  /** Parts of one solid have one material and need no contour between them, so they share layers. */
+  solid?: object;
 }
 
-export function createCelPart(order: number, shape: CelShape, material: Material): Part {
-  'worklet';
-  const layers = [
-    { fill: material.shade, d: shape.shade },
-    { fill: material.lit, d: shape.lit },
-  ];
-  return { order, bounds: shape, layers };
+interface StackLayer extends Layer {
+  /** The colours that the materials in this layer have directly under `fill`. */
+  underFills: string[];
 }
 
-/** Returns the highest layer index used by the parts before `partIndex` that overlap that part. */
-function findTopOverlappedLayer(
-  parts: Part[],
-  topLayerIndices: number[],
-  partIndex: number,
-): number {
+/** The layers so far, from bottom to top, and for each part painted the index of its top layer. */
+interface Stack {
+  layers: StackLayer[];
+  topLayerIndices: number[];
+}
+
+export function createCelPart(
+  order: number,
+  shape: CelShape,
+  material: Material,
+  solid?: object,
+): Part {
   'worklet';
-  const { left, top, right, bottom } = parts[partIndex].bounds;
-  let topLayerIndex = 0;
-  for (let index = partIndex - 1; index >= 0; index--) {
-    if (topLayerIndices[index] > topLayerIndex) {
-      const other = parts[index].bounds;
-      if (other.left < right && left < other.right && other.top < bottom && top < other.bottom) {
-        topLayerIndex = topLayerIndices[index];
+  return { order, bounds: shape, material, paths: [shape.shade, shape.lit], solid };
+}
+
+/** Returns the lowest layer at which `part` covers the painted parts that it overlaps. */
+function findMinLayerIndex({ topLayerIndices }: Stack, parts: Part[], part: Part): number {
+  'worklet';
+  const { left, top, right, bottom } = part.bounds;
+  let minLayerIndex = 0;
+  for (let index = topLayerIndices.length - 1; index >= 0; index--) {
+    if (topLayerIndices[index] > minLayerIndex) {
+      const { bounds, solid } = parts[index];
+      if (
+        bounds.left < right &&
+        left < bounds.right &&
+        bounds.top < bottom &&
+        top < bounds.bottom
+      ) {
+        const isSameSolid = solid !== undefined && solid === part.solid;
+        const sharedCount = isSameSolid ? part.material.length - 1 : 0;
+        minLayerIndex = Math.max(minLayerIndex, topLayerIndices[index] - sharedCount);
       }
     }
   }
-  return topLayerIndex;
+  return minLayerIndex;
 }
 
-function countFills(parts: Part[]): number {
+/** Returns the first layer of colour `fill` from `minLayerIndex` up, inserting it if there is none. */
+function findOrInsertLayer(stack: Stack, fill: string, minLayerIndex: number): number {
   'worklet';
-  const fills = new Set<string>();
-  parts.forEach(part => part.layers.forEach(layer => fills.add(layer.fill)));
-  return fills.size;
+  const { layers, topLayerIndices } = stack;
+  for (let index = minLayerIndex; index < layers.length; index++) {
+    if (layers[index].fill === fill) {
+      return index;
+    }
+  }
+  // A new layer goes as low as it can, which leaves the layers above it for the parts that follow.
+  const layerIndex = Math.min(minLayerIndex + 1, layers.length);
+  layers.splice(layerIndex, 0, { fill, d: '', underFills: [] });
+  for (let index = 0; index < topLayerIndices.length; index++) {
+    topLayerIndices[index] += topLayerIndices[index] >= layerIndex ? 1 : 0;
+  }
+  return layerIndex;
+}
+
+function paintPart(stack: Stack, { material, paths }: Part, minLayerIndex: number): void {
+  'worklet';
+  let layerIndex = minLayerIndex;
+  for (let index = 0; index < material.length; index++) {
+    layerIndex = findOrInsertLayer(stack, material[index], layerIndex);
+    const layer = stack.layers[layerIndex];
+    layer.d += paths[index];
+    if (index > 0) {
+      layer.underFills.push(material[index - 1]);
+    }
+  }
+  stack.topLayerIndices.push(layerIndex);
 }
 
 /**
- * Merges the layers of `unorderedParts` into at most `maxLayerCount` layers that paint the same
- * picture. A path joins the lowest layer of its colour that is not under anything it must cover. If
- * there is none and no layer is spare, it joins the top layer of its colour: it is then drawn too
- * far back, but never dropped, because one layer is reserved for every colour.
+ * Moves one layer down into the nearest layer of its colour, choosing the shortest move that does
+ * not pass under a colour of its own material. That is nearly always a shade moving under the
+ * neighbouring solid, which costs one contour line.
+ */
+function mergeNearestLayers(layers: StackLayer[]): void {
+  'worklet';
+  let sourceIndex = layers.length - 1;
+  let distance = sourceIndex;
+  layers.forEach(({ fill, underFills }, index) => {
+    for (
+      let lowerIndex = index - 1;
+      lowerIndex >= 0 && index - lowerIndex < distance;
+      lowerIndex--
+    ) {
+      if (underFills.includes(layers[lowerIndex].fill)) {
+        return;
+      }
+      if (layers[lowerIndex].fill === fill) {
+        sourceIndex = index;
+        distance = index - lowerIndex;
+      }
+    }
+  });
+  const [source] = layers.splice(sourceIndex, 1);
+  const target = layers[sourceIndex - distance];
+  target.d += source.d;
+  target.underFills.push(...source.underFills);
+}
+
+/**
+ * Merges `unorderedParts` into layers that paint the same picture: each part joins the lowest layers
+ * of its colours that are not under anything it must cover. If that takes more than
+ * `maxLayerCount` layers, which must exceed the materials' total length, the nearest are merged.
  */
 export function mergeParts(unorderedParts: Part[], maxLayerCount: number): Layer[] {
   'worklet';
   const parts = unorderedParts.slice().sort((first, second) => first.order - second.order);
-  const fills: string[] = [];
-  const paths: string[] = [];
-  const topLayerIndices: number[] = [];
-  let spareLayerCount = maxLayerCount - countFills(parts);
-
-  for (let partIndex = 0; partIndex < parts.length; partIndex++) {
-    let minLayerIndex = findTopOverlappedLayer(parts, topLayerIndices, partIndex);
-    const { layers } = parts[partIndex];
-    for (let index = 0; index < layers.length; index++) {
-      const { fill, d } = layers[index];
-      if (d === '') {
-        continue;
-      }
-      let layerIndex = fills.indexOf(fill, minLayerIndex);
-      if (layerIndex < 0) {
-        layerIndex = fills.lastIndexOf(fill);
-        if (layerIndex < 0 || spareLayerCount > 0) {
-          spareLayerCount -= layerIndex < 0 ? 0 : 1;
-          layerIndex = fills.push(fill) - 1;
-          paths.push('');
-        }
-      }
-      paths[layerIndex] += d;
-      minLayerIndex = Math.max(minLayerIndex, layerIndex);
-    }
-    topLayerIndices.push(minLayerIndex);
+  const stack: Stack = { layers: [], topLayerIndices: [] };
+  parts.forEach(part => paintPart(stack, part, findMinLayerIndex(stack, parts, part)));
+  const layers = stack.layers.filter(layer => layer.d !== '');
+  while (layers.length > maxLayerCount) {
+    mergeNearestLayers(layers);
   }
-  return fills.map((fill, index) => ({ fill, d: paths[index] }));
+  return layers;
 }

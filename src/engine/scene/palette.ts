@@ -1,6 +1,6 @@
+import { clampNumber } from '../motion/scalar';
 import { adjustColor, formatColor, getHueDistance, parseColor } from './hslColor';
 import type { HslColor } from './hslColor';
-import { clampNumber } from '../motion/scalar';
 
 /** The user's colours, each of the form `#RRGGBB`. */
 export interface SceneColors {
@@ -10,56 +10,55 @@ export interface SceneColors {
   floorColor: string;
 }
 
-export interface Material {
-  shade: string;
-  lit: string;
+/** The colours that one kind of thing is painted with, from the bottom one to the top one. */
+export type Material = readonly string[];
+
+type CelMaterial = readonly [shade: string, lit: string];
+
+export interface PropMaterials {
+  ball: readonly [shade: string, lit: string, highlight: string];
+  trail: readonly [long: string, short: string];
 }
 
-export interface PropMaterial extends Material {
-  trail: string;
+interface FigureMaterials {
+  skin: CelMaterial;
+  shirt: CelMaterial;
+  trousers: CelMaterial;
+  /** The face and the shade of the hair have one colour. */
+  head: readonly [skinShade: string, skinLit: string, face: string, hair: string];
+  /** The fingers that cover a held prop. */
+  grip: readonly [skinLit: string];
 }
 
-export interface Palette {
+export interface Palette extends FigureMaterials {
   backdropCenter: string;
   backdropEdge: string;
   floor: string;
   floorCenter: string;
   floorRing: string;
-  shadow: string;
-  skin: Material;
-  shirt: Material;
-  trousers: Material;
-  hair: Material;
-  face: string;
-  /** The body of a juggler whom the camera looks through. */
-  translucentBody: string;
-  prop: PropMaterial;
-  followedProp: PropMaterial;
-  highlight: string;
   handPath: string;
+  shadow: Material;
+  /** The body of a juggler whom the camera looks through. */
+  translucentBody: Material;
+  prop: PropMaterials;
+  followedProp: PropMaterials;
 }
 
 const MIN_LIGHTNESS_DIFFERENCE = 0.14;
 const MIN_HUE_DIFFERENCE = 40;
+const TROUSERS_HUE_SHIFT = -15;
 
-function createMaterial(color: HslColor, shadeDepth: number): Material {
-  // A shade cannot be darker than black, so a near-black solid gets a lighter rim instead.
-  const lightness = color.lightness + (color.lightness < 0.2 ? shadeDepth : -shadeDepth);
-  return {
-    lit: formatColor(color),
-    shade: formatColor({ ...color, lightness, saturation: color.saturation * 0.8 }),
-  };
+/** Darkened yellow looks olive, so its shade turns toward orange. */
+function getShadeHue({ hue }: HslColor): number {
+  return hue - (getHueDistance(hue, 55) < 25 ? 12 : 0);
 }
 
-function createPropMaterial(color: HslColor): PropMaterial {
-  const isYellow = getHueDistance(color.hue, 55) < 25;
-  // Darkened yellow looks olive, so its shade turns toward orange.
-  const shadeColor = { ...color, hue: color.hue - (isYellow ? 12 : 0) };
-  return {
-    lit: formatColor(color),
-    shade: createMaterial(shadeColor, 0.15).shade,
-    trail: formatColor(color, 0.17),
-  };
+function createCelMaterial(color: HslColor, shadeDepth: number): CelMaterial {
+  const hue = getShadeHue(color);
+  // A shade cannot be darker than black, so a near-black solid gets a lighter rim instead.
+  const lightness = color.lightness + (color.lightness < 0.14 ? shadeDepth : -shadeDepth);
+  const saturation = color.saturation * 0.82;
+  return [formatColor({ hue, saturation, lightness }), formatColor(color)];
 }
 
 /** Lightens or darkens `color` if it would otherwise merge into `backdrop`. */
@@ -75,23 +74,42 @@ function separateColor(color: HslColor, backdrop: HslColor): HslColor {
 }
 
 /** Dresses the figure in tints and shades of one colour: pale skin, mid shirt, dark trousers. */
-function createFigureMaterials(
-  color: HslColor,
-  backdrop: HslColor,
-): Pick<Palette, 'skin' | 'shirt' | 'trousers' | 'hair' | 'face'> {
-  const maxShirtLightness = 0.9 - 0.21 * color.saturation;
+function createFigureMaterials(color: HslColor, backdrop: HslColor): FigureMaterials {
+  const maxShirtLightness = 0.8 - 0.08 * color.saturation;
   const shirt = separateColor(
     { ...color, lightness: clampNumber(color.lightness, 0.22, maxShirtLightness) },
     backdrop,
   );
-  const muted = { ...color, saturation: color.saturation * 0.55 };
-  const trousers = separateColor({ ...muted, lightness: shirt.lightness * 0.72 }, backdrop);
+  const muted = { ...color, saturation: color.saturation * 0.62 };
+  const trousers = separateColor(
+    { ...muted, hue: color.hue + TROUSERS_HUE_SHIFT, lightness: shirt.lightness * 0.8 },
+    backdrop,
+  );
+  const hair = separateColor({ ...muted, lightness: shirt.lightness * 0.7 }, backdrop);
+  const face = { ...muted, lightness: Math.min(0.3, hair.lightness - 0.08) };
+  const skin = createCelMaterial(
+    { ...color, lightness: clampNumber(color.lightness + 0.015, 0.89, 0.97) },
+    0.13,
+  );
   return {
-    skin: createMaterial({ ...color, lightness: clampNumber(color.lightness, 0.88, 0.97) }, 0.14),
-    shirt: createMaterial(shirt, 0.11),
-    trousers: createMaterial(trousers, 0.1),
-    hair: createMaterial(adjustColor(trousers, 0.03), 0.1),
-    face: formatColor({ ...muted, lightness: 0.2 }),
+    skin,
+    shirt: createCelMaterial(shirt, 0.09),
+    trousers: createCelMaterial(trousers, 0.09),
+    head: [...skin, formatColor(face), formatColor(hair)],
+    grip: [skin[1]],
+  };
+}
+
+/** `highlight` is the skin's colour, so that it shares a layer with the fingers around the prop. */
+function createPropMaterials(
+  color: HslColor,
+  highlight: string,
+  backdrop: HslColor,
+): PropMaterials {
+  const trail = separateColor(color, backdrop);
+  return {
+    ball: [...createCelMaterial(color, 0.15), highlight],
+    trail: [formatColor({ ...trail, hue: getShadeHue(trail) }, 0.24), formatColor(trail, 0.36)],
   };
 }
 
@@ -101,27 +119,28 @@ export function createPalette(colors: SceneColors): Palette {
   const juggler = parseColor(colors.jugglerColor);
   const floor = parseColor(colors.floorColor);
   const isBackgroundLight = background.lightness > 0.6;
-  const backdrop = adjustColor(background, isBackgroundLight ? 0.04 : 0.14);
+  const backdrop = adjustColor(background, isBackgroundLight ? 0.04 : 0.16);
   const contrastLightness = isBackgroundLight ? 0.42 : 0.72;
-  const complementaryHue = prop.saturation < 0.2 ? 340 : prop.hue + 150;
-  const accent = { hue: complementaryHue, saturation: 1, lightness: contrastLightness };
+  const accentHue = prop.saturation < 0.2 ? 340 : prop.hue + 150;
+  const accent = { hue: accentHue, saturation: 1, lightness: 0.62 };
+  const figure = createFigureMaterials(juggler, backdrop);
+  const [highlight] = figure.grip;
   return {
-    ...createFigureMaterials(juggler, backdrop),
+    ...figure,
     backdropCenter: formatColor(backdrop),
     backdropEdge: formatColor(adjustColor(background, isBackgroundLight ? -0.05 : 0)),
     floor: formatColor(floor),
-    floorCenter: formatColor(adjustColor(floor, 0.09)),
-    floorRing: formatColor(adjustColor(floor, floor.lightness > 0.7 ? -0.4 : 0.35), 0.3),
-    shadow: formatColor({ ...floor, lightness: floor.lightness * 0.22 }, 0.36),
-    translucentBody: formatColor({ ...juggler, lightness: contrastLightness }, 0.2),
-    prop: createPropMaterial(prop),
-    followedProp: createPropMaterial({ ...accent, lightness: 0.62 }),
-    highlight: formatColor({ ...prop, lightness: 0.98 }, 0.9),
-    handPath: formatColor({ ...accent, hue: accent.hue - 40 }, 0.9),
+    floorCenter: formatColor(adjustColor(floor, 0.07)),
+    floorRing: formatColor(adjustColor(floor, floor.lightness > 0.7 ? -0.4 : 0.35), 0.24),
+    handPath: formatColor({ ...accent, hue: accentHue - 40, lightness: contrastLightness }, 0.9),
+    shadow: [formatColor({ ...floor, lightness: floor.lightness * 0.22 }, 0.36)],
+    translucentBody: [formatColor({ ...juggler, lightness: contrastLightness }, 0.26)],
+    prop: createPropMaterials(prop, highlight, backdrop),
+    followedProp: createPropMaterials(accent, highlight, backdrop),
   };
 }
 
 /** Returns the CSS gradient behind the scene: a soft glow around the juggler. */
 export function getBackdropGradient({ backdropCenter, backdropEdge }: Palette): string {
-  return `radial-gradient(ellipse farthest-corner at 50% 46%, ${backdropCenter} 0%, ${backdropEdge} 82%)`;
+  return `radial-gradient(ellipse farthest-corner at 50% 44%, ${backdropCenter} 0%, ${backdropEdge} 88%)`;
 }

@@ -3,18 +3,10 @@ import type { Vector3 } from '../motion/poseTypes';
 import { samplePropPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Point } from './camera';
-import {
-  LIGHT_X,
-  LIGHT_Y,
-  addSphere,
-  createCelShape,
-  createSphere,
-  extendBounds,
-} from './celShape';
+import { addSphere, createBounds, createCelShape, createSphere, extendBounds } from './celShape';
 import type { DrawContext } from './drawContext';
 import { getBand, getOrder } from './drawContext';
 import type { Part } from './layers';
-import { createCelPart } from './layers';
 import { traceCircle, traceRibbon } from './pathData';
 import type { ScreenPoint } from './projection';
 import { projectPoint } from './projection';
@@ -23,10 +15,10 @@ import { projectPoint } from './projection';
 export const DRAWN_PROP_RADIUS = PROP_RADIUS * 1.12;
 export const MIN_PROP_DIAMETER_PIXELS = 6;
 
-const TRAIL = { seconds: 0.16, sampleCount: 6 };
+const TRAIL = { seconds: 0.13, sampleCount: 5 };
 const FOLLOWED_TRAIL = { seconds: 0.9, sampleCount: 36 };
-/** Metres by which a trail is ordered behind its prop, and so behind the hand that holds it. */
-const TRAIL_DEPTH = 0.01;
+/** Trails are ordered behind the arms and props of their band, so that they share layers. */
+const TRAIL_DEPTH = 10;
 
 export interface Prop {
   index: number;
@@ -46,14 +38,14 @@ export function createPropPart(context: DrawContext, { position, isFollowed }: P
   const sphere = createSphere(center, getRadiusMetres(center), 0.13);
   const shape = createCelShape();
   addSphere(shape, sphere);
-  const order = getOrder(getBand(context, position), center.depth);
-  const part = createCelPart(order, shape, isFollowed ? palette.followedProp : palette.prop);
   const { x, y, radius } = sphere;
-  part.layers.push({
-    fill: palette.highlight,
-    d: traceCircle(x + LIGHT_X * radius * 0.4, y + LIGHT_Y * radius * 0.72, radius * 0.21),
-  });
-  return part;
+  const highlight = traceCircle(x - radius * 0.34, y - radius * 0.36, radius * 0.2);
+  return {
+    order: getOrder(getBand(context, position), center.depth),
+    bounds: shape,
+    material: (isFollowed ? palette.followedProp : palette.prop).ball,
+    paths: [shape.shade, shape.lit, highlight],
+  };
 }
 
 /** Traces a ribbon along `points` that narrows from `radius` at the first to nothing at the last. */
@@ -86,8 +78,8 @@ export function createTrailPart(
   const { projection, palette } = context;
   const { seconds, sampleCount } = isFollowed ? FOLLOWED_TRAIL : TRAIL;
   const center = projectPoint(projection, position);
-  const radius = getRadiusMetres(center) * center.scale * 0.8;
-  const bounds = createCelShape();
+  const radius = getRadiusMetres(center) * center.scale * 0.66;
+  const bounds = createBounds();
   const points = [center];
   extendBounds(bounds, center, radius, radius);
   for (let sampleIndex = 1; sampleIndex <= sampleCount; sampleIndex++) {
@@ -96,10 +88,13 @@ export function createTrailPart(
     points.push(point);
     extendBounds(bounds, point, radius, radius);
   }
-  const fill = (isFollowed ? palette.followedProp : palette.prop).trail;
   return {
     order: getOrder(getBand(context, position), center.depth + TRAIL_DEPTH),
     bounds,
-    layers: [{ fill, d: traceTaperedRibbon(points, radius) }],
+    material: (isFollowed ? palette.followedProp : palette.prop).trail,
+    paths: [
+      traceTaperedRibbon(points, radius),
+      traceTaperedRibbon(points.slice(0, Math.ceil(points.length * 0.55)), radius * 0.8),
+    ],
   };
 }

@@ -3,7 +3,7 @@ import type { Timeline } from '../motion/timelineTypes';
 import { addScaledVector, subtractVectors } from '../motion/vector';
 import { createFigureParts } from './figure/createFigureParts';
 import { createSkeleton } from './figure/skeleton';
-import type { Layer } from './layers';
+import type { Layer, Part } from './layers';
 import { mergeParts } from './layers';
 import type { Palette } from './palette';
 import type { Projection } from './projection';
@@ -35,7 +35,7 @@ export interface Scene {
 }
 
 const SOLO_LAYER_COUNT = 29;
-const LAYERS_PER_EXTRA_JUGGLER = 20;
+const LAYERS_PER_EXTRA_JUGGLER = 15;
 const MAX_LAYER_COUNT = 99;
 
 /** Returns the number of SVG paths that the frames of a pattern are drawn with. */
@@ -47,8 +47,7 @@ export function getLayerCount(jugglerCount: number): number {
   );
 }
 
-/** Returns the layers of one frame from bottom to top: at most `getLayerCount` of them. */
-export function renderFrame(scene: Scene, projection: Projection, time: number): Layer[] {
+export function createFrameParts(scene: Scene, projection: Projection, time: number): Part[] {
   'worklet';
   const { timeline, palette, viewAids } = scene;
   const { propPositions, jugglerPoses } = samplePose(timeline, time);
@@ -74,5 +73,12 @@ export function renderFrame(scene: Scene, projection: Projection, time: number):
       parts.push(createTrailPart(context, prop, timeline, time));
     }
   });
-  return mergeParts(parts, getLayerCount(timeline.jugglerCount));
+  return parts;
+}
+
+/** Returns the layers of one frame from bottom to top: at most `getLayerCount` of them. */
+export function renderFrame(scene: Scene, projection: Projection, time: number): Layer[] {
+  'worklet';
+  const parts = createFrameParts(scene, projection, time);
+  return mergeParts(parts, getLayerCount(scene.timeline.jugglerCount));
 }

@@ -1,5 +1,5 @@
 import type { Vector3 } from '../motion/poseTypes';
-import { createCelShape } from './celShape';
+import { createBounds } from './celShape';
 import type { DrawContext } from './drawContext';
 import type { Basis } from './figure/basis';
 import { getWorldPoint } from './figure/basis';
@@ -57,5 +57,5 @@ export function createShadowPart(
     });
   }
   // The first part takes the bottom layer, so it needs no bounds to stay under the others.
-  return { order: -1, bounds: createCelShape(), layers: [{ fill: palette.shadow, d }] };
+  return { order: -1, bounds: createBounds(), material: palette.shadow, paths: [d] };
 }

@@ -1,5 +1,11 @@
 import type { Vector3 } from '../../motion/poseTypes';
-import { addScaledVector, getDotProduct, getLength, scaleVector } from '../../motion/vector';
+import {
+  addScaledVector,
+  getDotProduct,
+  getLength,
+  scaleVector,
+  subtractVectors,
+} from '../../motion/vector';
 import type { Point } from '../camera';
 import type { Projection, ScreenPoint } from '../projection';
 import { projectPoint, projectVector } from '../projection';
@@ -33,6 +39,11 @@ export function getDirection(vector: Vector3): Vector3 {
 export function getPerpendicularDirection(vector: Vector3, axis: Vector3): Vector3 {
   'worklet';
   return getDirection(addScaledVector(vector, axis, -getDotProduct(vector, axis)));
+}
+
+export function interpolatePoint(start: Vector3, end: Vector3, fraction: number): Vector3 {
+  'worklet';
+  return addScaledVector(start, subtractVectors(end, start), fraction);
 }
 
 export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
@@ -72,7 +83,7 @@ export function getWorldPoint(basis: Basis, x: number, y: number, z: number): Ve
 /** Returns the unit vector from the origin of `basis` toward `point`, in local coordinates. */
 export function getLocalDirection(basis: Basis, point: Vector3): Vector3 {
   'worklet';
-  const offset = addScaledVector(point, basis.origin, -1);
+  const offset = subtractVectors(point, basis.origin);
   return getDirection({
     x: getDotProduct(offset, basis.right),
     y: getDotProduct(offset, basis.forward),
@@ -111,4 +122,18 @@ export function getScreenVector(basis: ScreenBasis, x: number, y: number, z: num
   'worklet';
   const { right, forward, up } = basis;
   return { x: right.x * x + forward.x * y + up.x * z, y: right.y * x + forward.y * y + up.y * z };
+}
+
+/** Returns a basis in which everything is drawn `factor` times as large. */
+export function scaleBasis(
+  { origin, right, forward, up }: ScreenBasis,
+  factor: number,
+): ScreenBasis {
+  'worklet';
+  return {
+    origin: { x: origin.x, y: origin.y, depth: origin.depth, scale: origin.scale * factor },
+    right: scaleVector(right, factor),
+    forward: scaleVector(forward, factor),
+    up: scaleVector(up, factor),
+  };
 }

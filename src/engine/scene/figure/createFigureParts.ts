@@ -3,21 +3,32 @@ import type { DrawContext } from '../drawContext';
 import { getBodyBand, getOrder } from '../drawContext';
 import type { Part } from '../layers';
 import { createCelPart } from '../layers';
+import type { Material } from '../palette';
+import type { Arm } from './arm';
 import { createArmParts } from './arm';
+import type { Side } from './gait';
+import { createHand, createHandBasis } from './hand';
 import { createHeadPart, isHeadOverTorso } from './head';
 import { createLegShapes } from './legs';
 import type { Skeleton } from './skeleton';
 import { createTorsoShape } from './torso';
+import type { UpperArm } from './upperArm';
+import { createUpperArm } from './upperArm';
 
 /** A step in `Part.order` between the parts of one body: less than any depth. */
 const STACKING_STEP = 0.01;
 
 /** Each part of the body covers the one below it, unless the eye is under the plane between them. */
-function createBodyParts(context: DrawContext, skeleton: Skeleton, jugglerIndex: number): Part[] {
+function createBodyParts(
+  context: DrawContext,
+  skeleton: Skeleton,
+  upperArms: UpperArm[],
+  band: number,
+): Part[] {
   'worklet';
   const { projection, palette } = context;
   const getStep = (isOver: boolean): number => (isOver ? STACKING_STEP : -STACKING_STEP);
-  const torsoOrder = getOrder(getBodyBand(context, jugglerIndex), 0);
+  const torsoOrder = getOrder(band, 0);
   const headOrder = torsoOrder + getStep(isHeadOverTorso(projection, skeleton));
   const trousersOrder = torsoOrder + 2 * getStep(projection.eye.z < skeleton.pelvis.origin.z);
   const shoesOrder = trousersOrder + getStep(projection.eye.z < skeleton.leftFoot.origin.z - 0.5);
@@ -25,16 +36,16 @@ function createBodyParts(context: DrawContext, skeleton: Skeleton, jugglerIndex:
   return [
     createCelPart(shoesOrder, shoes, palette.skin),
     createCelPart(trousersOrder, trousers, palette.trousers),
-    createCelPart(torsoOrder, createTorsoShape(projection, skeleton), palette.shirt),
+    createCelPart(torsoOrder, createTorsoShape(projection, skeleton, upperArms), palette.shirt),
     createHeadPart(context, skeleton, headOrder),
   ];
 }
 
-/** Replaces `parts` by their common silhouette in the colour `fill`. */
-function createSilhouetteParts(parts: Part[], fill: string): Part[] {
+/** Replaces `parts` by their common silhouette, behind everything else. */
+function createSilhouetteParts(parts: Part[], material: Material): Part[] {
   'worklet';
-  const d = parts.map(part => part.layers.map(layer => layer.d).join('')).join('');
-  return [{ order: 0, bounds: parts[0].bounds, layers: [{ fill, d }] }];
+  const d = parts.map(part => part.paths.join('')).join('');
+  return [{ order: 0, bounds: parts[0].bounds, material, paths: [d] }];
 }
 
 export interface Figure {
@@ -51,11 +62,20 @@ export function createFigureParts(
   propPositions: Vector3[],
 ): Part[] {
   'worklet';
-  const body = createBodyParts(context, skeleton, jugglerIndex);
-  return (
-    isTranslucent ? createSilhouetteParts(body, context.palette.translucentBody) : body
-  ).concat(
-    createArmParts(context, pose, skeleton.chest, -1, propPositions),
-    createArmParts(context, pose, skeleton.chest, 1, propPositions),
+  const { projection, palette } = context;
+  const { chest } = skeleton;
+  const bodyBand = getBodyBand(context, jugglerIndex);
+  const createArm = (hand: Vector3, elbow: Vector3, side: Side): Arm => ({
+    upperArm: createUpperArm(projection, chest, elbow, side),
+    hand: createHand(projection, createHandBasis(hand, elbow, chest, side), propPositions),
+    spine: chest.origin,
+    bodyBand,
+  });
+  const leftArm = createArm(pose.leftHand, pose.leftElbow, -1);
+  const rightArm = createArm(pose.rightHand, pose.rightElbow, 1);
+  const body = createBodyParts(context, skeleton, [leftArm.upperArm, rightArm.upperArm], bodyBand);
+  return (isTranslucent ? createSilhouetteParts(body, palette.translucentBody) : body).concat(
+    createArmParts(context, leftArm),
+    createArmParts(context, rightArm),
   );
 }

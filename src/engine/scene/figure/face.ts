@@ -1,73 +1,90 @@
 import type { Vector3 } from '../../motion/poseTypes';
-import { formatPoint, traceEllipse } from '../pathData';
 import { getSmoothstep } from '../../motion/scalar';
+import { addScaledVector, getDotProduct } from '../../motion/vector';
+import { formatPoint, traceEllipse } from '../pathData';
 import type { ScreenBasis } from './basis';
 import { getScreenPoint, getScreenVector } from './basis';
 import type { Side } from './gait';
 
+/** A curved line that is pointed at both ends, on the right half of the head or across its middle. */
+interface Stroke {
+  /** The head's surface normal there. */
+  normal: Vector3;
+  start: Vector3;
+  end: Vector3;
+  /** The control points of the two edges are `control ± spread`. */
+  control: Vector3;
+  spread: Vector3;
+}
+
+const BROW: Stroke = {
+  normal: { x: 0.42, y: 0.9, z: 0.1 },
+  start: { x: 0.025, y: 0.094, z: 0.011 },
+  end: { x: 0.057, y: 0.079, z: 0.006 },
+  control: { x: 0.043, y: 0.089, z: 0.018 },
+  spread: { x: 0, y: 0, z: 0.0045 },
+};
+const EAR: Stroke = {
+  normal: { x: 0.8, y: -0.1, z: 0 },
+  start: { x: 0.099, y: 0.018, z: -0.01 },
+  end: { x: 0.097, y: 0.02, z: -0.046 },
+  control: { x: 0.102, y: -0.008, z: -0.016 },
+  spread: { x: 0, y: 0.004, z: 0 },
+};
+const MOUTH: Stroke = {
+  normal: { x: 0, y: 0.92, z: -0.38 },
+  start: { x: -0.028, y: 0.089, z: -0.061 },
+  end: { x: 0.028, y: 0.089, z: -0.061 },
+  control: { x: 0, y: 0.098, z: -0.083 },
+  spread: { x: 0, y: 0, z: 0.008 },
+};
+const EYE_NORMAL: Vector3 = { x: 0.42, y: 0.9, z: -0.1 };
 /** Metres by which the eyes move across the face for each unit of the gaze direction. */
 const EYE_TRAVEL = 0.008;
 
-/** Returns 1 for a feature that faces the eye, falling to 0 as it passes the silhouette. */
-function getVisibility(normal: Vector3, eyeDirection: Vector3): number {
+/** Returns 1 for a feature that faces the camera, falling to 0 as it passes the silhouette. */
+function getVisibility(normal: Vector3, side: Side, eyeDirection: Vector3): number {
   'worklet';
-  const facing = normal.x * eyeDirection.x + normal.y * eyeDirection.y + normal.z * eyeDirection.z;
-  return getSmoothstep(facing, -0.05, 0.25);
+  const facing = getDotProduct({ x: side * normal.x, y: normal.y, z: normal.z }, eyeDirection);
+  return getSmoothstep(facing, 0.04, 0.3);
 }
 
-/** Traces a crescent between two points of the face, whose edges bend toward two control points. */
-function traceCrescent(
-  head: ScreenBasis,
-  start: Vector3,
-  end: Vector3,
-  control: Vector3,
-  thickness: number,
-): string {
+function traceStroke(head: ScreenBasis, eyeDirection: Vector3, stroke: Stroke, side: Side): string {
   'worklet';
-  const format = ({ x, y, z }: Vector3, rise: number): string => {
-    const point = getScreenPoint(head, x, y, z + rise);
+  const visibility = getVisibility(stroke.normal, side, eyeDirection);
+  if (visibility === 0) {
+    return '';
+  }
+  const format = ({ x, y, z }: Vector3): string => {
+    const point = getScreenPoint(head, side * x, y, z);
     return formatPoint(point.x, point.y);
   };
-  const startPoint = format(start, 0);
-  return `M${startPoint}Q${format(control, thickness)}${format(end, 0)}${format(control, -thickness)}${startPoint}z`;
+  const start = format(stroke.start);
+  const outer = format(addScaledVector(stroke.control, stroke.spread, side * visibility));
+  const inner = format(addScaledVector(stroke.control, stroke.spread, -side * visibility));
+  return `M${start}Q${outer}${format(stroke.end)}${inner}${start}z`;
 }
 
 function traceEye(head: ScreenBasis, eyeDirection: Vector3, gaze: Vector3, side: Side): string {
   'worklet';
-  const visibility = getVisibility({ x: side * 0.42, y: 0.9, z: -0.1 }, eyeDirection);
+  const visibility = getVisibility(EYE_NORMAL, side, eyeDirection);
   if (visibility === 0) {
     return '';
   }
   const x = side * 0.039 + gaze.x * EYE_TRAVEL;
-  const eye = traceEllipse({
-    center: getScreenPoint(head, x, 0.086, -0.016 + gaze.z * EYE_TRAVEL),
-    u: getScreenVector(head, 0.0088 * visibility, -side * 0.0065 * visibility, 0),
-    v: getScreenVector(head, 0, 0, 0.0135 * visibility),
+  return traceEllipse({
+    center: getScreenPoint(head, x, 0.086, -0.018 + gaze.z * EYE_TRAVEL),
+    u: getScreenVector(head, 0.0086 * visibility, -side * 0.006 * visibility, 0),
+    v: getScreenVector(head, 0, 0, 0.0118 * visibility),
   });
-  const brow = traceCrescent(
-    head,
-    { x: side * 0.023, y: 0.093, z: 0.015 },
-    { x: side * 0.06, y: 0.075, z: 0.01 },
-    { x: side * 0.043, y: 0.087, z: 0.025 },
-    0.005 * visibility,
-  );
-  return eye + brow;
 }
 
-/** Traces the eyes, brows and smile. Both directions are in the head's coordinates. */
+/** Traces the eyes, brows, ears and smile. `eyeDirection` points at the camera, in head coordinates. */
 export function traceFace(head: ScreenBasis, eyeDirection: Vector3, gaze: Vector3): string {
   'worklet';
-  const mouthVisibility = getVisibility({ x: 0, y: 0.92, z: -0.38 }, eyeDirection);
-  const mouth = traceCrescent(
-    head,
-    { x: -0.028, y: 0.087, z: -0.069 },
-    { x: 0.028, y: 0.087, z: -0.069 },
-    { x: 0, y: 0.098, z: -0.09 },
-    0.008 * mouthVisibility,
-  );
-  return (
-    traceEye(head, eyeDirection, gaze, -1) +
-    traceEye(head, eyeDirection, gaze, 1) +
-    (mouthVisibility > 0 ? mouth : '')
-  );
+  const traceHalf = (side: Side): string =>
+    traceEye(head, eyeDirection, gaze, side) +
+    traceStroke(head, eyeDirection, BROW, side) +
+    traceStroke(head, eyeDirection, EAR, side);
+  return traceHalf(-1) + traceHalf(1) + traceStroke(head, eyeDirection, MOUTH, 1);
 }

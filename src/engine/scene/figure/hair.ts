@@ -6,36 +6,38 @@ import type { ScreenBasis } from './basis';
 import { getDirection, getScreenPoint, getScreenVector } from './basis';
 import { traceSphereCap } from './sphereCap';
 
-const HAIR_RADIUS = 0.109;
-
-/** The hair is the union of these caps of the cranium: the crown and nape, and a swept fringe. */
-const HAIR_CAPS = [
-  { axis: getDirection({ x: 0, y: -0.72, z: 0.7 }), offset: -0.03 },
-  { axis: getDirection({ x: 0.4, y: 0.32, z: 0.86 }), offset: 0.64 },
+/** Caps of spheres in the head's coordinates: the back and sides, then the crown and the fringe. */
+const CAPS = [
+  { height: 0, radius: 0.103, axis: getDirection({ x: 0, y: -1, z: 0.32 }), offset: 0.1 },
+  { height: 0.008, radius: 0.106, axis: getDirection({ x: 0.1, y: -0.42, z: 1 }), offset: 0.02 },
 ];
+/** The lit hair stops short of the hairline by this fraction of the radius. */
+const HAIRLINE_SHADE_WIDTH = 0.07;
 
-/** The spheres of the lock over the forehead, in the head's coordinates. */
+/** The spheres of the lock over the forehead. */
 export const QUIFF = [
-  { x: 0.052, y: 0.035, z: 0.068, radius: 0.036 },
-  { x: 0.005, y: 0.052, z: 0.088, radius: 0.042 },
-  { x: -0.058, y: 0.062, z: 0.106, radius: 0.014 },
+  { x: 0.034, y: 0.012, z: 0.072, radius: 0.05 },
+  { x: 0.008, y: 0.064, z: 0.086, radius: 0.044 },
+  { x: -0.04, y: 0.076, z: 0.09, radius: 0.032 },
+  { x: -0.082, y: 0.086, z: 0.104, radius: 0.008 },
 ];
 
 export function createHairShape(head: ScreenBasis, eyeDirection: Vector3): CelShape {
   'worklet';
   const hair = createCelShape();
-  const sphere = createSphere(getScreenPoint(head, 0, -0.003, 0.004), HAIR_RADIUS, 0.1);
-  const litCenter = { x: sphere.litX, y: sphere.litY };
-  HAIR_CAPS.forEach(({ axis, offset }) => {
+  CAPS.forEach(({ height, radius, axis, offset }) => {
+    const sphere = createSphere(getScreenPoint(head, 0, 0, height), radius, 0.03);
+    const litCenter = { x: sphere.litX, y: sphere.litY };
     const { x, y } = getScreenVector(head, axis.x, axis.y, axis.z);
     const screenAxis = { x, y, z: getDotProduct(axis, eyeDirection) };
+    const litOffset = offset + HAIRLINE_SHADE_WIDTH;
     hair.shade += traceSphereCap(sphere, sphere.radius, screenAxis, offset);
-    hair.lit += traceSphereCap(litCenter, sphere.litRadius, screenAxis, offset + 0.1);
+    hair.lit += traceSphereCap(litCenter, sphere.litRadius, screenAxis, litOffset);
+    extendBounds(hair, sphere, sphere.radius, sphere.radius);
   });
-  extendBounds(hair, sphere, sphere.radius, sphere.radius);
 
   const quiff = QUIFF.map(({ x, y, z, radius }) =>
-    createSphere(getScreenPoint(head, x, y, z), radius, 0.2),
+    createSphere(getScreenPoint(head, x, y, z), radius, 0.08),
   );
   addSphere(hair, quiff[0]);
   addLimb(hair, quiff);

@@ -3,22 +3,37 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { addScaledVector, scaleVector, subtractVectors } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
-import { SHADE_FRACTION, addBand, addLimb, addOpenJoint, createSphere } from '../celShape';
-import { getSmoothstep } from '../../motion/scalar';
-import type { Basis, ScreenBasis } from './basis';
+import {
+  SHADE_FRACTION,
+  addBand,
+  addLimb,
+  createSphere,
+  traceLitBand,
+  traceLitCircle,
+} from '../celShape';
+import { clampNumber, getSmoothstep } from '../../motion/scalar';
+import type { Projection, ScreenPoint } from '../projection';
+import type { Basis } from './basis';
 import {
   WORLD_UP,
   getCrossProduct,
   getDirection,
   getPerpendicularDirection,
   getScreenPoint,
+  getWorldPoint,
+  projectBasis,
 } from './basis';
 import type { Side } from './gait';
 
 export interface Hand {
+  position: Vector3;
+  wristPosition: Vector3;
+  /** The projection of `position`. */
+  center: ScreenPoint;
   wrist: Sphere;
   /** The knuckle, middle joint and tip of the thumb, then of each finger. */
   digits: Sphere[][];
+  isNearProp: boolean;
 }
 
 /** A joint's radius, its position around a prop, and how far it moves as the hand opens. */
@@ -39,30 +54,41 @@ function createJoint(radius: number, closed: Coordinates, open: Coordinates): Jo
   };
 }
 
-function createFinger(x: number, length: number): Joint[] {
+function createFinger(x: number, length: number, radius: number): Joint[] {
   return [
-    createJoint(0.014, [x * 0.9, 0.004, -0.05], [x * 0.9, 0.004, -0.05]),
-    createJoint(0.0112, [x * 1.05, 0.036 * length, -0.036], [x * 1.25, 0.044 * length, -0.046]),
-    createJoint(0.0096, [x * 1.02, 0.044 * length, -0.012], [x * 1.5, 0.074 * length, -0.026]),
+    createJoint(radius + 0.003, [x * 0.9, 0.004, -0.053], [x * 0.9, 0.004, -0.053]),
+    createJoint(radius, [x * 1.04, 0.036 * length, -0.04], [x * 1.2, 0.044 * length, -0.047]),
+    createJoint(radius * 0.9, [x, 0.046 * length, -0.016], [x * 1.4, 0.068 * length, -0.016]),
   ];
 }
 
-const DIGITS: Joint[][] = [
-  [
-    createJoint(0.02, [0.02, -0.048, -0.042], [0.02, -0.048, -0.042]),
-    createJoint(0.0135, [0.046, -0.026, -0.026], [0.052, -0.03, -0.036]),
-    createJoint(0.0108, [0.046, -0.002, -0.002], [0.074, -0.008, -0.018]),
-  ],
-  createFinger(0.031, 0.9),
-  createFinger(0.0105, 1),
-  createFinger(-0.0105, 0.97),
-  createFinger(-0.031, 0.78),
+const THUMB = [
+  createJoint(0.022, [0.02, -0.046, -0.044], [0.02, -0.046, -0.044]),
+  createJoint(0.0148, [0.047, -0.024, -0.028], [0.053, -0.028, -0.034]),
+  createJoint(0.012, [0.048, 0, -0.004], [0.072, -0.006, -0.012]),
 ];
+const DIGITS = [
+  THUMB,
+  createFinger(0.033, 0.9, 0.012),
+  createFinger(0.011, 1, 0.012),
+  createFinger(-0.011, 0.97, 0.012),
+  createFinger(-0.032, 0.78, 0.011),
+];
+/** Two broad fingers stand for four where a finger would be under 3 pixels wide. */
+const SMALL_HAND_DIGITS = [
+  THUMB,
+  createFinger(0.02, 0.92, 0.019),
+  createFinger(-0.02, 0.86, 0.019),
+];
+const SMALL_HAND_SCALE = 130;
 
-export const WRIST_POSITION: Vector3 = { x: 0, y: -0.078, z: -0.042 };
-const WRIST_RADIUS = 0.0245;
+const WRIST_POSITION: Vector3 = { x: 0, y: -0.078, z: -0.044 };
+const WRIST_RADIUS = 0.026;
+const DIGIT_SHADE_FRACTION = 0.08;
 /** The share of the forearm's slope that the palm takes on. */
-const PALM_SLOPE_FACTOR = 0.45;
+const PALM_SLOPE_FACTOR = 0.5;
+/** A raised hand keeps its palm up, where it does not hide the prop. */
+const MAX_PALM_SLOPE = 0.1;
 /** Distances from the nearest prop at which the hand is fully closed and fully open. */
 const CLOSED_DISTANCE = 0.04;
 const OPEN_DISTANCE = 0.15;
@@ -71,13 +97,15 @@ export function createHandBasis(hand: Vector3, elbow: Vector3, chest: Basis, sid
   'worklet';
   // The chest's direction keeps the fingers' heading steady when the forearm is vertical.
   const heading = addScaledVector(subtractVectors(hand, elbow), chest.forward, 0.08);
-  const forward = getDirection({ ...heading, z: heading.z * PALM_SLOPE_FACTOR });
+  const level = getDirection({ x: heading.x, y: heading.y, z: 0 });
+  const slope = clampNumber(getDirection(heading).z * PALM_SLOPE_FACTOR, -1, MAX_PALM_SLOPE);
+  const forward = getDirection({ x: level.x, y: level.y, z: slope });
   const up = getPerpendicularDirection(WORLD_UP, forward);
   return { origin: hand, right: scaleVector(getCrossProduct(forward, up), side), forward, up };
 }
 
 /** Returns 0 for a hand that holds a prop, rising to 1 as the nearest prop leaves it. */
-export function getOpenness(hand: Vector3, propPositions: Vector3[]): number {
+function getOpenness(hand: Vector3, propPositions: Vector3[]): number {
   'worklet';
   let minSquaredDistance = Infinity;
   for (let index = 0; index < propPositions.length; index++) {
@@ -89,35 +117,44 @@ export function getOpenness(hand: Vector3, propPositions: Vector3[]): number {
   return getSmoothstep(Math.sqrt(minSquaredDistance), CLOSED_DISTANCE, OPEN_DISTANCE);
 }
 
-export function createHand(basis: ScreenBasis, openness: number): Hand {
+export function createHand(projection: Projection, basis: Basis, propPositions: Vector3[]): Hand {
   'worklet';
+  const screenBasis = projectBasis(projection, basis);
+  const openness = getOpenness(basis.origin, propPositions);
   const getSphere = ({ radius, closed, opening }: Joint): Sphere => {
     const x = closed.x + opening.x * openness;
     const y = closed.y + opening.y * openness;
     const z = closed.z + opening.z * openness;
-    return createSphere(getScreenPoint(basis, x, y, z), radius, 0.08);
+    return createSphere(getScreenPoint(screenBasis, x, y, z), radius, DIGIT_SHADE_FRACTION);
   };
   const { x, y, z } = WRIST_POSITION;
+  const digits = screenBasis.origin.scale < SMALL_HAND_SCALE ? SMALL_HAND_DIGITS : DIGITS;
   return {
-    wrist: createSphere(getScreenPoint(basis, x, y, z), WRIST_RADIUS, SHADE_FRACTION),
-    digits: DIGITS.map(joints => joints.map(getSphere)),
+    position: basis.origin,
+    wristPosition: getWorldPoint(basis, x, y, z),
+    center: screenBasis.origin,
+    wrist: createSphere(getScreenPoint(screenBasis, x, y, z), WRIST_RADIUS, SHADE_FRACTION),
+    digits: digits.map(joints => joints.map(getSphere)),
+    isNearProp: openness < 1,
   };
 }
 
+/** Adds the palm and the digits, without the wrist. */
 export function addHand(shape: CelShape, { wrist, digits }: Hand): void {
   'worklet';
-  addOpenJoint(shape, wrist);
   digits.forEach(joints => addLimb(shape, [wrist, joints[0], joints[1], joints[2]]));
   addBand(shape, digits[0][1], digits[1][0]);
 }
 
-/** Adds the digits that are nearer than `depth`: those that cover a held prop. */
-export function addNearDigits(shape: CelShape, { digits }: Hand, depth: number): void {
+/** Traces the lit ends of the digits that are in front of a held prop. */
+export function traceNearDigits({ digits, center }: Hand): string {
   'worklet';
-  digits.forEach(joints => {
-    if (joints[1].depth + joints[2].depth < 2 * depth) {
-      addOpenJoint(shape, joints[0]);
-      addLimb(shape, joints);
+  let data = '';
+  digits.forEach(([knuckle, middle, tip]) => {
+    if (middle.depth + tip.depth < 2 * center.depth) {
+      data += traceLitBand(knuckle, middle) + traceLitCircle(middle);
+      data += traceLitBand(middle, tip) + traceLitCircle(tip);
     }
   });
+  return data;
 }

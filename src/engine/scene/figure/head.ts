@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../motion/poseTypes';
+import { getSmoothstep } from '../../motion/scalar';
 import { getDotProduct } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
 import {
@@ -6,8 +7,8 @@ import {
   addSphere,
   createCelShape,
   createSphere,
-  extendBounds,
   extendBoundsByEllipse,
+  includeBounds,
 } from '../celShape';
 import type { DrawContext } from '../drawContext';
 import type { Part } from '../layers';
@@ -20,14 +21,17 @@ import {
   getScreenVector,
   getWorldPoint,
   projectBasis,
+  scaleBasis,
 } from './basis';
 import { traceFace } from './face';
 import { createHairShape } from './hair';
 import type { Skeleton } from './skeleton';
 
+/** The head is drawn larger than life, so that the face reads at a phone's size. */
+const HEAD_SCALE = 1.12;
 const CRANIUM_RADIUS = 0.1;
 const HEAD_SHADE_FRACTION = 0.1;
-const NECK_RADIUS = 0.041;
+const NECK_RADIUS = 0.043;
 /** The collar is lower at the front. This is the normal of its plane, in the chest's coordinates. */
 const COLLAR_NORMAL: Vector3 = { x: 0, y: 0.5, z: 0.866 };
 
@@ -43,22 +47,29 @@ function addNeck(skin: CelShape, chest: ScreenBasis, head: ScreenBasis): void {
     u: getScreenVector(basis, NECK_RADIUS, 0, 0),
     v: getScreenVector(basis, 0, NECK_RADIUS, 0),
   });
-  const sections = [collar, getSection(chest, 0.002, 0.085), getSection(head, -0.012, -0.06)];
+  const sections = [collar, getSection(chest, 0.002, 0.075), getSection(head, -0.012, -0.06)];
   skin.shade += traceEllipse(collar) + traceTubeSides(sections);
   extendBoundsByEllipse(skin, collar);
 }
 
-function createSkinShape(head: ScreenBasis): CelShape {
+function createSkinShape(head: ScreenBasis, eyeDirection: Vector3): CelShape {
   'worklet';
   const skin = createCelShape();
-  const getSphere = (x: number, y: number, z: number, radius: number): Sphere =>
-    createSphere(getScreenPoint(head, x, y, z), radius, HEAD_SHADE_FRACTION);
-  const cranium = getSphere(0, 0, 0, CRANIUM_RADIUS);
+  const getSphere = (x: number, y: number, z: number, radius: number, shade: number): Sphere =>
+    createSphere(getScreenPoint(head, x, y, z), radius, shade);
+  // From behind, the neck hides the jaw. The jaw then takes the neck's tone.
+  const jawShade = HEAD_SHADE_FRACTION + 0.8 * getSmoothstep(-eyeDirection.y, 0.2, 0.9);
+  const cranium = getSphere(0, 0, 0, CRANIUM_RADIUS, HEAD_SHADE_FRACTION);
   addSphere(skin, cranium);
-  addLimb(skin, [cranium, getSphere(0, 0.016, -0.046, 0.083), getSphere(0, 0.04, -0.086, 0.05)]);
-  addSphere(skin, getSphere(-0.099, 0, -0.026, 0.02));
-  addSphere(skin, getSphere(0.099, 0, -0.026, 0.02));
-  addSphere(skin, getSphere(0, 0.103, -0.04, 0.015));
+  addLimb(skin, [
+    cranium,
+    getSphere(0, 0.013, -0.034, 0.088, jawShade),
+    getSphere(0, 0.032, -0.066, 0.06, jawShade),
+  ]);
+  addSphere(skin, getSphere(-0.096, 0.002, -0.026, 0.019, 0.2));
+  addSphere(skin, getSphere(0.096, 0.002, -0.026, 0.019, 0.2));
+  const bridge = getSphere(0, 0.09, -0.016, 0.008, 0);
+  addLimb(skin, [bridge, getSphere(0, 0.103, -0.04, 0.012, 0)]);
   return skin;
 }
 
@@ -72,22 +83,17 @@ export function isHeadOverTorso(projection: Projection, { chest }: Skeleton): bo
 export function createHeadPart(context: DrawContext, skeleton: Skeleton, order: number): Part {
   'worklet';
   const { projection, palette } = context;
-  const head = projectBasis(projection, skeleton.head);
+  const head = scaleBasis(projectBasis(projection, skeleton.head), HEAD_SCALE);
   const eyeDirection = getLocalDirection(skeleton.head, projection.eye);
-  const skin = createSkinShape(head);
+  const skin = createSkinShape(head, eyeDirection);
   addNeck(skin, projectBasis(projection, skeleton.chest), head);
   const hair = createHairShape(head, eyeDirection);
-  extendBounds(skin, { x: hair.left, y: hair.top }, 0, 0);
-  extendBounds(skin, { x: hair.right, y: hair.bottom }, 0, 0);
+  const face = traceFace(head, eyeDirection, skeleton.gaze);
+  includeBounds(skin, hair);
   return {
     order,
     bounds: skin,
-    layers: [
-      { fill: palette.skin.shade, d: skin.shade },
-      { fill: palette.skin.lit, d: skin.lit },
-      { fill: palette.face, d: traceFace(head, eyeDirection, skeleton.gaze) },
-      { fill: palette.hair.shade, d: hair.shade },
-      { fill: palette.hair.lit, d: hair.lit },
-    ],
+    material: palette.head,
+    paths: [skin.shade, skin.lit, face + hair.shade, hair.lit],
   };
 }

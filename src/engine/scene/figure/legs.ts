@@ -22,6 +22,7 @@ import {
   getPerpendicularDirection,
   getScreenPoint,
   getWorldPoint,
+  interpolatePoint,
   projectBasis,
 } from './basis';
 import type { Side } from './gait';
@@ -58,8 +59,8 @@ function addShoe(
   const basis = projectBasis(projection, foot);
   const getSphere = (y: number, z: number, radius: number): Sphere =>
     createSphere(getScreenPoint(basis, 0, y, z), radius, shadeFraction);
-  const toe = getSphere(0.135, 0.037, 0.04);
-  const heel = getSphere(-0.018, 0.041, 0.044);
+  const toe = getSphere(0.128, 0.04, 0.045);
+  const heel = getSphere(-0.014, 0.042, 0.046);
   const ankle = getSphere(0.002, 0.078, 0.038);
   addSphere(shape, toe);
   addLimb(shape, [toe, heel, ankle]);
@@ -75,19 +76,19 @@ function addLeg(
 ): void {
   'worklet';
   const foot = side < 0 ? skeleton.leftFoot : skeleton.rightFoot;
-  const hip = getWorldPoint(skeleton.pelvis, side * 0.072, 0, -0.075);
+  const hip = getWorldPoint(skeleton.pelvis, side * 0.068, 0, -0.075);
   const ankle = getWorldPoint(foot, 0, 0, ANKLE_HEIGHT);
   const knee = getKnee(hip, ankle, foot);
-  const calf = addScaledVector(knee, subtractVectors(ankle, knee), 0.36);
+  const calf = interpolatePoint(knee, ankle, 0.36);
   const getSphere = (center: Vector3, radius: number): Sphere =>
     createSphere(projectPoint(projection, center), radius, shadeFraction);
-  const hipSphere = getSphere(hip, 0.084);
+  const hipSphere = getSphere(hip, 0.087);
   addSphere(shapes.trousers, hipSphere);
   addLimb(shapes.trousers, [
     hipSphere,
-    getSphere(knee, 0.058),
-    getSphere(calf, 0.055),
-    getSphere(ankle, 0.039),
+    getSphere(knee, 0.061),
+    getSphere(calf, 0.058),
+    getSphere(ankle, 0.042),
   ]);
   addShoe(shapes.shoes, projection, foot, shadeFraction);
 }
@@ -109,6 +110,6 @@ export function createLegShapes(projection: Projection, skeleton: Skeleton): Leg
   const axes = { u: basis.right, v: basis.forward };
   const getSection = (z: number, halfWidth: number, halfDepth: number): Section =>
     createSection(getScreenPoint(basis, 0, 0, z), axes, halfWidth, halfDepth, SHADE_FRACTION);
-  addTube(shapes.trousers, [getSection(0.025, 0.146, 0.098), getSection(-0.08, 0.153, 0.09)]);
+  addTube(shapes.trousers, [getSection(0.025, 0.147, 0.098), getSection(-0.075, 0.154, 0.087)]);
   return shapes;
 }

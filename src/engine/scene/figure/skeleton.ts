@@ -22,7 +22,7 @@ export interface Skeleton {
   chest: Basis;
   /** Its origin is the centre of the cranium. */
   head: Basis;
-  /** The direction in which the eyes look, in the head's coordinates. */
+  /** The direction in which the eyes look, in the pelvis's coordinates. */
   gaze: Vector3;
   leftFoot: Basis;
   rightFoot: Basis;
@@ -77,7 +77,7 @@ export function createSkeleton(
   const pelvis = createTurnedBasis({ ...position, z: position.z + HIP_HEIGHT }, angle, 0);
   const chest = createChest(pose, pelvis);
 
-  const neckTop = getWorldPoint(chest, 0, 0.004, 0.15);
+  const neckTop = getWorldPoint(chest, 0, 0.004, 0.13);
   const eyes = getWorldPoint(chest, 0, 0, 0.1);
   const target = getGazeTarget(eyes, propPositions);
   const focus = addScaledVector(target, pelvis.forward, GAZE_FOCUS_DISTANCE);
@@ -89,7 +89,7 @@ export function createSkeleton(
     MAX_HEAD_ELEVATION,
   );
   const neck = createTurnedBasis(neckTop, angle - 0.7 * turn, elevation);
-  const head = { ...neck, origin: getWorldPoint(neck, 0, 0.012, 0.085) };
+  const head = { ...neck, origin: getWorldPoint(neck, 0, 0.012, 0.088) };
 
   // A lowered body crouches with its feet on the floor; a raised one takes its feet with it.
   const getFoot = (side: Side): Basis => {
@@ -100,7 +100,7 @@ export function createSkeleton(
     pelvis,
     chest,
     head,
-    gaze: { x: direction.x, y: direction.y, z: direction.z },
+    gaze: direction,
     leftFoot: getFoot(-1),
     rightFoot: getFoot(1),
   };
