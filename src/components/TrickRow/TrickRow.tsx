@@ -15,6 +15,8 @@ const THUMBNAIL_SIZE = 48;
 
 interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'> {
   trick: TrickContent;
+  /** Shown in place of the name. */
+  title?: ReactNode;
   /** Follows the prop count, such as "Ground state". */
   note?: string;
   /** A third line, such as the difficulty. */
@@ -28,6 +30,7 @@ interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'>
 
 export function TrickRow({
   trick,
+  title,
   note,
   footer,
   accessory,
@@ -51,13 +54,14 @@ export function TrickRow({
           <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
         </View>
         <View style={styles.texts}>
-          {isNamedByNotation ? (
-            <SiteswapText siteswap={trick.siteswap} numberOfLines={1} />
-          ) : (
-            <AppText variant="row" numberOfLines={2}>
-              {trick.name}
-            </AppText>
-          )}
+          {title ??
+            (isNamedByNotation ? (
+              <SiteswapText siteswap={trick.siteswap} numberOfLines={1} />
+            ) : (
+              <AppText variant="row" numberOfLines={2}>
+                {trick.name}
+              </AppText>
+            ))}
           <View style={styles.detailRow}>
             {!isNamedByNotation && (
               <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>

@@ -28,6 +28,8 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.tiny,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.canvasControl,
   },
   title: { maxWidth: '100%' },
@@ -36,7 +38,8 @@ export const styles = StyleSheet.create({
   hint: {
     alignSelf: 'center',
     marginTop: 'auto',
-    margin: spacing.small,
+    marginBottom: spacing.tiny,
+    marginHorizontal: spacing.small,
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.tiny,
     borderRadius: radii.small,

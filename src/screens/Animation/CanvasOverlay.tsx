@@ -83,10 +83,14 @@ export function CanvasOverlay({
         />
       </View>
       <GestureHint playerStore={playerStore} />
-      <Sheet isOpen={openSheet === 'view'} title="View" onClose={closeSheet}>
+      <Sheet isOpen={openSheet === 'view'} title="View" revealsScreen onClose={closeSheet}>
         <ViewAidSwitches playerStore={playerStore} />
       </Sheet>
-      <Sheet isOpen={openSheet === 'info'} title={trick.name} onClose={closeSheet}>
+      <Sheet
+        isOpen={openSheet === 'info'}
+        title={trick.name === trick.siteswap ? 'This pattern' : trick.name}
+        onClose={closeSheet}
+      >
         <TrickInfo trick={trick} animatedTrick={animatedTrick} />
       </Sheet>
     </>

@@ -21,15 +21,27 @@ interface SheetProps {
   title: string;
   /** Called when the user closes the sheet: by dragging, the backdrop, Close or Android's back button. */
   onClose: () => void;
+  /** Dims the screen less, for a sheet whose controls change what is behind it. */
+  revealsScreen?: boolean;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }): ReactElement {
+  return <BottomSheetBackdrop opacity={0.6} {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function FaintBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={0.1} />;
 }
 
 /** A bottom sheet as tall as its content. Its children render in a portal, outside the screen's contexts. */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  revealsScreen = false,
+  children,
+}: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const { top, bottom } = useSafeAreaInsets();
@@ -70,7 +82,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
-      backdropComponent={Backdrop}
+      backdropComponent={revealsScreen ? FaintBackdrop : Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}

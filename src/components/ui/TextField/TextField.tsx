@@ -14,7 +14,7 @@ export interface TextFieldProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-const NOTATION_INPUT_PROPS: TextInputProps = {
+export const NOTATION_INPUT_PROPS: TextInputProps = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
