@@ -14,6 +14,15 @@ export function getCatalogTrick(trickId: string): CatalogTrick | undefined {
   return tricksById.get(trickId);
 }
 
+/** For ids written in the app's own code. */
+export function requireCatalogTrick(trickId: string): CatalogTrick {
+  const trick = tricksById.get(trickId);
+  if (!trick) {
+    throw new Error(`The catalog has no trick with trickId "${trickId}".`);
+  }
+  return trick;
+}
+
 export function getCategory(categoryId: string): Category | undefined {
   return catalog.categories.find(category => category.id === categoryId);
 }
@@ -26,4 +35,14 @@ export function getCategoryTricks(categoryId: string): CatalogTrick[] {
 /** Returns the collection's tricks, easiest first. */
 export function getCollectionTricks(collectionId: CollectionId): CatalogTrick[] {
   return tricksByDifficulty.filter(trick => trick.collection === collectionId);
+}
+
+/** Returns the goals whose written path includes `trickId`, easiest first. */
+export function getFollowUpTricks(trickId: string): CatalogTrick[] {
+  const goalIds = new Set(
+    catalog.practicePaths
+      .filter(path => path.stepTrickIds.includes(trickId))
+      .map(path => path.targetTrickId),
+  );
+  return tricksByDifficulty.filter(trick => goalIds.has(trick.id));
 }

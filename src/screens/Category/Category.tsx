@@ -1,11 +1,43 @@
+import Award from 'lucide-react-native/icons/award';
 import type { ReactElement } from 'react';
+import { TrickBrowser } from '../../components/TrickBrowser/TrickBrowser';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { Card } from '../../components/ui/Card/Card';
+import { Entrance } from '../../components/ui/Entrance/Entrance';
 import { StackHeader } from '../../components/ui/Header/Header';
+import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
 import { Screen } from '../../components/ui/Screen/Screen';
+import { colors } from '../../constants/theme';
+import type { RootScreenProps } from '../../navigation/routes';
+import { formatCount } from '../../utils/formatCount';
+import { styles } from './Category.style';
+import { useCategory } from './useCategory';
 
-export function Category(): ReactElement {
+function CreditCard({ credit }: { credit: string }): ReactElement {
+  return (
+    <Card style={styles.creditCard}>
+      <IconBubble icon={Award} color={colors.accent} />
+      <AppText variant="detail" style={styles.credit}>
+        {credit}
+      </AppText>
+    </Card>
+  );
+}
+
+export function Category({ route }: RootScreenProps<'Category'>): ReactElement {
+  const { name, credit, tricks } = useCategory(route.params);
   return (
     <Screen>
-      <StackHeader title="Category" />
+      <StackHeader
+        title={name}
+        subtitle={`${formatCount(tricks.length, 'trick')} · easiest first`}
+      />
+      <Entrance style={styles.list}>
+        <TrickBrowser
+          tricks={tricks}
+          ListHeaderComponent={credit === undefined ? undefined : <CreditCard credit={credit} />}
+        />
+      </Entrance>
     </Screen>
   );
 }

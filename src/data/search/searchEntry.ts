@@ -1,0 +1,53 @@
+import type { TrickContent } from '../../types/trick';
+
+export type SearchableTrick = TrickContent & { aliases?: string[] };
+
+/** The normalised text of one trick. "Compact" text has no spaces, so `yoyo` equals `yo-yo`. */
+export interface SearchEntry<Trick extends SearchableTrick> {
+  trick: Trick;
+  compactName: string;
+  /** Each alias between two `ALIAS_DELIMITER`s. */
+  compactAliases: string;
+  /** Each word of the name after a space. */
+  nameWords: string;
+  /** Each word of the name and the aliases after a space. */
+  allWords: string;
+}
+
+export const ALIAS_DELIMITER = '\n';
+
+const NORMALIZED_TEXT = /^[a-z0-9]+(?: [a-z0-9]+)*$/;
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['`\u02bc\u2018\u2019\u200b-\u200d]/g;
+const WORD_SEPARATORS = /[\s\u2010-\u2015-]+/g;
+
+/** Returns `text` in lower case, without accents or apostrophes, with one space between words. */
+export function normalizeSearchText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (NORMALIZED_TEXT.test(lowerCaseText)) {
+    return lowerCaseText;
+  }
+  // NFKD turns an acute accent typed as an apostrophe into a space, so it is removed beforehand.
+  return lowerCaseText
+    .replaceAll('\u00b4', '')
+    .normalize('NFKD')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(WORD_SEPARATORS, ' ')
+    .trim();
+}
+
+export function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+export function createSearchEntry<Trick extends SearchableTrick>(trick: Trick): SearchEntry<Trick> {
+  const name = normalizeSearchText(trick.name);
+  const nameWords = ` ${name}`;
+  let compactAliases = ALIAS_DELIMITER;
+  let allWords = nameWords;
+  for (const alias of trick.aliases ?? []) {
+    const normalizedAlias = normalizeSearchText(alias);
+    compactAliases += removeSpaces(normalizedAlias) + ALIAS_DELIMITER;
+    allWords += ` ${normalizedAlias}`;
+  }
+  return { trick, compactName: removeSpaces(name), compactAliases, nameWords, allWords };
+}

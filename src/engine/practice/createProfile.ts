@@ -1,0 +1,35 @@
+import type { Movement } from '../../types/trick';
+import type { ParsedPattern } from '../notation/types';
+import { estimateDifficulty, getHeightStatistics } from './estimateDifficulty';
+import { getSkills, type Skills } from './getSkills';
+import { getMovementKey } from './getTrickKey';
+
+/** What the derivation of practice steps knows about one trick. */
+export interface Profile {
+  pattern: ParsedPattern;
+  movement: Movement;
+  movementKey: string;
+  skills: Skills;
+  maxHeight: number;
+  /** Props per juggler, counting only the highest throw of each multiplex. */
+  load: number;
+  /**
+   * A continuous difficulty. Every step has a strictly lower level than its goal, so no trick can be
+   * its own prerequisite.
+   */
+  level: number;
+}
+
+export function createProfile(pattern: ParsedPattern, movement: Movement): Profile {
+  const skills = getSkills(pattern, movement);
+  const statistics = getHeightStatistics(pattern);
+  return {
+    pattern,
+    movement,
+    movementKey: getMovementKey(movement),
+    skills,
+    maxHeight: statistics.maxHeight,
+    load: statistics.load,
+    level: estimateDifficulty(pattern, movement, statistics, skills),
+  };
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { PatternPreview } from '../../../components/canvas/PatternPreview';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { PressableCard } from '../../../components/ui/Card/Card';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
+import { colors } from '../../../constants/theme';
+import { useTrickAnalysis } from '../../../hooks/useTrickAnalysis';
+import { styles } from './PracticeCard.style';
+import { usePracticeCard } from './usePracticeCard';
+
+const ARROW_SIZE = 15;
+
+export function PracticeCard(): ReactElement {
+  const navigation = useNavigation();
+  const { goal, label, detail, counts } = usePracticeCard();
+  const analysis = useTrickAnalysis(goal);
+  const footerText = counts ? `${counts.doneCount}/${counts.stepCount} done` : 'See the steps';
+  return (
+    <PressableCard
+      aria-label={`${label}: ${goal.name}, ${detail}, ${footerText}`}
+      onPress={() => navigation.navigate('Practice', { trickId: goal.id })}
+      style={styles.card}
+    >
+      <View style={styles.texts}>
+        <AppText variant="section" color={colors.accent}>
+          {label}
+        </AppText>
+        <AppText variant="heading" numberOfLines={2}>
+          {goal.name}
+        </AppText>
+        <AppText variant="detail" color={colors.textSecondary} numberOfLines={3}>
+          {detail}
+        </AppText>
+        <View style={styles.footer}>
+          {counts && (
+            <View style={styles.bar}>
+              <ProgressBar label="Steps done" progress={counts.doneCount / counts.stepCount} />
+            </View>
+          )}
+          <AppText variant="label" color={counts ? colors.text : colors.accent}>
+            {footerText}
+          </AppText>
+          {!counts && <ArrowRight size={ARROW_SIZE} color={colors.accent} />}
+        </View>
+      </View>
+      <View aria-hidden style={styles.preview}>
+        {analysis.isValid && <PatternPreview timeline={analysis.timeline} />}
+      </View>
+    </PressableCard>
+  );
+}

@@ -1,0 +1,42 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { TrickRow } from '../../../components/TrickRow/TrickRow';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { colors } from '../../../constants/theme';
+import type { TrickContent } from '../../../types/trick';
+import { PLAY_ICON_SIZE, styles } from './StepCard.style';
+
+interface StepCardProps {
+  trick: TrickContent;
+  /** Marks the card as the one to work on. */
+  badge?: string;
+  /** Shown under the trick. */
+  children?: ReactNode;
+  onPress: () => void;
+}
+
+export function StepCard({ trick, badge, children, onPress }: StepCardProps): ReactElement {
+  const isMarked = badge !== undefined;
+  return (
+    <Card style={[styles.card, isMarked && styles.markedCard]}>
+      <TrickRow
+        trick={trick}
+        onPress={onPress}
+        style={styles.row}
+        accessory={
+          <Play size={PLAY_ICON_SIZE} color={isMarked ? colors.accent : colors.textPlaceholder} />
+        }
+      />
+      {children}
+      {isMarked && (
+        <View style={styles.badge}>
+          <AppText variant="label" color={colors.onAccent} maxFontSizeMultiplier={1.2}>
+            {badge}
+          </AppText>
+        </View>
+      )}
+    </Card>
+  );
+}
