@@ -1,8 +1,9 @@
 import { buildTimeline } from '../../src/engine/motion/buildTimeline';
 import type { Vector3 } from '../../src/engine/motion/poseTypes';
+import { sampleHandPosition } from '../../src/engine/motion/samplePose';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
 import { addScaledVector, scaleVector, subtractVectors } from '../../src/engine/motion/vector';
-import type { ParsedPattern } from '../../src/engine/notation/types';
+import type { Hand, ParsedPattern } from '../../src/engine/notation/types';
 import type { HandPreset, TrickPattern } from '../../src/types/trick';
 import { getPattern } from '../notation/notationHelpers';
 
@@ -53,4 +54,17 @@ export function listLoopTimes(timeline: Timeline, samplesPerBeat: number): numbe
     { length: timeline.loopBeatCount * samplesPerBeat },
     (_, index) => index / samplesPerBeat / timeline.beatsPerSecond,
   );
+}
+
+/** Returns the position of the first juggler's hand. */
+export function sampleHandAtBeat(timeline: Timeline, hand: Hand, beat: number): Vector3 {
+  return sampleHandPosition(timeline, 0, hand, beat / timeline.beatsPerSecond);
+}
+
+export function expectVectorCloseTo(actual: Vector3, { x, y, z }: Vector3): void {
+  expect(actual).toEqual({
+    x: expect.closeTo(x, 5),
+    y: expect.closeTo(y, 5),
+    z: expect.closeTo(z, 5),
+  });
 }

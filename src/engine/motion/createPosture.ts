@@ -14,7 +14,7 @@ import { REST_DEPTH } from './waypoints';
 
 // Radians of twist per metre.
 const TWIST_PER_SIDEWAYS_OFFSET = 0.55;
-const TWIST_PER_CROSSING = 1.1;
+const TWIST_PER_CROSSING = 1.4;
 const TWIST_PER_DEPTH_DIFFERENCE = 0.5;
 const MAX_TWIST = 0.55;
 /** A hand nearer to the centre line than this pulls its shoulder after it. */

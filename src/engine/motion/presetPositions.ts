@@ -46,7 +46,7 @@ const MULTIPLEX_OUTWARD_SHIFT = 0.04;
 // The right hand throws under the left arm, and the left hand reaches over the right to catch.
 const WINDMILL: Record<Hand, PointPair> = {
   R: {
-    throw: { outward: -0.23, depth: 0.3, lift: 0.07 },
+    throw: { outward: -0.23, depth: 0.31, lift: 0.09 },
     catch: { outward: 0.28, depth: 0.2, lift: 0.05 },
   },
   L: {

@@ -27,8 +27,10 @@ const MAX_SHRUG = 0.05;
 /** The arm stretches rather than straightening further, because a locked elbow snaps. */
 const MAX_UNSTRETCHED_DISTANCE = ARM_REACH - 0.005;
 // The shoulder slides toward a distant hand, so that the arm's span approaches that limit smoothly.
+// It slides only in y and z: the collarbone keeps the shoulders' width.
 const PROTRACTION_START_DISTANCE = 0.55;
-const MAX_PROTRACTION = 0.1;
+const PROTRACTION_SPAN_RANGE = MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE;
+const MAX_PROTRACTION = 0.12;
 /** A hand nearer to the shoulder than this shortens the arm, which cannot fold any further. */
 const MIN_UNSHORTENED_DISTANCE = 0.12;
 /** Keeps the transport finite for a hand that is exactly on or behind its shoulder. */
@@ -59,12 +61,11 @@ function getShoulder(hand: Vector3, sideSign: number, tilt: number): Vector3 {
     return shoulder;
   }
   const excess = distance - PROTRACTION_START_DISTANCE;
-  const spannedExcess = saturateNumber(
-    excess,
-    MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE,
-  );
-  const protraction = Math.min(excess - spannedExcess, MAX_PROTRACTION);
-  return addScaledVector(shoulder, toHand, protraction / distance);
+  const span = PROTRACTION_START_DISTANCE + saturateNumber(excess, PROTRACTION_SPAN_RANGE);
+  const sagittalDistance = Math.hypot(toHand.y, toHand.z) + EPSILON;
+  const sagittalSpan = Math.sqrt(Math.max(0, span * span - toHand.x * toHand.x));
+  const fraction = Math.min(sagittalDistance - sagittalSpan, MAX_PROTRACTION) / sagittalDistance;
+  return { x, y: fraction * toHand.y, z: z + fraction * toHand.z };
 }
 
 /** A crossing arm lifts its elbow outward to clear the chest, or tucks it back to pass behind. */

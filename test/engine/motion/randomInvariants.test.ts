@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 import { findMotionViolations } from '../../support/motionInvariants';
-import { coordinatesArbitrary, createSiteswapArbitrary, FAMILIES } from './randomTricks';
-
-const SEED = 97531;
+import { coordinatesArbitrary, createSiteswapArbitrary, FAMILIES, SEED } from './randomTricks';
 
 describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
   const siteswapArbitrary = createSiteswapArbitrary(family);

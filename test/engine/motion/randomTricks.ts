@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+export const SEED = 97531;
+
 export interface Family {
   rhythm: 'async' | 'sync' | 'mixed';
   maxJugglerCount: number;
