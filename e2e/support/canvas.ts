@@ -1,7 +1,7 @@
 // Reads what the canvas draws from its SVG paths. Positions are CSS pixels in the page.
 import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
-import { QUIFF } from '../../src/engine/scene/figure/hair';
+import { LOCKS } from '../../src/engine/scene/figure/hair';
 import { createPalette, type SceneColors } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
 import { expect } from './app';
@@ -76,7 +76,7 @@ export async function recordFrames(
       props: sortFromLeft(getCircles(palette.prop.ball[0], palette.followedProp.ball[0])),
       followedProps: getCircles(palette.followedProp.ball[0]),
       heads: sortFromLeft(
-        getCircles(palette.head[2]).filter((_, index) => index % QUIFF.length === 0),
+        getCircles(palette.head[2]).filter((_, index) => index % LOCKS.flat().length === 0),
       ),
       hasTrails: getPathData(palette.prop.trail[0]) !== '',
     };

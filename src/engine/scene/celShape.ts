@@ -3,7 +3,13 @@
 // side and a thin contour on the other, which separates the solid from whatever lies behind it.
 import type { Point } from './camera';
 import type { Ellipse } from './pathData';
-import { traceCircle, traceEllipse, traceTangentBand, traceTubeSides } from './pathData';
+import {
+  traceCapsule,
+  traceCircle,
+  traceEllipse,
+  traceTangentBand,
+  traceTubeSides,
+} from './pathData';
 import type { ScreenPoint } from './projection';
 
 export interface Bounds {
@@ -60,10 +66,18 @@ export function extendBounds(
 ): void {
   'worklet';
   const { x, y } = center;
-  bounds.left = x - radiusX < bounds.left ? x - radiusX : bounds.left;
-  bounds.right = x + radiusX > bounds.right ? x + radiusX : bounds.right;
-  bounds.top = y - radiusY < bounds.top ? y - radiusY : bounds.top;
-  bounds.bottom = y + radiusY > bounds.bottom ? y + radiusY : bounds.bottom;
+  if (x - radiusX < bounds.left) {
+    bounds.left = x - radiusX;
+  }
+  if (x + radiusX > bounds.right) {
+    bounds.right = x + radiusX;
+  }
+  if (y - radiusY < bounds.top) {
+    bounds.top = y - radiusY;
+  }
+  if (y + radiusY > bounds.bottom) {
+    bounds.bottom = y + radiusY;
+  }
 }
 
 export function includeBounds(bounds: Bounds, other: Bounds): void {
@@ -96,16 +110,9 @@ export function traceLitCircle(sphere: Sphere): string {
   return traceCircle(sphere.litX, sphere.litY, sphere.litRadius);
 }
 
-export function traceLitBand(start: Sphere, end: Sphere): string {
+export function traceLitCapsule(start: Sphere, end: Sphere): string {
   'worklet';
-  return traceTangentBand(
-    start.litX,
-    start.litY,
-    start.litRadius,
-    end.litX,
-    end.litY,
-    end.litRadius,
-  );
+  return traceCapsule(start.litX, start.litY, start.litRadius, end.litX, end.litY, end.litRadius);
 }
 
 /** Adds only the lit circle, so that no contour crosses the neighbouring solid at a joint. */
@@ -125,7 +132,28 @@ export function addSphere(shape: CelShape, sphere: Sphere): void {
 export function addBand(shape: CelShape, start: Sphere, end: Sphere): void {
   'worklet';
   shape.shade += traceTangentBand(start.x, start.y, start.radius, end.x, end.y, end.radius);
-  shape.lit += traceLitBand(start, end);
+  shape.lit += traceTangentBand(
+    start.litX,
+    start.litY,
+    start.litRadius,
+    end.litX,
+    end.litY,
+    end.litRadius,
+  );
+}
+
+/** Adds a chain of capsules through `spheres`, whose radii must be similar. */
+export function addCapsules(shape: CelShape, spheres: Sphere[]): void {
+  'worklet';
+  let start = spheres[0];
+  extendBounds(shape, start, start.radius, start.radius);
+  for (let index = 1; index < spheres.length; index++) {
+    const end = spheres[index];
+    shape.shade += traceCapsule(start.x, start.y, start.radius, end.x, end.y, end.radius);
+    shape.lit += traceLitCapsule(start, end);
+    extendBounds(shape, end, end.radius, end.radius);
+    start = end;
+  }
 }
 
 /** Adds a limb through `spheres`. The caller adds the first one, as a sphere or an open joint. */

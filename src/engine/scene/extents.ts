@@ -24,7 +24,7 @@ const GRID_SIZE = 0.02;
 const PROP_CLEARANCE = 0.07;
 const HAND_CLEARANCE = 0.14;
 const HAND_SAMPLES_PER_BEAT = 6;
-const BODY_SAMPLES_PER_BEAT = 2;
+const BODY_SAMPLES_PER_BEAT = 4;
 const MAX_SAMPLE_COUNT = 3000;
 
 /** In body space: the head with room to lean, and the elbows. */
@@ -35,8 +35,10 @@ const BODY_SPHERES: BoundingSphere[] = [
   { center: { x: 0.24, y: 0, z: 1.22 }, radius: 0.3 },
 ];
 const FOOT_CLEARANCE = 0.06;
-const STANDING_REACH = 0.22;
-const WALKING_REACH = 0.55;
+/** Half the side of the square under a body that holds its feet and its shadow. */
+const STANDING_REACH = 0.23;
+/** The same with room for bent knees, and for the turn between two samples. */
+const WALKING_REACH = 0.34;
 
 function getSampleTimes(timeline: Timeline, samplesPerBeat: number): number[] {
   const count = Math.min(MAX_SAMPLE_COUNT, timeline.loopBeatCount * samplesPerBeat);

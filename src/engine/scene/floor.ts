@@ -1,6 +1,6 @@
 import type { BoundingSphere } from './extents';
 import type { Palette } from './palette';
-import { traceEllipse } from './pathData';
+import { formatPoint, traceEllipseArc } from './pathData';
 import type { Projection } from './projection';
 import { projectPoint } from './projection';
 
@@ -40,11 +40,14 @@ function traceFloorCircle(projection: Projection, floor: BoundingSphere, fractio
   const y = projection.right.x * radius;
   const far = projectPoint(projection, { x: center.x + x, y: center.y + y, z: 0 });
   const near = projectPoint(projection, { x: center.x - x, y: center.y - y, z: 0 });
-  return traceEllipse({
+  const ellipse = {
     center: { x: (far.x + near.x) / 2, y: (far.y + near.y) / 2 },
     u: { x: radius * Math.sqrt(far.scale * near.scale), y: 0 },
     v: { x: 0, y: Math.max(MIN_HALF_HEIGHT_PIXELS, Math.abs(near.y - far.y) / 2) },
-  });
+  };
+  // Four quarter arcs keep the control points inside the bounds that a native gradient is fitted to.
+  const start = formatPoint(ellipse.center.x + ellipse.u.x, ellipse.center.y);
+  return `M${start}${traceEllipseArc(ellipse, 0, 2 * Math.PI)}z`;
 }
 
 export function traceFloor(projection: Projection, floor: BoundingSphere): FloorPaths {

@@ -1,5 +1,3 @@
-import { sampleBodyPlacement } from '../motion/samplePose';
-import type { Timeline } from '../motion/timelineTypes';
 import type { Camera, Region, Size } from './camera';
 import type { Bounds } from './celShape';
 import { createBounds, extendBounds } from './celShape';
@@ -39,29 +37,9 @@ export interface Framing {
 const MARGIN_FRACTION = 0.12;
 /** The eye's distance in radii of the scene. Less than this exaggerates the perspective. */
 const DISTANCE_IN_RADII = 4.5;
-const FLOOR_MARGIN = 0.6;
+const FLOOR_SCALE = 1.35;
+const FLOOR_MARGIN = 0.45;
 const MIN_AREA_PIXELS = 40;
-
-/** Returns the camera that a pattern opens with, and that a double tap returns to. */
-export function getHomeCamera(timeline: Timeline, isOwnView: boolean): Camera {
-  const { jugglerCount } = timeline;
-  const frontYaw = (sampleBodyPlacement(timeline, 0, 0).angle * 180) / Math.PI;
-  const createCamera = (yawOffset: number, pitch: number): Camera => ({
-    yaw: frontYaw + yawOffset,
-    pitch,
-    zoom: 1,
-    panX: 0,
-    panY: 0,
-  });
-  if (isOwnView) {
-    return createCamera(180, jugglerCount === 1 ? 8 : 16);
-  }
-  if (jugglerCount <= 2) {
-    return jugglerCount === 1 ? createCamera(0, 8) : createCamera(30, 25);
-  }
-  // On a circle, these yaws look through a gap between two jugglers.
-  return createCamera(jugglerCount % 2 === 0 ? 180 / jugglerCount : 12, 30);
-}
 
 function projectBounds(projection: Projection, spheres: BoundingSphere[]): Bounds {
   const bounds = createBounds();
@@ -97,7 +75,7 @@ export function createFraming(extents: Extents, options: FramingOptions): Framin
   };
   return {
     lens: { ...unitLens, origin, scale },
-    floor: { center: footprint.center, radius: footprint.radius + FLOOR_MARGIN },
+    floor: { center: footprint.center, radius: footprint.radius * FLOOR_SCALE + FLOOR_MARGIN },
   };
 }
 

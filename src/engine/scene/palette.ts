@@ -85,11 +85,11 @@ function createFigureMaterials(color: HslColor, backdrop: HslColor): FigureMater
     { ...muted, hue: color.hue + TROUSERS_HUE_SHIFT, lightness: shirt.lightness * 0.8 },
     backdrop,
   );
-  const hair = separateColor({ ...muted, lightness: shirt.lightness * 0.7 }, backdrop);
+  const hair = separateColor({ ...muted, lightness: shirt.lightness * 0.77 }, backdrop);
   const face = { ...muted, lightness: Math.min(0.3, hair.lightness - 0.08) };
   const skin = createCelMaterial(
     { ...color, lightness: clampNumber(color.lightness + 0.015, 0.89, 0.97) },
-    0.13,
+    backdrop.lightness > 0.7 ? 0.23 : 0.135,
   );
   return {
     skin,

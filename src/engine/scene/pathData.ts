@@ -63,6 +63,38 @@ export function traceTangentBand(
   );
 }
 
+/** SVG enlarges an arc's radius until it spans its chord, so this is a semicircle of any size. */
+const SEMICIRCLE = 'A1 1 0 0 1 ';
+
+/** Traces a band with round ends. It is cheaper than two circles and a band, but only for a slight taper. */
+export function traceCapsule(
+  startX: number,
+  startY: number,
+  startRadius: number,
+  endX: number,
+  endY: number,
+  endRadius: number,
+): string {
+  'worklet';
+  const deltaX = endX - startX || 1e-6;
+  const deltaY = endY - startY;
+  const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  const normalX = deltaY / length;
+  const normalY = -deltaX / length;
+  const start = formatPoint(startX + normalX * startRadius, startY + normalY * startRadius);
+  return (
+    'M' +
+    start +
+    formatPoint(endX + normalX * endRadius, endY + normalY * endRadius) +
+    SEMICIRCLE +
+    formatPoint(endX - normalX * endRadius, endY - normalY * endRadius) +
+    'L' +
+    formatPoint(startX - normalX * startRadius, startY - normalY * startRadius) +
+    SEMICIRCLE +
+    start
+  );
+}
+
 export function getEllipsePoint({ center, u, v }: Ellipse, angle: number): Point {
   'worklet';
   const cosine = Math.cos(angle);
@@ -74,7 +106,7 @@ export function getEllipsePoint({ center, u, v }: Ellipse, angle: number): Point
 export function traceEllipseArc(ellipse: Ellipse, startAngle: number, endAngle: number): string {
   'worklet';
   const { center, u, v } = ellipse;
-  const segmentCount = Math.max(1, Math.ceil(Math.abs(endAngle - startAngle) / 2.1));
+  const segmentCount = Math.max(1, Math.ceil(Math.abs(endAngle - startAngle) / (Math.PI / 2)));
   const step = (endAngle - startAngle) / segmentCount;
   const handle = (4 / 3) * Math.tan(step / 4);
   const formatAt = (uFactor: number, vFactor: number): string =>
@@ -92,33 +124,31 @@ export function traceEllipseArc(ellipse: Ellipse, startAngle: number, endAngle: 
   return data;
 }
 
-/** Distance of a cubic Bézier handle that approximates a quarter of a unit circle. */
-const QUARTER_HANDLE = 0.5523;
-
+/** Traces an ellipse as two cubic curves, which stray from it by less than 2% of its radius. */
 export function traceEllipse({ center, u, v }: Ellipse): string {
   'worklet';
-  const { x, y } = center;
-  const direction = u.x * v.y - u.y * v.x < 0 ? -1 : 1;
-  const vX = v.x * direction;
-  const vY = v.y * direction;
-  const uHandleX = u.x * QUARTER_HANDLE;
-  const uHandleY = u.y * QUARTER_HANDLE;
-  const vHandleX = vX * QUARTER_HANDLE;
-  const vHandleY = vY * QUARTER_HANDLE;
-  const start = formatPoint(x + u.x, y + u.y);
+  const handle = u.x * v.y - u.y * v.x < 0 ? -4 / 3 : 4 / 3;
+  const handleX = v.x * handle;
+  const handleY = v.y * handle;
+  const startX = center.x + u.x;
+  const startY = center.y + u.y;
+  const endX = center.x - u.x;
+  const endY = center.y - u.y;
+  const start = formatPoint(startX, startY);
   return (
-    `M${start}C${formatPoint(x + u.x + vHandleX, y + u.y + vHandleY)}` +
-    `${formatPoint(x + vX + uHandleX, y + vY + uHandleY)}${formatPoint(x + vX, y + vY)}` +
-    `S${formatPoint(x - u.x + vHandleX, y - u.y + vHandleY)}${formatPoint(x - u.x, y - u.y)}` +
-    `${formatPoint(x - vX - uHandleX, y - vY - uHandleY)}${formatPoint(x - vX, y - vY)}` +
-    `${formatPoint(x + u.x - vHandleX, y + u.y - vHandleY)}${start}z`
+    `M${start}C${formatPoint(startX + handleX, startY + handleY)}` +
+    `${formatPoint(endX + handleX, endY + handleY)}${formatPoint(endX, endY)}` +
+    `S${formatPoint(startX - handleX, startY - handleY)}${start}z`
   );
 }
 
-/** Continues a subpath from `points[0]` through the other points along a Catmull-Rom spline. */
-export function traceSpline(points: Point[]): string {
+/** Continues from a move or line to `points[0]` through the others, along a Catmull-Rom spline. */
+function traceSpline(points: Point[]): string {
   'worklet';
   const lastIndex = points.length - 1;
+  if (lastIndex === 1) {
+    return formatPoint(points[1].x, points[1].y);
+  }
   let data = '';
   for (let index = 0; index < lastIndex; index++) {
     const previous = points[index > 0 ? index - 1 : 0];

@@ -15,7 +15,7 @@ import { projectPoint } from './projection';
 export const DRAWN_PROP_RADIUS = PROP_RADIUS * 1.12;
 export const MIN_PROP_DIAMETER_PIXELS = 6;
 
-const TRAIL = { seconds: 0.13, sampleCount: 5 };
+const TRAIL = { seconds: 0.13, sampleCount: 4 };
 const FOLLOWED_TRAIL = { seconds: 0.9, sampleCount: 36 };
 /** Trails are ordered behind the arms and props of their band, so that they share layers. */
 const TRAIL_DEPTH = 10;

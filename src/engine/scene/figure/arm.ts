@@ -40,6 +40,8 @@ const SLEEVE_DEPTH = 1e-5;
 /** Metres by which a hand is ordered behind the prop that it holds, and its near digits in front. */
 const GRIP_DEPTH = 0.004;
 const GRIP_RADIUS = 0.06;
+/** Pixels per metre above which the fingers are wide enough for contours of their own. */
+const CLOSE_UP_SCALE = 290;
 /** A wrist covers a held prop once it is this much nearer to the eye. */
 const WRIST_CLEARANCE = 0.03;
 /** A hand that appears nearer than this to its shoulder may cover the upper arm. */
@@ -75,16 +77,17 @@ function getUpperArmBand(context: DrawContext, { shoulder, elbow }: UpperArm): n
   );
 }
 
-function createGripPart(context: DrawContext, hand: Hand, band: number): Part {
+function createGripPart({ palette }: DrawContext, hand: Hand, band: number): Part {
   'worklet';
   const { center } = hand;
+  const hasContours = center.scale > CLOSE_UP_SCALE;
   const bounds = createBounds();
   extendBounds(bounds, center, GRIP_RADIUS * center.scale, GRIP_RADIUS * center.scale);
   return {
     order: getOrder(band, center.depth - GRIP_DEPTH),
     bounds,
-    material: context.palette.grip,
-    paths: [traceNearDigits(hand)],
+    material: hasContours ? palette.skin : palette.grip,
+    paths: traceNearDigits(hand, hasContours),
   };
 }
 
@@ -133,7 +136,7 @@ export function createArmParts(context: DrawContext, arm: Arm): Part[] {
     const order = upperArmOrder + (upperArm.isSleeveOpenToEye ? -SLEEVE_DEPTH : SLEEVE_DEPTH);
     parts.push(createCelPart(order, upperArm.sleeveOverlay, palette.shirt));
   }
-  if (hand.isNearProp) {
+  if (hand.isNearProp || center.scale > CLOSE_UP_SCALE) {
     parts.push(createGripPart(context, hand, handBand));
   }
   return parts;

@@ -1,10 +1,9 @@
 // Stepping as a pure function of time. Each foot alternates between a stance, in which it stays
 // where the body is at the middle of that stance, and a swing to the next such position. The two
 // feet are half a cycle apart. A body that does not move gives the same position every time.
-import type { BodyPlacement } from '../../motion/poseTypes';
 import { sampleBodyPlacement } from '../../motion/samplePose';
 import type { Timeline } from '../../motion/timelineTypes';
-import { getSmoothstep } from '../../motion/scalar';
+import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { interpolateNumber } from '../scalar';
 import type { Basis } from './basis';
 import { createTurnedBasis } from './basis';
@@ -19,20 +18,11 @@ const TOE_OUT_RADIANS = 0.34;
 const MAX_LIFT = 0.075;
 const LIFT_PER_METRE = 0.35;
 const MAX_HEEL_RADIANS = 0.45;
+/** How far the body may turn and travel from a foot before the foot has to follow: in a pirouette. */
+const MAX_TWIST_RADIANS = 0.9;
+const MAX_TRAILING_DISTANCE = 0.5;
 
-function getFootprint(body: BodyPlacement, side: Side): BodyPlacement {
-  'worklet';
-  return {
-    position: {
-      x: body.position.x + side * STANCE_HALF_WIDTH * Math.cos(body.angle),
-      y: body.position.y + side * STANCE_HALF_WIDTH * Math.sin(body.angle),
-      z: 0,
-    },
-    angle: body.angle - side * TOE_OUT_RADIANS,
-  };
-}
-
-/** Returns the basis of a sole, with its origin under the ankle, for a body at floor level. */
+/** Returns the basis of a sole, with its origin under the ankle. */
 export function sampleFoot(
   timeline: Timeline,
   jugglerIndex: number,
@@ -46,24 +36,27 @@ export function sampleFoot(
   const cycles = time / cycleDuration + side / 4;
   const phase = cycles - Math.floor(cycles);
   const stanceTime = time - phase * cycleDuration;
-  const start = getFootprint(sampleBodyPlacement(timeline, jugglerIndex, stanceTime), side);
-  const end = getFootprint(
-    sampleBodyPlacement(timeline, jugglerIndex, stanceTime + cycleDuration),
-    side,
-  );
+  const body = sampleBodyPlacement(timeline, jugglerIndex, time);
+  const start = sampleBodyPlacement(timeline, jugglerIndex, stanceTime);
+  const end = sampleBodyPlacement(timeline, jugglerIndex, stanceTime + cycleDuration);
 
   const progress = getSmoothstep(phase, 0.5 - SWING_FRACTION / 2, 0.5 + SWING_FRACTION / 2);
-  const stepLength = Math.hypot(
-    end.position.x - start.position.x,
-    end.position.y - start.position.y,
-  );
+  const twist = interpolateNumber(start.angle, end.angle, progress) - body.angle;
+  const angle = body.angle + clampNumber(twist, -MAX_TWIST_RADIANS, MAX_TWIST_RADIANS);
+  const offsetX = interpolateNumber(start.position.x, end.position.x, progress) - body.position.x;
+  const offsetY = interpolateNumber(start.position.y, end.position.y, progress) - body.position.y;
+  const offsetFactor = Math.min(1, MAX_TRAILING_DISTANCE / Math.hypot(offsetX, offsetY));
+
+  const stepLength =
+    Math.hypot(end.position.x - start.position.x, end.position.y - start.position.y) +
+    STANCE_HALF_WIDTH * Math.abs(end.angle - start.angle);
   const lift = Math.min(MAX_LIFT, stepLength * LIFT_PER_METRE) * Math.sin(Math.PI * progress);
-  const turn = Math.atan2(Math.sin(end.angle - start.angle), Math.cos(end.angle - start.angle));
   const origin = {
-    x: interpolateNumber(start.position.x, end.position.x, progress),
-    y: interpolateNumber(start.position.y, end.position.y, progress),
-    z: lift,
+    x: body.position.x + offsetX * offsetFactor + side * STANCE_HALF_WIDTH * Math.cos(angle),
+    y: body.position.y + offsetY * offsetFactor + side * STANCE_HALF_WIDTH * Math.sin(angle),
+    // A lowered body crouches with its feet on the floor; a raised one takes its feet with it.
+    z: lift + Math.max(0, body.position.z),
   };
   const elevation = (MAX_HEEL_RADIANS * lift * (progress - 1)) / MAX_LIFT;
-  return createTurnedBasis(origin, start.angle + turn * progress, elevation);
+  return createTurnedBasis(origin, angle - side * TOE_OUT_RADIANS, elevation);
 }

@@ -6,20 +6,26 @@ import type { ScreenBasis } from './basis';
 import { getDirection, getScreenPoint, getScreenVector } from './basis';
 import { traceSphereCap } from './sphereCap';
 
-/** Caps of spheres in the head's coordinates: the back and sides, then the crown and the fringe. */
+/** Caps of spheres in the head's coordinates: the back of the head, and the top. */
 const CAPS = [
   { height: 0, radius: 0.103, axis: getDirection({ x: 0, y: -1, z: 0.32 }), offset: 0.1 },
-  { height: 0.008, radius: 0.106, axis: getDirection({ x: 0.1, y: -0.42, z: 1 }), offset: 0.02 },
+  { height: 0.008, radius: 0.107, axis: getDirection({ x: 0.06, y: -0.56, z: 1 }), offset: 0.04 },
 ];
 /** The lit hair stops short of the hairline by this fraction of the radius. */
-const HAIRLINE_SHADE_WIDTH = 0.07;
+const HAIRLINE_SHADE_WIDTH = 0.06;
 
-/** The spheres of the lock over the forehead. */
-export const QUIFF = [
-  { x: 0.034, y: 0.012, z: 0.072, radius: 0.05 },
-  { x: 0.008, y: 0.064, z: 0.086, radius: 0.044 },
-  { x: -0.04, y: 0.076, z: 0.09, radius: 0.032 },
-  { x: -0.082, y: 0.086, z: 0.104, radius: 0.008 },
+/** Chains of spheres: a fringe swept across the forehead, and a lock that stands up behind it. */
+export const LOCKS = [
+  [
+    { x: -0.03, y: 0.062, z: 0.084, radius: 0.036 },
+    { x: 0.024, y: 0.078, z: 0.068, radius: 0.036 },
+    { x: 0.084, y: 0.06, z: 0.022, radius: 0.009 },
+  ],
+  [
+    { x: 0.018, y: 0.028, z: 0.092, radius: 0.038 },
+    { x: -0.03, y: 0.07, z: 0.104, radius: 0.028 },
+    { x: -0.066, y: 0.104, z: 0.122, radius: 0.006 },
+  ],
 ];
 
 export function createHairShape(head: ScreenBasis, eyeDirection: Vector3): CelShape {
@@ -36,10 +42,12 @@ export function createHairShape(head: ScreenBasis, eyeDirection: Vector3): CelSh
     extendBounds(hair, sphere, sphere.radius, sphere.radius);
   });
 
-  const quiff = QUIFF.map(({ x, y, z, radius }) =>
-    createSphere(getScreenPoint(head, x, y, z), radius, 0.08),
-  );
-  addSphere(hair, quiff[0]);
-  addLimb(hair, quiff);
+  LOCKS.forEach(lock => {
+    const spheres = lock.map(({ x, y, z, radius }) =>
+      createSphere(getScreenPoint(head, x, y, z), radius, 0.08),
+    );
+    addSphere(hair, spheres[0]);
+    addLimb(hair, spheres);
+  });
   return hair;
 }

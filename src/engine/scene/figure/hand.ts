@@ -3,15 +3,9 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { addScaledVector, scaleVector, subtractVectors } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
-import {
-  SHADE_FRACTION,
-  addBand,
-  addLimb,
-  createSphere,
-  traceLitBand,
-  traceLitCircle,
-} from '../celShape';
+import { SHADE_FRACTION, addBand, addCapsules, createSphere, traceLitCapsule } from '../celShape';
 import { clampNumber, getSmoothstep } from '../../motion/scalar';
+import { traceCapsule } from '../pathData';
 import type { Projection, ScreenPoint } from '../projection';
 import type { Basis } from './basis';
 import {
@@ -56,14 +50,14 @@ function createJoint(radius: number, closed: Coordinates, open: Coordinates): Jo
 
 function createFinger(x: number, length: number, radius: number): Joint[] {
   return [
-    createJoint(radius + 0.003, [x * 0.9, 0.004, -0.053], [x * 0.9, 0.004, -0.053]),
-    createJoint(radius, [x * 1.04, 0.036 * length, -0.04], [x * 1.2, 0.044 * length, -0.047]),
-    createJoint(radius * 0.9, [x, 0.046 * length, -0.016], [x * 1.4, 0.068 * length, -0.016]),
+    createJoint(radius + 0.004, [x * 0.85, 0.004, -0.053], [x * 0.85, 0.004, -0.053]),
+    createJoint(radius, [x * 1.04, 0.036 * length, -0.04], [x * 1.2, 0.048 * length, -0.047]),
+    createJoint(radius * 0.9, [x, 0.046 * length, -0.016], [x * 1.45, 0.078 * length, -0.02]),
   ];
 }
 
 const THUMB = [
-  createJoint(0.022, [0.02, -0.046, -0.044], [0.02, -0.046, -0.044]),
+  createJoint(0.021, [0.014, -0.054, -0.044], [0.014, -0.054, -0.044]),
   createJoint(0.0148, [0.047, -0.024, -0.028], [0.053, -0.028, -0.034]),
   createJoint(0.012, [0.048, 0, -0.004], [0.072, -0.006, -0.012]),
 ];
@@ -84,7 +78,7 @@ const SMALL_HAND_SCALE = 130;
 
 const WRIST_POSITION: Vector3 = { x: 0, y: -0.078, z: -0.044 };
 const WRIST_RADIUS = 0.026;
-const DIGIT_SHADE_FRACTION = 0.08;
+const DIGIT_SHADE_FRACTION = 0.05;
 /** The share of the forearm's slope that the palm takes on. */
 const PALM_SLOPE_FACTOR = 0.5;
 /** A raised hand keeps its palm up, where it does not hide the prop. */
@@ -142,19 +136,30 @@ export function createHand(projection: Projection, basis: Basis, propPositions: 
 /** Adds the palm and the digits, without the wrist. */
 export function addHand(shape: CelShape, { wrist, digits }: Hand): void {
   'worklet';
-  digits.forEach(joints => addLimb(shape, [wrist, joints[0], joints[1], joints[2]]));
-  addBand(shape, digits[0][1], digits[1][0]);
+  const [firstKnuckle] = digits[1];
+  const [lastKnuckle] = digits[digits.length - 1];
+  addBand(shape, wrist, firstKnuckle);
+  addBand(shape, wrist, lastKnuckle);
+  addBand(shape, wrist, digits[2][0]);
+  addCapsules(shape, [firstKnuckle, lastKnuckle]);
+  digits.forEach(joints => addCapsules(shape, joints));
 }
 
-/** Traces the lit ends of the digits that are in front of a held prop. */
-export function traceNearDigits({ digits, center }: Hand): string {
+/**
+ * Traces the digits that are in front of the palm and of a held prop. With `hasContours` the
+ * result is the shade of their tips and then the lit tone; without, only the lit tone.
+ */
+export function traceNearDigits({ digits, center }: Hand, hasContours: boolean): string[] {
   'worklet';
-  let data = '';
+  let shade = '';
+  let lit = '';
   digits.forEach(([knuckle, middle, tip]) => {
     if (middle.depth + tip.depth < 2 * center.depth) {
-      data += traceLitBand(knuckle, middle) + traceLitCircle(middle);
-      data += traceLitBand(middle, tip) + traceLitCircle(tip);
+      lit += traceLitCapsule(knuckle, middle) + traceLitCapsule(middle, tip);
+      shade += hasContours
+        ? traceCapsule(middle.x, middle.y, middle.radius, tip.x, tip.y, tip.radius)
+        : '';
     }
   });
-  return data;
+  return hasContours ? [shade, lit] : [lit];
 }

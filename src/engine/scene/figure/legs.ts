@@ -3,9 +3,7 @@ import { addScaledVector, getLength, subtractVectors } from '../../motion/vector
 import type { CelShape, Section, Sphere } from '../celShape';
 import {
   SHADE_FRACTION,
-  addBand,
-  addLimb,
-  addSphere,
+  addCapsules,
   addTube,
   createCelShape,
   createSection,
@@ -61,10 +59,8 @@ function addShoe(
     createSphere(getScreenPoint(basis, 0, y, z), radius, shadeFraction);
   const toe = getSphere(0.128, 0.04, 0.045);
   const heel = getSphere(-0.014, 0.042, 0.046);
-  const ankle = getSphere(0.002, 0.078, 0.038);
-  addSphere(shape, toe);
-  addLimb(shape, [toe, heel, ankle]);
-  addBand(shape, ankle, toe);
+  const ankle = getSphere(-0.006, 0.076, 0.04);
+  addCapsules(shape, [heel, toe, ankle]);
 }
 
 function addLeg(
@@ -76,16 +72,14 @@ function addLeg(
 ): void {
   'worklet';
   const foot = side < 0 ? skeleton.leftFoot : skeleton.rightFoot;
-  const hip = getWorldPoint(skeleton.pelvis, side * 0.068, 0, -0.075);
+  const hip = getWorldPoint(skeleton.pelvis, side * 0.066, 0, -0.075);
   const ankle = getWorldPoint(foot, 0, 0, ANKLE_HEIGHT);
   const knee = getKnee(hip, ankle, foot);
   const calf = interpolatePoint(knee, ankle, 0.36);
   const getSphere = (center: Vector3, radius: number): Sphere =>
     createSphere(projectPoint(projection, center), radius, shadeFraction);
-  const hipSphere = getSphere(hip, 0.087);
-  addSphere(shapes.trousers, hipSphere);
-  addLimb(shapes.trousers, [
-    hipSphere,
+  addCapsules(shapes.trousers, [
+    getSphere(hip, 0.085),
     getSphere(knee, 0.061),
     getSphere(calf, 0.058),
     getSphere(ankle, 0.042),
@@ -110,6 +104,6 @@ export function createLegShapes(projection: Projection, skeleton: Skeleton): Leg
   const axes = { u: basis.right, v: basis.forward };
   const getSection = (z: number, halfWidth: number, halfDepth: number): Section =>
     createSection(getScreenPoint(basis, 0, 0, z), axes, halfWidth, halfDepth, SHADE_FRACTION);
-  addTube(shapes.trousers, [getSection(0.025, 0.147, 0.098), getSection(-0.075, 0.154, 0.087)]);
+  addTube(shapes.trousers, [getSection(0.025, 0.147, 0.098), getSection(-0.075, 0.151, 0.088)]);
   return shapes;
 }

@@ -12,7 +12,6 @@ import {
   getPerpendicularDirection,
   getWorldPoint,
 } from './basis';
-import type { Side } from './gait';
 import { sampleFoot } from './gait';
 
 /** The parts of a figure that `JugglerPose` leaves open. */
@@ -91,17 +90,12 @@ export function createSkeleton(
   const neck = createTurnedBasis(neckTop, angle - 0.7 * turn, elevation);
   const head = { ...neck, origin: getWorldPoint(neck, 0, 0.012, 0.088) };
 
-  // A lowered body crouches with its feet on the floor; a raised one takes its feet with it.
-  const getFoot = (side: Side): Basis => {
-    const foot = sampleFoot(timeline, jugglerIndex, side, time);
-    return { ...foot, origin: { ...foot.origin, z: foot.origin.z + Math.max(0, position.z) } };
-  };
   return {
     pelvis,
     chest,
     head,
     gaze: direction,
-    leftFoot: getFoot(-1),
-    rightFoot: getFoot(1),
+    leftFoot: sampleFoot(timeline, jugglerIndex, -1, time),
+    rightFoot: sampleFoot(timeline, jugglerIndex, 1, time),
   };
 }

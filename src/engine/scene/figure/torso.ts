@@ -42,11 +42,11 @@ export function createTorsoShape(
   addTube(shape, [
     getTorsoSection(pelvis, 0, 0.005, 0.156, 0.107),
     getTorsoSection(chest, 0.004, -0.32, 0.139, 0.097),
-    getTorsoSection(chest, 0.004, -0.17, 0.153, 0.107),
-    getTorsoSection(chest, -0.002, -0.05, 0.16, 0.09),
+    getTorsoSection(chest, 0.004, -0.18, 0.153, 0.106),
+    getTorsoSection(chest, -0.001, -0.065, 0.16, 0.098),
   ]);
 
-  const neckBase = createSphere(getScreenPoint(chest, 0, -0.003, -0.026), 0.088, 0.15);
+  const neckBase = createSphere(getScreenPoint(chest, 0, -0.002, -0.042), 0.099, 0.17);
   addSphere(shape, leftArm.shoulderSphere);
   addLimb(shape, [leftArm.shoulderSphere, neckBase, rightArm.shoulderSphere]);
   [leftArm.sleeve, rightArm.sleeve].forEach(sleeve => {
