@@ -1,4 +1,10 @@
-import { getTargetHand, isHeldByDefault, OPPOSITE_HAND, type ThrowSchedule } from './hands';
+import {
+  getSlotIndex,
+  getTargetHand,
+  isHeldByDefault,
+  OPPOSITE_HAND,
+  type ThrowSchedule,
+} from './hands';
 import { throwSyntaxError } from './ParseError';
 import type { HandNode, SequenceNode, SyntaxNode, SyntaxTree, ThrowNode } from './syntaxTree';
 import type { Hand, Throw } from './types';
@@ -8,6 +14,8 @@ export interface ScheduledThrow {
   beatIndex: number;
   toss: Throw;
   node: ThrowNode;
+  /** The beat, juggler and hand of the catch, as `getSlotIndex` numbers them. */
+  catchSlotIndex: number;
 }
 
 export interface Expansion extends ThrowSchedule {
@@ -68,7 +76,7 @@ function addThrows(traversal: Traversal, nodes: ThrowNode[], fromHand: Hand): vo
       expansion.swapsHandsOnRepeat = false;
     }
     expansion.beats[beatIndex].push(toss);
-    expansion.scheduledThrows.push({ beatIndex, toss, node });
+    expansion.scheduledThrows.push({ beatIndex, toss, node, catchSlotIndex: 0 });
   }
   traversal.pendingHandNode = undefined;
 }
@@ -170,9 +178,17 @@ export function expandSyntaxTree({ root, jugglerCount }: SyntaxTree): Expansion 
     expandNode(traversal, root);
     checkNoPendingHand(traversal);
   }
+  // Holds and catch slots depend on `swapsHandsOnRepeat`, which is known only now.
   for (let index = 0; index < scheduledThrows.length; index++) {
-    const { beatIndex, toss, node } = scheduledThrows[index];
+    const scheduled = scheduledThrows[index];
+    const { beatIndex, toss, node } = scheduled;
     toss.isHeld = node.isHeld ?? isHeldByDefault(expansion, beatIndex, toss);
+    scheduled.catchSlotIndex = getSlotIndex(
+      expansion,
+      beatIndex + toss.height,
+      toss.toJuggler,
+      toss.toHand,
+    );
   }
   return expansion;
 }

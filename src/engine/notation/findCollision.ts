@@ -4,21 +4,14 @@ import type { SiteswapError } from './types';
 
 const MAX_NAMED_THROW_COUNT = 5;
 
-function getThrowSlot(expansion: Expansion, { beatIndex, toss }: ScheduledThrow): number {
-  return getSlotIndex(expansion, beatIndex, toss.fromJuggler, toss.fromHand);
-}
-
-export function getCatchSlot(expansion: Expansion, { beatIndex, toss }: ScheduledThrow): number {
-  return getSlotIndex(expansion, beatIndex + toss.height, toss.toJuggler, toss.toHand);
-}
-
 /** Returns catches minus throws for each beat, juggler and hand. */
 export function countSurplusCatches(expansion: Expansion): number[] {
   const { period, jugglers, scheduledThrows } = expansion;
   const surpluses = new Array<number>(period * jugglers * 2).fill(0);
   for (let index = 0; index < scheduledThrows.length; index++) {
-    surpluses[getThrowSlot(expansion, scheduledThrows[index])]--;
-    surpluses[getCatchSlot(expansion, scheduledThrows[index])]++;
+    const { beatIndex, toss, catchSlotIndex } = scheduledThrows[index];
+    surpluses[getSlotIndex(expansion, beatIndex, toss.fromJuggler, toss.fromHand)]--;
+    surpluses[catchSlotIndex]++;
   }
   return surpluses;
 }
@@ -61,7 +54,7 @@ export function findCollision(expansion: Expansion, text: string): SiteswapError
   }
   const slotIndex = surpluses.indexOf(largestSurplus);
   const arrivals = expansion.scheduledThrows.filter(
-    scheduled => scheduled.toss.height > 0 && getCatchSlot(expansion, scheduled) === slotIndex,
+    scheduled => scheduled.toss.height > 0 && scheduled.catchSlotIndex === slotIndex,
   );
   const nodes = Array.from(new Set(arrivals.map(({ node }) => node)));
   return {

@@ -29,21 +29,15 @@ export function getSlotIndex(
 }
 
 /** True when a throw with no `H` or `T` is held: a 1, or a 2 whose hand is idle on the next beat. */
-export function isHeldByDefault(
-  schedule: ThrowSchedule,
-  beatIndex: number,
-  { height, bounces, fromJuggler, toJuggler, fromHand, toHand }: Throw,
-): boolean {
-  if (
-    height === 0 ||
-    height > 2 ||
-    bounces > 0 ||
-    fromJuggler !== toJuggler ||
-    fromHand !== toHand
-  ) {
+export function isHeldByDefault(schedule: ThrowSchedule, beatIndex: number, toss: Throw): boolean {
+  if (toss.height !== 1 && toss.height !== 2) {
     return false;
   }
-  if (height === 1) {
+  const { fromJuggler, fromHand } = toss;
+  if (toss.bounces > 0 || toss.toJuggler !== fromJuggler || toss.toHand !== fromHand) {
+    return false;
+  }
+  if (toss.height === 1) {
     return true;
   }
   const isSwapped = schedule.swapsHandsOnRepeat && beatIndex + 1 === schedule.period;

@@ -2,7 +2,7 @@
 // with fewer. Each edit redirects throws from the first kind to the second, or exchanges two throws.
 
 import type { Expansion, ScheduledThrow } from './expandSyntaxTree';
-import { countSurplusCatches, getCatchSlot } from './findCollision';
+import { countSurplusCatches } from './findCollision';
 import { formatThrow } from './formatThrow';
 import { getSlotIndex, getTargetHand } from './hands';
 import type { ThrowNode } from './syntaxTree';
@@ -69,7 +69,7 @@ function redirectGreedily(
   const surpluses = countSurplusCatches(expansion);
   const edit: Edit = { replacements: [], cost: 0 };
   for (const arrival of arrivals) {
-    const catchSlot = getCatchSlot(expansion, arrival);
+    const catchSlot = arrival.catchSlotIndex;
     const [cheapest] = shortSlots
       .filter(slotIndex => surpluses[slotIndex] < 0)
       .flatMap(slotIndex => listRedirections(expansion, arrival, slotIndex))
@@ -117,7 +117,7 @@ export function listThrowEdits(expansion: Expansion, text: string, maxCount: num
   const surpluses = countSurplusCatches(expansion);
   // Later throws come first, because the last throw typed is the likeliest mistake.
   const arrivals = expansion.scheduledThrows
-    .filter(scheduled => surpluses[getCatchSlot(expansion, scheduled)] > 0)
+    .filter(scheduled => surpluses[scheduled.catchSlotIndex] > 0)
     .slice(-MAX_CANDIDATE_COUNT)
     .reverse();
   const shortSlots = surpluses

@@ -8,15 +8,10 @@ import type { BounceKind } from './types';
 /** The index of a character is its height. */
 export const HEIGHT_CHARACTERS = '0123456789abcdefghijklmnopqrstuvwxyz';
 
-function parseHeight(cursor: Cursor): number {
-  const start = cursor.index;
-  const characterHeight = HEIGHT_CHARACTERS.indexOf(cursor.text[start]);
-  if (characterHeight >= 0) {
-    cursor.index++;
-    return characterHeight;
-  }
-  if (!consumeCharacter(cursor, '{')) {
-    throwUnexpectedCharacter(cursor);
+/** The cursor is past the character at `start`. */
+function parseBracedHeight(cursor: Cursor, start: number): number {
+  if (cursor.text[start] !== '{') {
+    throwUnexpectedCharacter({ text: cursor.text, index: start });
   }
   skipSpace(cursor);
   const height = consumeInteger(cursor);
@@ -64,28 +59,36 @@ function parseModifiers(cursor: Cursor, node: ThrowNode): void {
   }
 }
 
-function parseThrow(cursor: Cursor, isPassAllowed: boolean): ThrowNode {
-  const start = cursor.index;
-  const height = parseHeight(cursor);
-  const heightEnd = cursor.index;
-  const node: ThrowNode = {
-    start,
-    end: heightEnd,
-    height,
-    cross: consumeCharacter(cursor, 'x'),
-    passTarget: undefined,
-    isHeld: undefined,
-    bounces: 0,
-    bounceKind: undefined,
-  };
+function parseSuffixes(cursor: Cursor, node: ThrowNode, isPassAllowed: boolean): void {
+  node.cross = consumeCharacter(cursor, 'x');
   if (isPassAllowed && consumeCharacter(cursor, 'p')) {
     const jugglerNumber = consumeInteger(cursor);
     node.passTarget = jugglerNumber === undefined ? 'next' : jugglerNumber - 1;
   }
   parseModifiers(cursor, node);
+  if (node.height === 0 && cursor.index > node.end) {
+    throwSyntaxError('A 0 is an empty hand, so it takes no modifier.', node.start, cursor.index);
+  }
   node.end = cursor.index;
-  if (height === 0 && node.end > heightEnd) {
-    throwSyntaxError('A 0 is an empty hand, so it takes no modifier.', start, node.end);
+}
+
+function parseThrow(cursor: Cursor, isPassAllowed: boolean): ThrowNode {
+  const start = cursor.index++;
+  const characterHeight = HEIGHT_CHARACTERS.indexOf(cursor.text[start]);
+  const height = characterHeight >= 0 ? characterHeight : parseBracedHeight(cursor, start);
+  const node: ThrowNode = {
+    start,
+    end: cursor.index,
+    height,
+    cross: false,
+    passTarget: undefined,
+    isHeld: undefined,
+    bounces: 0,
+    bounceKind: undefined,
+  };
+  // Every suffix starts with a letter, and letters sort after digits and most punctuation.
+  if (cursor.text[cursor.index] >= 'A') {
+    parseSuffixes(cursor, node, isPassAllowed);
   }
   return node;
 }
@@ -102,6 +105,8 @@ export function skipSeparators(cursor: Cursor): string | undefined {
 function parseMultiplex(cursor: Cursor, isPassAllowed: boolean): ThrowNode[] {
   const start = cursor.index++;
   const nodes: ThrowNode[] = [];
+  // A 0 is no prop, so it is kept only when the multiplex holds nothing else.
+  let emptyNode: ThrowNode | undefined;
   for (let next = skipSeparators(cursor); next !== ']'; next = skipSeparators(cursor)) {
     if (next === ',' && /^[^()[]*\]/.test(cursor.text.slice(cursor.index))) {
       throwSyntaxError('The throws of a multiplex take no comma, as in [43].', cursor.index);
@@ -109,14 +114,20 @@ function parseMultiplex(cursor: Cursor, isPassAllowed: boolean): ThrowNode[] {
     if (next === undefined || ',()[|>'.includes(next)) {
       throwSyntaxError('This [ needs a ] to close it.', start);
     }
-    nodes.push(parseThrow(cursor, isPassAllowed));
+    const node = parseThrow(cursor, isPassAllowed);
+    if (node.height > 0) {
+      nodes.push(node);
+    } else {
+      emptyNode = node;
+    }
   }
   cursor.index++;
-  if (nodes.length === 0) {
-    throwSyntaxError('A multiplex needs throws in it, as in [43].', start, cursor.index);
+  if (nodes.length > 0) {
+    return nodes;
   }
-  const propNodes = nodes.filter(node => node.height > 0);
-  return propNodes.length > 0 ? propNodes : [nodes[0]];
+  return emptyNode
+    ? [emptyNode]
+    : throwSyntaxError('A multiplex needs throws in it, as in [43].', start, cursor.index);
 }
 
 /** Parses what one hand throws on one beat: a single throw or a multiplex. */

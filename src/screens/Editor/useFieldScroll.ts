@@ -30,11 +30,10 @@ export function useFieldScroll(): FieldScroll {
 
   function revealSection(sectionName: string | undefined): void {
     const layout = layoutsRef.current.get(sectionName ?? '');
-    const viewportHeight = viewportHeightRef.current;
-    // In a section taller than the viewport, the platform's caret tracking takes over.
-    if (layout && layout.height <= viewportHeight) {
-      const bottomAlignedOffset = layout.y + layout.height + spacing.small - viewportHeight;
-      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(bottomAlignedOffset, layout.y)) });
+    if (layout) {
+      // The bottom edge is aligned because the message, the keys and usually the caret are there.
+      const offset = layout.y + layout.height + spacing.small - viewportHeightRef.current;
+      scrollRef.current?.scrollTo({ y: Math.max(0, offset) });
     }
   }
 

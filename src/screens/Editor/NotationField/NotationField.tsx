@@ -4,6 +4,7 @@ import { Text, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
+import { NOTATION_INPUT_PROPS } from '../../../components/ui/TextField/TextField';
 import { colors } from '../../../constants/theme';
 import type { SiteswapError } from '../../../engine/notation/types';
 import { NotationKeys } from '../NotationKeys/NotationKeys';
@@ -83,10 +84,7 @@ export function NotationField({
           <TextInput
             ref={inputRef}
             aria-label={label}
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
+            {...NOTATION_INPUT_PROPS}
             {...field.inputProps}
             multiline
             scrollEnabled={false}

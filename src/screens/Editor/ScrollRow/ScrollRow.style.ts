@@ -3,5 +3,5 @@ import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   scroll: { marginHorizontal: -spacing.screenEdge },
-  row: { gap: 6, paddingHorizontal: spacing.screenEdge },
+  row: { gap: spacing.tiny, paddingHorizontal: spacing.screenEdge },
 });

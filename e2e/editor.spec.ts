@@ -1,0 +1,225 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, launchApp, tapButton, test } from './support/app';
+import { expectDrawn, getCanvas, getPreview, readFrame, recordFrames } from './support/canvas';
+import { doubleTapPoint, type Point } from './support/touch';
+
+const SHARED_MESSAGE = 'Trick: Half box\nSiteswap: 441\nHands: reverse';
+const FRAME_BATCH_SIZE = 30;
+
+function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+function getButton(page: Page, name: string): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+async function typeText(page: Page, fieldName: string, text: string): Promise<void> {
+  await getField(page, fieldName).tap();
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type(text);
+}
+
+async function writeClipboard(page: Page, text: string): Promise<void> {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(value => navigator.clipboard.writeText(value), text);
+}
+
+async function followOneBall(page: Page): Promise<void> {
+  await tapButton(page, 'View');
+  await page.getByRole('switch', { name: 'Follow one ball' }).tap();
+  await tapButton(page, 'Close');
+}
+
+/** Records the followed ball until `isComplete` accepts its path. */
+async function recordFollowedBall(
+  canvas: Locator,
+  isComplete: (path: Point[]) => boolean,
+): Promise<Point[]> {
+  const path: Point[] = [];
+  while (!isComplete(path)) {
+    const frames = await recordFrames(canvas, FRAME_BATCH_SIZE);
+    path.push(...frames.flatMap(frame => frame.followedProps));
+  }
+  return path;
+}
+
+/** Returns the horizontal direction, 1 or -1, of each visit of `path` to the zone below `limitY`. */
+function listVisitDirections(path: Point[], limitY: number): number[] {
+  const directions: number[] = [];
+  let entry: Point | undefined;
+  for (let index = 1; index < path.length; index++) {
+    const isBelow = path[index].y > limitY;
+    if (isBelow && path[index - 1].y <= limitY) {
+      entry = path[index - 1];
+    } else if (!isBelow && entry) {
+      directions.push(Math.sign(path[index].x - entry.x));
+      entry = undefined;
+    }
+  }
+  return directions;
+}
+
+test.beforeEach(async ({ page }) => {
+  await tapButton(page, 'New trick');
+});
+
+test('acceptance check 2: 531 is valid and Preview animates 3 balls', async ({ page }) => {
+  await typeText(page, 'Siteswap', '531');
+  await expect(page.getByText('valid, period 3, 3 props', { exact: true })).toBeVisible();
+
+  await tapButton(page, 'Preview');
+
+  const canvas = getCanvas(page);
+  await expectDrawn(canvas, { propCount: 3, jugglerCount: 1 });
+  const { props } = await readFrame(canvas);
+  await expect.poll(async () => (await readFrame(canvas)).props).not.toEqual(props);
+});
+
+test('acceptance check 3: 532 has an average error and Save is disabled', async ({ page }) => {
+  await typeText(page, 'Siteswap', '532');
+
+  await expect(page.getByText('The average is not an integer: 10 ÷ 3 = 3.33.')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+  await expect(getPreview(page)).toHaveCount(0);
+});
+
+test('acceptance check 4: (4x,4x) and [43]23 animate with 4 props each', async ({ page }) => {
+  for (const [siteswap, period] of [
+    ['(4x,4x)', 2],
+    ['[43]23', 3],
+  ] as const) {
+    await typeText(page, 'Siteswap', siteswap);
+    await expect(page.getByText(`valid, period ${period}, 4 props`)).toBeVisible();
+    await expectDrawn(getPreview(page), { propCount: 4, jugglerCount: 1 });
+
+    await tapButton(page, 'Preview');
+    await expectDrawn(getCanvas(page), { propCount: 4, jugglerCount: 1 });
+    await tapButton(page, 'Back');
+  }
+});
+
+test('acceptance check 5: in <3p|3p> a ball travels between two jugglers', async ({ page }) => {
+  await typeText(page, 'Siteswap', '<3p|3p>');
+  await tapButton(page, 'Preview');
+  const canvas = getCanvas(page);
+  await expectDrawn(canvas, { propCount: 6, jugglerCount: 2 });
+  const [leftHead, rightHead] = (await readFrame(canvas)).heads;
+  await followOneBall(page);
+
+  const thirdOfDistance = (rightHead.x - leftHead.x) / 3;
+  const readBallXs = async () =>
+    (await recordFrames(canvas, FRAME_BATCH_SIZE)).flatMap(frame =>
+      frame.followedProps.map(({ x }) => x),
+    );
+  await expect
+    .poll(async () => Math.min(...(await readBallXs())))
+    .toBeLessThan(leftHead.x + thirdOfDistance);
+  await expect
+    .poll(async () => Math.max(...(await readBallXs())))
+    .toBeGreaterThan(rightHead.x - thirdOfDistance);
+});
+
+test('acceptance check 6: in 5BB the ball touches the floor twice before the catch', async ({
+  page,
+}) => {
+  await typeText(page, 'Siteswap', '5BB');
+  await tapButton(page, 'Preview');
+  const canvas = getCanvas(page);
+  await expectDrawn(canvas, { propCount: 5, jugglerCount: 1 });
+  const [head] = (await readFrame(canvas)).heads;
+  const floor = (await canvas.getByTestId('canvas-floor').locator('path').first().boundingBox())!;
+  const floorY = floor.y + floor.height / 2;
+  const kneeY = floorY - 0.3 * (floorY - head.y);
+  await followOneBall(page);
+
+  const path = await recordFollowedBall(
+    canvas,
+    points => listVisitDirections(points, kneeY).length >= 5,
+  );
+
+  // Each catch reverses the ball's direction, so a whole flight is a run of equal directions.
+  const directions = listVisitDirections(path, kneeY);
+  const flightStart = directions.indexOf(-directions[0]);
+  const direction = directions[flightStart];
+  expect(directions.slice(flightStart, flightStart + 3)).toEqual([
+    direction,
+    direction,
+    -direction,
+  ]);
+  expect(Math.max(...path.map(({ y }) => y))).toBeGreaterThan(floorY - 0.1 * (floorY - head.y));
+});
+
+test('the colliding throws are marked, and a suggestion replaces them', async ({ page }) => {
+  await typeText(page, 'Siteswap', '46500');
+  await expect(page.getByTestId('marked-characters')).toHaveText(['6', '5']);
+
+  await tapButton(page, 'Use 64500');
+
+  await expect(getField(page, 'Siteswap')).toHaveValue('64500');
+  await expectDrawn(getPreview(page), { propCount: 3, jugglerCount: 1 });
+});
+
+test('notation keys insert at the caret, and typing continues after them', async ({ page }) => {
+  await typeText(page, 'Siteswap', '23');
+  await page.keyboard.press('Home');
+
+  await tapButton(page, 'Insert [');
+  await page.keyboard.type('43');
+  await tapButton(page, 'Insert ]');
+
+  await expect(getField(page, 'Siteswap')).toHaveValue('[43]23');
+});
+
+for (const fieldName of ['Siteswap', 'Name']) {
+  test(`a shared message pasted over the ${fieldName} field fills the form`, async ({ page }) => {
+    await writeClipboard(page, SHARED_MESSAGE);
+    await typeText(page, fieldName, '3');
+
+    await page.keyboard.press('ControlOrMeta+a');
+    await page.keyboard.press('ControlOrMeta+v');
+
+    await expect(getField(page, 'Name')).toHaveValue('Half box');
+    await expect(getField(page, 'Siteswap')).toHaveValue('441');
+    await expect(page.getByRole('radio', { name: 'Reverse' })).toBeChecked();
+  });
+}
+
+test('a double tap on Save leads to one saved trick, shown in its list', async ({ page }) => {
+  await typeText(page, 'Siteswap', '5 3 1');
+  const { x, y, width, height } = (await getButton(page, 'Save').boundingBox())!;
+
+  await doubleTapPoint(page, { x: x + width / 2, y: y + height / 2 });
+  await tapButton(page, 'New list');
+  await getField(page, 'List name').fill('Warmups');
+  await tapButton(page, 'Create');
+
+  await expect(page.getByRole('heading', { name: 'Warmups' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^531, / })).toHaveCount(1);
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('heading', { name: 'My Lists' })).toBeVisible();
+});
+
+test('an invalid draft survives a restart', async ({ page }) => {
+  await typeText(page, 'Siteswap', '(4,');
+  await typeText(page, 'Name', 'Half done');
+
+  await launchApp(page);
+  await tapButton(page, 'New trick');
+
+  await expect(getField(page, 'Siteswap')).toHaveValue('(4,');
+  await expect(getField(page, 'Name')).toHaveValue('Half done');
+});
+
+test('with the height that a keyboard leaves, the field, its message and the keys stay in view', async ({
+  page,
+}) => {
+  await typeText(page, 'Siteswap', '543');
+
+  await page.setViewportSize({ width: 320, height: 400 });
+
+  await expect(getField(page, 'Siteswap')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('land on the same beat')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Insert [')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Use 534')).toBeInViewport({ ratio: 1 });
+});
