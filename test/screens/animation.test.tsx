@@ -1,0 +1,121 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createList } from '../../src/store/listStore';
+import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
+import { saveTrickToList } from '../../src/store/trickActions';
+import { renderRoute } from '../support/renderRoute';
+
+function createReference(siteswap, name = 'Tower') {
+  return { unsavedTrick: { name, siteswap, handPreset: 'normal', source: 'user' } };
+}
+
+function pressButton(name) {
+  return fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetSettings();
+});
+
+test('shows the error and no controls for an invalid pattern', async () => {
+  await renderRoute('Animation', createReference('532'));
+
+  expect(screen.getByText(/average is not an integer/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
+});
+
+test('says that a trick with an unknown id was deleted', async () => {
+  await renderRoute('Animation', { trickId: 'unknown-id' });
+
+  expect(screen.getByText('This trick was deleted')).toBeOnTheScreen();
+});
+
+test('says when a hyperforce bounce is shown as a force bounce', async () => {
+  await renderRoute('Animation', createReference('5BHF5B5'));
+
+  expect(screen.getByText(/shown as a force bounce/)).toBeOnTheScreen();
+});
+
+test('starts at the default speed', async () => {
+  updateSettings({ defaultSpeed: 1.5 });
+
+  await renderRoute('Animation', createReference('3'));
+
+  expect(screen.getByText('1.5×')).toBeOnTheScreen();
+});
+
+test('does not store a change of speed', async () => {
+  await renderRoute('Animation', createReference('3'));
+
+  await fireEvent(screen.getByLabelText('Speed'), 'valueChange', 0.5);
+
+  expect(screen.getByText('0.5×')).toBeOnTheScreen();
+  expect(useSettingsStore.getState().settings.defaultSpeed).toBe(1);
+});
+
+test('holds the wake lock while playing', async () => {
+  const { wakeLock } = await renderRoute('Animation', createReference('3'));
+
+  expect([wakeLock.acquire.mock.calls.length, wakeLock.release.mock.calls.length]).toEqual([1, 0]);
+});
+
+test.each(['Pause', 'Step forward', 'Practice steps'])(
+  'releases the wake lock after %s',
+  async buttonName => {
+    const { wakeLock } = await renderRoute('Animation', createReference('3'));
+
+    await pressButton(buttonName);
+
+    expect(wakeLock.release).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('offers Edit copy for a catalog trick', async () => {
+  await renderRoute('Animation', { trickId: 'cascade' });
+
+  expect(screen.getByRole('button', { name: 'Edit copy' })).toBeOnTheScreen();
+});
+
+test('offers Edit for a trick in a list', async () => {
+  const trickId = saveTrickToList(createReference('441'), createList('Warmups'));
+
+  await renderRoute('Animation', { trickId });
+
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+});
+
+test('shows the props that start in each hand', async () => {
+  await renderRoute('Animation', createReference('5'));
+
+  await pressButton('Info');
+
+  expect(screen.getByLabelText('Right hand: 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Left hand: 2')).toBeOnTheScreen();
+});
+
+describe('Share', () => {
+  async function shareWithOutcome(outcome) {
+    const { sharer } = await renderRoute('Animation', createReference('531'));
+    sharer.outcome = outcome;
+    await pressButton('Share');
+    return sharer;
+  }
+
+  test('sends the name, the siteswap and the preset', async () => {
+    const sharer = await shareWithOutcome('shared');
+
+    expect(sharer.sharedTexts).toEqual(['Trick: Tower\nSiteswap: 531\nHands: normal']);
+  });
+
+  test('shows no toast when it is cancelled', async () => {
+    await shareWithOutcome('cancelled');
+
+    expect(screen.queryByText(/couldn’t be shared/)).toBeNull();
+  });
+
+  test('shows a toast when it fails', async () => {
+    await shareWithOutcome('failed');
+
+    expect(screen.getByText('The trick couldn’t be shared.')).toBeOnTheScreen();
+  });
+});

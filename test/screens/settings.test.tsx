@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
+import { renderRoute } from '../support/renderRoute';
+
+const getSettings = () => useSettingsStore.getState().settings;
+
+async function typeFloorColor(...texts) {
+  await fireEvent.press(screen.getByRole('button', { name: /^Floor colour/ }));
+  for (const text of texts) {
+    await fireEvent.changeText(screen.getByLabelText('Hex code'), text);
+  }
+  await fireEvent(screen.getByLabelText('Hex code'), 'blur');
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  resetSettings();
+  updateSettings({ floorColor: '#112233' });
+  await renderRoute('Settings');
+});
+
+test('stores a typed short hex code in full', async () => {
+  await typeFloorColor('f00');
+
+  expect(getSettings().floorColor).toBe('#FF0000');
+});
+
+test('keeps the previous colour when typing passes a valid prefix and ends invalid', async () => {
+  await typeFloorColor('#FF', '#FF0', '#FF00');
+
+  expect(getSettings().floorColor).toBe('#112233');
+});
+
+test('explains an invalid hex code', async () => {
+  await typeFloorColor('reddish');
+
+  expect(screen.getByText(/Use 3 or 6 characters/)).toBeOnTheScreen();
+});
+
+test('rounds the single-precision value of the native slider', async () => {
+  await fireEvent(screen.getByLabelText('Default speed'), 'valueChange', Math.fround(0.3));
+
+  expect(getSettings().defaultSpeed).toBe(0.3);
+});
+
+test.each([
+  ['Reset', '#5B2BB8'],
+  ['Cancel', '#112233'],
+])(
+  'answering the reset question with %s gives the floor colour %s',
+  async (answer, expectedColor) => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Reset to defaults' }));
+    await fireEvent.press(screen.getByRole('button', { name: answer }));
+
+    expect(getSettings().floorColor).toBe(expectedColor);
+  },
+);

@@ -1,0 +1,15 @@
+import { act, render } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { Sheet } from '../../src/components/ui/Sheet/Sheet';
+
+test('consumes the Android back button and asks to close', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  await render(<Sheet isOpen title="View" onClose={onClose} />);
+  const [, handleBackPress] = addEventListener.mock.calls[0];
+
+  const isConsumed = await act(async () => handleBackPress());
+
+  expect([isConsumed, onClose.mock.calls.length]).toEqual([true, 1]);
+});
