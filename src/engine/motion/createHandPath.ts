@@ -9,12 +9,12 @@ import {
   TORSO_HALF_DEPTH,
 } from './dimensions';
 import type { HandPlan } from './planHands';
+import type { LoopPlan } from './planLoop';
 import type { Vector3 } from './poseTypes';
 import { toBodyVelocity } from './sampleBody';
 import { getCatchVelocity } from './sampleFlight';
-import type { TossEndpoints } from './slots';
 import { sampleSegment } from './spline';
-import type { Flight, Spline, SplineSegment } from './timelineTypes';
+import type { Spline, SplineSegment } from './timelineTypes';
 import { getDistance, getMeanVector } from './vector';
 import type { Waypoint } from './waypoints';
 
@@ -35,10 +35,7 @@ export interface HandKnot extends Knot, Omit<Waypoint, 'beat'> {
 /** Returns the hand's waypoints with their times in seconds and their velocities in body space. */
 export function createHandKnots(
   { body, waypoints }: HandPlan,
-  flights: Flight[],
-  endpoints: TossEndpoints[],
-  beatsPerSecond: number,
-  loopDuration: number,
+  { flights, endpoints, beatsPerSecond, loopDuration }: LoopPlan,
 ): HandKnot[] {
   const points = waypoints.map(({ beat, position }) => ({ time: beat / beatsPerSecond, position }));
   return waypoints.map(({ beat, position, event, maxRise, maxDip }, index) => {
@@ -136,8 +133,7 @@ function createHandSegment(
 export function createHandPath(
   hand: Hand,
   knots: HandKnot[],
-  beatsPerSecond: number,
-  loopDuration: number,
+  { beatsPerSecond, loopDuration }: LoopPlan,
 ): Spline {
   const closingKnot = { ...knots[0], time: knots[0].time + loopDuration };
   const segments = knots.map((knot, index) =>

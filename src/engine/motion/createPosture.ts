@@ -5,6 +5,7 @@ import type { Hand } from '../notation/types';
 import { getSideSign } from './bodySpace';
 import { createPeriodicSpline } from './createSpline';
 import { HAND_REST_HEIGHT, TORSO_HALF_DEPTH } from './dimensions';
+import type { LoopPlan } from './planLoop';
 import type { Vector3 } from './poseTypes';
 import { clampNumber, saturateNumber } from './scalar';
 import { sampleSpline } from './spline';
@@ -51,8 +52,7 @@ function getTargetPosture(right: Vector3, left: Vector3): Vector3 {
 /** Returns the lean and twist of the shoulders over one loop. See `JugglerTrack.posture`. */
 export function createPosture(
   handPaths: Record<Hand, Spline>,
-  loopBeatCount: number,
-  beatsPerSecond: number,
+  { beatsPerSecond, loopBeatCount, loopDuration }: LoopPlan,
 ): Spline {
   function sampleTarget(beat: number): Vector3 {
     const time = beat / beatsPerSecond;
@@ -70,5 +70,5 @@ export function createPosture(
     targetBefore = targetAfter;
     return { time: beat / beatsPerSecond, position: scaleVector(weightedSum, 1 / 4) };
   });
-  return createPeriodicSpline(points, loopBeatCount / beatsPerSecond);
+  return createPeriodicSpline(points, loopDuration);
 }

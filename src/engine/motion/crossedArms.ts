@@ -1,5 +1,5 @@
 // Forearms slope down from the elbows, so where two of them cross, the one whose hand is further
-// forward is on top. Each stretch of crossed arms therefore moves the upper hand forward and the
+// forward is on top. Each interval of crossed arms therefore moves the upper hand forward and the
 // lower hand back, and limits how far each swings toward the other. The written x and z are kept.
 
 import type { Hand } from '../notation/types';

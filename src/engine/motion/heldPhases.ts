@@ -4,8 +4,9 @@
 import type { HandKnot } from './createHandPath';
 import { createSegment, type Knot } from './createSpline';
 import { DWELL_BEATS } from './dimensions';
+import type { LoopPlan } from './planLoop';
 import type { HandSchedule } from './schedule';
-import { getEventSlotOffset, getSlotOffset } from './slots';
+import { getEventSlotOffset, getSettledSlotOffset } from './slots';
 import type { HeldPhase } from './timelineTypes';
 import { getLength, subtractVectors, ZERO_VECTOR } from './vector';
 import type { HandEvent } from './waypoints';
@@ -86,7 +87,7 @@ function traceLevel(
     knot = eventKnots[index % eventKnots.length];
     const time = knot.time - startTime + (index < eventKnots.length ? 0 : loopDuration);
     if (time - offsetKnot.time > MAX_BEATS_WITHOUT_SETTLING * beatDuration) {
-      const position = getSlotOffset(schedule.hand, level, (propCount - 1) / 2);
+      const position = getSettledSlotOffset(schedule.hand, level, propCount);
       const settlingDuration = DWELL_BEATS * beatDuration;
       extendTo({ time: offsetKnot.time + settlingDuration, position, velocity: ZERO_VECTOR });
       extendTo({ time: time - settlingDuration, position, velocity: ZERO_VECTOR });
@@ -100,24 +101,24 @@ function traceLevel(
 }
 
 /** Returns the phases of the props in a hand that never throws or catches. */
-function createMotionlessHolds(schedule: HandSchedule): HeldPhase[][] {
+function createEventlessHolds(schedule: HandSchedule, loopDuration: number): HeldPhase[][] {
   const propCount = schedule.turns[0]?.retainedCount ?? 0;
   return Array.from({ length: propCount }, (_, level) => {
-    const position = getSlotOffset(schedule.hand, level, (propCount - 1) / 2);
-    return { time: 0, position, velocity: ZERO_VECTOR };
-  }).map(knot => [createHeldPhase(knot, { ...knot, time: 1 }, schedule)]);
+    const position = getSettledSlotOffset(schedule.hand, level, propCount);
+    const knot = { time: 0, position, velocity: ZERO_VECTOR };
+    return [createHeldPhase(knot, { ...knot, time: loopDuration }, schedule)];
+  });
 }
 
 /** Returns the stay of every prop that is in the hand during a loop. */
 export function traceHolds(
   schedule: HandSchedule,
   knots: HandKnot[],
-  beatsPerSecond: number,
-  loopDuration: number,
+  { beatsPerSecond, loopDuration }: LoopPlan,
 ): HandHolds {
   const eventKnots = knots.filter((knot): knot is EventKnot => knot.event !== null);
   if (eventKnots.length === 0) {
-    return { holds: [], permanentHolds: createMotionlessHolds(schedule) };
+    return { holds: [], permanentHolds: createEventlessHolds(schedule, loopDuration) };
   }
 
   const context = { schedule, eventKnots, beatDuration: 1 / beatsPerSecond, loopDuration };

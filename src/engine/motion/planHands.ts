@@ -21,6 +21,14 @@ export interface HandPlan extends HandSchedule {
   waypoints: Waypoint[];
 }
 
+/** Raises a waypoint that is too low, and limits its dip, so that held props stay above the floor. */
+function keepAboveFloor(waypoint: Waypoint, minHeight: number): void {
+  if (waypoint.position.z < minHeight + MIN_DIP) {
+    waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
+  }
+  waypoint.maxDip = Math.min(waypoint.maxDip, waypoint.position.z - minHeight);
+}
+
 /** Returns the plans of one juggler's hands, from a preset or from that juggler's custom entries. */
 export function planHands(
   schedules: Record<Hand, HandSchedule>,
@@ -40,12 +48,7 @@ export function planHands(
 
   const minHeight = getHighestFloorLevel(body) + FLOOR_MARGIN;
   return createByHand(hand => {
-    for (const waypoint of waypoints[hand]) {
-      if (waypoint.position.z < minHeight + MIN_DIP) {
-        waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
-      }
-      waypoint.maxDip = Math.min(waypoint.maxDip, waypoint.position.z - minHeight);
-    }
+    waypoints[hand].forEach(waypoint => keepAboveFloor(waypoint, minHeight));
     const { jugglerIndex, turns } = schedules[hand];
     return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand] };
   });

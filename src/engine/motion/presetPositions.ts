@@ -4,18 +4,23 @@ import { getSideSign } from './bodySpace';
 import { HAND_REST_HEIGHT } from './dimensions';
 import type { Vector3 } from './poseTypes';
 import type { Toss } from './schedule';
-import { getMirrorDepthOffset, MIRROR_OFFSET, type EventKind } from './waypoints';
+import {
+  getMirrorDepthOffset,
+  MIRROR_OFFSET,
+  OPPOSITE_EVENT_KIND,
+  type EventKind,
+} from './waypoints';
 
 export type BuiltInPreset = Exclude<HandPreset, 'custom'>;
 
 /** Distances from the centre line, from the spine and from the hands' rest height. */
-interface HandPoint {
+interface PresetPoint {
   outward: number;
   depth: number;
   lift: number;
 }
 
-type PointPair = Record<EventKind, HandPoint>;
+type PointPair = Record<EventKind, PresetPoint>;
 
 function createLevelPair(throwOutward: number, catchOutward: number, depth: number): PointPair {
   return {
@@ -83,7 +88,7 @@ export function getPresetPosition(
 
   const points = getNormalPoints(toss);
   const { depth, lift } = points[kind];
-  const { outward } = points[(kind === 'throw') === (preset === 'reverse') ? 'catch' : 'throw'];
+  const { outward } = points[preset === 'reverse' ? OPPOSITE_EVENT_KIND[kind] : kind];
   // Two passes that would meet head-on fly in parallel lanes, each on its thrower's right.
   const laneShift = toss.hasOncomingPass ? (kind === 'throw' ? MIRROR_OFFSET : -MIRROR_OFFSET) : 0;
   return {

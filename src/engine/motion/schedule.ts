@@ -39,8 +39,13 @@ export interface HandSchedule {
   turns: Turn[];
 }
 
+interface TurnTable {
+  turnByBeat: Map<number, Turn>;
+  /** Props that the hand holds just before the catches of beat 0. */
+  startHoldCount: number;
+}
+
 export interface Schedule {
-  loopBeatCount: number;
   /** In order of `beat`. */
   tosses: Toss[];
   /** One element for each juggler. */
@@ -97,46 +102,64 @@ export function countPendingArrivals(beat: number, height: number, period: numbe
   return Math.floor((beat + height) / period);
 }
 
+function hasSynchronousPartner(written: Throw, beatThrows: Throw[]): boolean {
+  return beatThrows.some(
+    other => other.fromJuggler === written.fromJuggler && other.fromHand !== written.fromHand,
+  );
+}
+
+function createToss(written: Throw, beatThrows: Throw[], turn: Turn, index: number): Toss {
+  const { height, fromJuggler, fromHand, toJuggler, toHand, bounces, bounceKind } = written;
+  return {
+    index,
+    beat: turn.beat,
+    height,
+    fromJuggler,
+    fromHand,
+    toJuggler,
+    toHand,
+    isSynchronous: turn.isSynchronous,
+    hasOncomingPass:
+      fromJuggler !== toJuggler && beatThrows.some(other => isOncoming(written, other)),
+    bounces,
+    bounceKind,
+  };
+}
+
+/** Returns the turns in order, with their `retainedCount` set. */
+function listTurns({ turnByBeat, startHoldCount }: TurnTable): Turn[] {
+  const turns = Array.from(turnByBeat.values());
+  let heldCount = startHoldCount;
+  for (const turn of turns) {
+    heldCount += turn.catches.length - turn.throws.length;
+    turn.retainedCount = heldCount;
+  }
+  return turns;
+}
+
 /** Lists each hand's turns over one loop, with the tosses that arrive and leave at each. */
 export function createSchedule(pattern: ParsedPattern, loopBeatCount: number): Schedule {
-  const hands = Array.from({ length: pattern.jugglers }, () =>
-    createByHand(() => ({ turnByBeat: new Map<number, Turn>(), startHoldCount: 0 })),
+  const turnTables = Array.from({ length: pattern.jugglers }, () =>
+    createByHand<TurnTable>(() => ({ turnByBeat: new Map(), startHoldCount: 0 })),
   );
   const tosses: Toss[] = [];
 
   for (let beat = 0; beat < loopBeatCount; beat++) {
-    const throws = getBeatThrows(pattern, beat);
-    for (const written of throws) {
-      const { height, fromJuggler, fromHand, toJuggler, toHand, bounces, bounceKind } = written;
-      const source = hands[fromJuggler][fromHand];
-      const isSynchronous = throws.some(
-        other => other.fromJuggler === fromJuggler && other.fromHand !== fromHand,
-      );
-      const turn = source.turnByBeat.get(beat) ?? {
+    const beatThrows = getBeatThrows(pattern, beat);
+    for (const written of beatThrows) {
+      const table = turnTables[written.fromJuggler][written.fromHand];
+      const turn = table.turnByBeat.get(beat) ?? {
         beat,
-        isSynchronous,
+        isSynchronous: hasSynchronousPartner(written, beatThrows),
         catches: [],
         throws: [],
         retainedCount: 0,
       };
-      source.turnByBeat.set(beat, turn);
+      table.turnByBeat.set(beat, turn);
       if (written.isHeld) {
-        source.startHoldCount += countPendingArrivals(beat, height, loopBeatCount);
-      } else if (height > 0) {
-        const toss: Toss = {
-          index: tosses.length,
-          beat,
-          height,
-          fromJuggler,
-          fromHand,
-          toJuggler,
-          toHand,
-          isSynchronous,
-          hasOncomingPass:
-            fromJuggler !== toJuggler && throws.some(other => isOncoming(written, other)),
-          bounces,
-          bounceKind,
-        };
+        table.startHoldCount += countPendingArrivals(beat, written.height, loopBeatCount);
+      } else if (written.height > 0) {
+        const toss = createToss(written, beatThrows, turn, tosses.length);
         tosses.push(toss);
         turn.throws.push(toss);
       }
@@ -145,19 +168,10 @@ export function createSchedule(pattern: ParsedPattern, loopBeatCount: number): S
 
   for (const toss of tosses) {
     const landingBeat = (toss.beat + toss.height) % loopBeatCount;
-    hands[toss.toJuggler][toss.toHand].turnByBeat.get(landingBeat)?.catches.push(toss);
+    turnTables[toss.toJuggler][toss.toHand].turnByBeat.get(landingBeat)?.catches.push(toss);
   }
-
-  const jugglers = hands.map((jugglerHands, jugglerIndex) =>
-    createByHand(hand => {
-      const turns = Array.from(jugglerHands[hand].turnByBeat.values());
-      let heldCount = jugglerHands[hand].startHoldCount;
-      for (const turn of turns) {
-        heldCount += turn.catches.length - turn.throws.length;
-        turn.retainedCount = heldCount;
-      }
-      return { jugglerIndex, hand, turns };
-    }),
+  const jugglers = turnTables.map((tables, jugglerIndex) =>
+    createByHand(hand => ({ jugglerIndex, hand, turns: listTurns(tables[hand]) })),
   );
-  return { loopBeatCount, tosses, jugglers };
+  return { tosses, jugglers };
 }

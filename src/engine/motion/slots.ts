@@ -9,16 +9,33 @@ import type { HandPlan } from './planHands';
 import type { BodyPlacement, Vector3 } from './poseTypes';
 import { sampleBodyTrack } from './sampleBody';
 import { addVectors, subtractVectors } from './vector';
-import type { EventKind, HandEvent, Slot } from './waypoints';
+import { OPPOSITE_EVENT_KIND, type EventKind, type HandEvent, type Slot } from './waypoints';
 
 const SLOT_SPACING = 0.08;
+/** A longer row would be wider than the hand. A multiplex keeps the row, which its flights need. */
+const MIN_ZIGZAG_PROP_COUNT = 3;
+// Neighbours stay a diameter apart while they blend between a row and a zigzag of these steps.
+const ZIGZAG_WIDTH = 0.045;
+const ZIGZAG_DEPTH = 0.07;
 
 /** The world positions of a toss's prop at its throw and at its catch. */
 export type TossEndpoints = Record<EventKind, Vector3>;
 
-/** Returns the offset from the hand of the prop at `level` when the hand is at `centreLevel`. */
-export function getSlotOffset(hand: Hand, level: number, centreLevel: number): Vector3 {
-  return { x: getSideSign(hand) * (centreLevel - level) * SLOT_SPACING, y: 0, z: 0 };
+/** Returns the position of `level` relative to level 0, in a row or in a zigzag of triangles. */
+function getSlotPosition(hand: Hand, level: number, isZigzag: boolean): Vector3 {
+  return {
+    x: -getSideSign(hand) * level * (isZigzag ? ZIGZAG_WIDTH : SLOT_SPACING),
+    y: isZigzag ? (level % 2) * ZIGZAG_DEPTH : 0,
+    z: 0,
+  };
+}
+
+/** Returns the offset from the hand of the prop at `level`, with `propCount` props centred on it. */
+export function getSettledSlotOffset(hand: Hand, level: number, propCount: number): Vector3 {
+  const isZigzag = propCount >= MIN_ZIGZAG_PROP_COUNT;
+  const { x, y } = getSlotPosition(hand, level, isZigzag);
+  const innermostSlot = getSlotPosition(hand, propCount - 1, isZigzag);
+  return { x: x - innermostSlot.x / 2, y: isZigzag ? y - ZIGZAG_DEPTH / 2 : 0, z: 0 };
 }
 
 /** At an event, the hand is at the mean position of the props that it throws or catches. */
@@ -27,8 +44,12 @@ export function getEventSlotOffset(
   hand: Hand,
   level: number,
 ): Vector3 {
-  const offset = getSlotOffset(hand, level, retainedCount + (slots.length - 1) / 2);
-  offset.y = level < retainedCount ? 0 : slots[level - retainedCount].depthOffset;
+  const isZigzag = slots.length === 1 && retainedCount + 1 >= MIN_ZIGZAG_PROP_COUNT;
+  const offset = subtractVectors(
+    getSlotPosition(hand, level, isZigzag),
+    getSlotPosition(hand, retainedCount + (slots.length - 1) / 2, isZigzag),
+  );
+  offset.y += level < retainedCount ? 0 : slots[level - retainedCount].depthOffset;
   return offset;
 }
 
@@ -42,7 +63,7 @@ interface PlacedEvent {
 /** Sorts the event's slots from outer to inner, and moves each endpoint to its slot. */
 function assignSlots(placedEvent: PlacedEvent, endpoints: TossEndpoints[]): void {
   const { event, hand, placement, handPosition } = placedEvent;
-  const otherKind = event.kind === 'throw' ? 'catch' : 'throw';
+  const otherKind = OPPOSITE_EVENT_KIND[event.kind];
   function getOutwardSpeed({ toss: { index, height } }: Slot): number {
     const travel = subtractVectors(endpoints[index][otherKind], endpoints[index][event.kind]);
     return (getSideSign(hand) * rotateVector(travel, -placement.angle).x) / (height - DWELL_BEATS);

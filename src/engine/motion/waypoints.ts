@@ -7,6 +7,8 @@ import { getMeanVector } from './vector';
 
 export type EventKind = 'throw' | 'catch';
 
+export const OPPOSITE_EVENT_KIND: Record<EventKind, EventKind> = { throw: 'catch', catch: 'throw' };
+
 /** One prop of an event. */
 export interface Slot {
   toss: Toss;

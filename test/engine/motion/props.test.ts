@@ -79,6 +79,12 @@ test.each([
   ).toHaveLength(1);
 });
 
+test('four props held in one hand are within one slot spacing of it', () => {
+  const { propPositions, jugglerPoses } = samplePose(buildPresetTimeline('[2222]0'), 0);
+  const distances = propPositions.map(position => getDistance(position, jugglerPoses[0].rightHand));
+  expect(Math.max(...distances)).toBeLessThan(0.08);
+});
+
 test.each([
   ['3', [{ L: 1, R: 2 }]],
   ['4', [{ L: 2, R: 2 }]],

@@ -1,0 +1,92 @@
+import type { Movement } from '../../types/trick';
+import type { Coordinates } from '../notation/coordinateTypes';
+import { formatLimit, MAX_LOOP_BEAT_COUNT } from '../notation/limits';
+import { parseCoordinates } from '../notation/parseCoordinates';
+import type { Hand, ParsedPattern, SiteswapError } from '../notation/types';
+import { createBodyTrack } from './createBodyTrack';
+import { createFlights } from './createFlights';
+import { planHands, type HandPlan } from './planHands';
+import type { BuiltInPreset } from './presetPositions';
+import { createSchedule, getLoopBeatCount, type Toss } from './schedule';
+import { placeTosses, type TossEndpoints } from './slots';
+import type { Flight } from './timelineTypes';
+
+/** The tempo and the flights of one loop, with the points that the hands must pass through. */
+export interface LoopPlan {
+  beatsPerSecond: number;
+  loopBeatCount: number;
+  loopDuration: number;
+  flights: Flight[];
+  /** In the order of `flights`. */
+  endpoints: TossEndpoints[];
+  jugglers: Record<Hand, HandPlan>[];
+}
+
+export type LoopPlanResult =
+  { isValid: true; loop: LoopPlan; warnings: string[] } | { isValid: false; error: SiteswapError };
+
+/** Returns the juggler's sequence. Written sequences are reused cyclically. */
+function getSequence<Entry>(
+  sequences: Entry[][] | undefined,
+  jugglerIndex: number,
+): Entry[] | undefined {
+  return sequences?.[jugglerIndex % sequences.length];
+}
+
+function getWarnings(
+  pattern: ParsedPattern,
+  { body }: Coordinates,
+  forcedTosses: Toss[],
+): string[] {
+  const warnings = Array.from(
+    new Set(forcedTosses.map(({ height }) => height)),
+    height =>
+      `The hyperforce ${height} is shown as a force bounce, because no tempo suits both it and the other bounces.`,
+  );
+  if (body !== undefined && body.length < pattern.jugglers) {
+    warnings.push(
+      'Some jugglers stand in the same place. Give each their own body path, separated by |.',
+    );
+  }
+  return warnings;
+}
+
+function planFromCoordinates(
+  pattern: ParsedPattern,
+  preset: BuiltInPreset,
+  coordinates: Coordinates,
+): LoopPlanResult {
+  const loopBeatCount = getLoopBeatCount(pattern, coordinates);
+  if (loopBeatCount > MAX_LOOP_BEAT_COUNT) {
+    const message = `The pattern, hands and body must repeat together within ${formatLimit(MAX_LOOP_BEAT_COUNT)} beats.`;
+    return { isValid: false, error: { code: 'limit', message, ranges: [] } };
+  }
+
+  // Positions depend only on beats, so they come before the tempo, which depends on them.
+  const schedule = createSchedule(pattern, loopBeatCount);
+  const jugglers = schedule.jugglers.map((handSchedules, jugglerIndex) => {
+    const bodyEntries = getSequence(coordinates.body, jugglerIndex) ?? [];
+    const body = createBodyTrack(bodyEntries, jugglerIndex, pattern.jugglers);
+    const handSource = getSequence(coordinates.hands, jugglerIndex) ?? preset;
+    return planHands(handSchedules, handSource, body, loopBeatCount);
+  });
+  const endpoints = placeTosses(jugglers.flatMap(({ R, L }) => [R, L]));
+  const { beatsPerSecond, flights, forcedTosses } = createFlights(schedule.tosses, endpoints);
+  const loopDuration = loopBeatCount / beatsPerSecond;
+
+  return {
+    isValid: true,
+    loop: { beatsPerSecond, loopBeatCount, loopDuration, flights, endpoints, jugglers },
+    warnings: getWarnings(pattern, coordinates, forcedTosses),
+  };
+}
+
+/** The first stage of `buildTimeline`. It is enough, and cheaper, where only flights are needed. */
+export function planLoop(pattern: ParsedPattern, movement: Movement): LoopPlanResult {
+  if (movement.handPreset !== 'custom') {
+    return planFromCoordinates(pattern, movement.handPreset, {});
+  }
+  // Coordinates that have only a body use normal hands.
+  const analysis = parseCoordinates(movement.customHands ?? '');
+  return analysis.isValid ? planFromCoordinates(pattern, 'normal', analysis.coordinates) : analysis;
+}
