@@ -33,7 +33,7 @@ function renderFrames(timeline: Timeline, view: View, options: StripOptions): st
   const framingOptions = { viewport: frameSize, insets: NO_INSETS, crop, camera };
   const { lens, floor } = createFraming(measureExtents(timeline), framingOptions);
   const projection = createProjection(lens, { ...camera, zoom, panX: pan[0], panY: pan[1] });
-  const { pool, rings } = traceFloor(projection, floor);
+  const { pool, poolOpacity, rings } = traceFloor(projection, floor);
   const handPaths = viewAids.showsHandPaths ? sampleHandPaths(timeline) : [];
   const [startBeat, endBeat] = options.beatRange ?? [
     0,
@@ -48,7 +48,7 @@ function renderFrames(timeline: Timeline, view: View, options: StripOptions): st
     const layers = renderFrame({ timeline, palette, viewAids }, projection, time);
     return `<figure><svg width="${frameSize.width}" height="${frameSize.height}"
       viewBox="${formatViewBox({ left: 0, top: 0, ...frameSize })}">
-      <path d="${pool}" fill="url(#floor)"/>${renderLine(rings, palette.floorRing)}
+      <path d="${pool}" fill="url(#floor)" fill-opacity="${poolOpacity}"/>${renderLine(rings, palette.floorRing)}
       ${layers.map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`).join('')}
       ${renderLine(traceHandPaths(projection, handPaths), palette.handPath)}
       </svg><figcaption>beat ${Number(beat.toFixed(2))}</figcaption></figure>`;
@@ -81,7 +81,7 @@ export function renderStripHtml(options: StripOptions): string {
     main { display: flex; flex-wrap: wrap; gap: 0 2px; width: fit-content }
     h1 { margin: 4px; font: inherit; height: 16px; overflow: hidden; contain: inline-size }
     section { display: flex; gap: 2px }
-    figure { margin: 0; position: relative; background: ${getBackdropGradient(palette)} }
+    figure { margin: 0; position: relative; background: ${getBackdropGradient(palette, { x: 50, y: 50 })} }
     figure svg { display: block }
     figcaption { position: absolute; left: 4px; top: 2px; color: #999 }
     </style>

@@ -23,7 +23,10 @@ interface FloorProps {
 export function Floor({ floor, palette, projection, viewport }: FloorProps): ReactElement {
   const gradientId = useId();
   const paths = useDerivedValue(() => traceFloor(projection.get(), floor));
-  const poolProps = useAnimatedProps(() => ({ d: paths.get().pool }));
+  const poolProps = useAnimatedProps(() => ({
+    d: paths.get().pool,
+    fillOpacity: paths.get().poolOpacity,
+  }));
   const ringProps = useAnimatedProps(() => ({ d: paths.get().rings }));
   return (
     <Svg

@@ -45,6 +45,7 @@ export function PatternCanvas({ player, colors, insets }: PatternCanvasProps): R
       testID="pattern-canvas"
       timeline={player.timeline}
       colors={colors}
+      insets={insets}
       hasBackdrop
       renderScene={(viewport, palette) => (
         <InteractiveScene player={player} insets={insets} viewport={viewport} palette={palette} />

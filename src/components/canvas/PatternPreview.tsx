@@ -46,6 +46,7 @@ export const PatternPreview = memo(function PatternPreviewContent({
       testID="pattern-preview"
       timeline={timeline}
       colors={settings}
+      insets={NO_INSETS}
       hasBackdrop={hasBackdrop}
       renderScene={(viewport, palette) => (
         <FixedScene player={player} crop={crop} viewport={viewport} palette={palette} />

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import type { Timeline } from '../../engine/motion/timelineTypes';
-import type { Size } from '../../engine/scene/camera';
+import type { Point, Size } from '../../engine/scene/camera';
+import type { Insets } from '../../engine/scene/framing';
 import { createPalette, getBackdropGradient } from '../../engine/scene/palette';
 import type { Palette, SceneColors } from '../../engine/scene/palette';
 import { styles } from './canvas.style';
@@ -13,14 +14,25 @@ interface SurfaceProps {
   testID: string;
   timeline: Timeline;
   colors: SceneColors;
+  insets: Insets;
   hasBackdrop: boolean;
   /** Called once the surface has a size. */
   renderScene(viewport: Size, palette: Palette): ReactElement;
 }
 
+/** Returns the centre of the uncovered area in percent of the viewport. */
+function getGlowCenter(viewport: Size | null, { top, right, bottom, left }: Insets): Point {
+  return viewport === null
+    ? { x: 50, y: 50 }
+    : {
+        x: 50 + (50 * (left - right)) / viewport.width,
+        y: 50 + (50 * (top - bottom)) / viewport.height,
+      };
+}
+
 /** Fills its parent with the backdrop, measures it, and describes the pattern to screen readers. */
 export function Surface(props: SurfaceProps): ReactElement {
-  const { testID, timeline, colors, hasBackdrop, renderScene } = props;
+  const { testID, timeline, colors, insets, hasBackdrop, renderScene } = props;
   const { bgColor, propColor, jugglerColor, floorColor } = colors;
   const [viewport, setViewport] = useState<Size | null>(null);
   const description = useMemo(() => describeTimeline(timeline), [timeline]);
@@ -37,7 +49,10 @@ export function Surface(props: SurfaceProps): ReactElement {
       setViewport({ width, height });
     }
   };
-  const backdrop = { backgroundColor: bgColor, backgroundImage: getBackdropGradient(palette) };
+  const backdrop = {
+    backgroundColor: bgColor,
+    backgroundImage: getBackdropGradient(palette, getGlowCenter(viewport, insets)),
+  };
   return (
     <View
       testID={testID}

@@ -1,8 +1,10 @@
+import { getSmoothstep } from '../motion/scalar';
 import type { BoundingSphere } from './extents';
 import type { Palette } from './palette';
 import { formatPoint, traceEllipseArc } from './pathData';
 import type { Projection } from './projection';
 import { projectPoint } from './projection';
+import { interpolateNumber } from './scalar';
 
 export interface GradientStop {
   offset: number;
@@ -13,10 +15,13 @@ export interface GradientStop {
 export interface FloorPaths {
   /** Filled with a radial gradient of `getFloorStops`. */
   pool: string;
+  /** The floor is faint when seen from underneath. */
+  poolOpacity: number;
   /** Stroked. */
   rings: string;
 }
 
+const UNDERSIDE_OPACITY = 0.3;
 const RING_FRACTIONS = [0.46, 0.74];
 /** Android cannot create a radial gradient for a shape with no height. */
 const MIN_HALF_HEIGHT_PIXELS = 1;
@@ -54,6 +59,7 @@ export function traceFloor(projection: Projection, floor: BoundingSphere): Floor
   'worklet';
   return {
     pool: traceFloorCircle(projection, floor, 1),
+    poolOpacity: interpolateNumber(UNDERSIDE_OPACITY, 1, getSmoothstep(projection.eye.z, -1, 0)),
     rings: RING_FRACTIONS.map(fraction => traceFloorCircle(projection, floor, fraction)).join(''),
   };
 }

@@ -1,4 +1,5 @@
 import { clampNumber } from '../motion/scalar';
+import type { Point } from './camera';
 import { adjustColor, formatColor, getHueDistance, parseColor } from './hslColor';
 import type { HslColor } from './hslColor';
 
@@ -119,7 +120,7 @@ export function createPalette(colors: SceneColors): Palette {
   const juggler = parseColor(colors.jugglerColor);
   const floor = parseColor(colors.floorColor);
   const isBackgroundLight = background.lightness > 0.6;
-  const backdrop = adjustColor(background, isBackgroundLight ? 0.04 : 0.16);
+  const backdrop = adjustColor(background, isBackgroundLight ? 0.04 : 0.18);
   const contrastLightness = isBackgroundLight ? 0.42 : 0.72;
   const accentHue = prop.saturation < 0.2 ? 340 : prop.hue + 150;
   const accent = { hue: accentHue, saturation: 1, lightness: 0.62 };
@@ -140,7 +141,9 @@ export function createPalette(colors: SceneColors): Palette {
   };
 }
 
-/** Returns the CSS gradient behind the scene: a soft glow around the juggler. */
-export function getBackdropGradient({ backdropCenter, backdropEdge }: Palette): string {
-  return `radial-gradient(ellipse farthest-corner at 50% 44%, ${backdropCenter} 0%, ${backdropEdge} 88%)`;
+/** Returns the CSS gradient behind the scene: a soft glow. `center` is in percent of the viewport. */
+export function getBackdropGradient(palette: Palette, center: Point): string {
+  const position = `${Math.round(center.x)}% ${Math.round(center.y)}%`;
+  const stops = `${palette.backdropCenter} 0%, ${palette.backdropEdge} 88%`;
+  return `radial-gradient(ellipse farthest-corner at ${position}, ${stops})`;
 }

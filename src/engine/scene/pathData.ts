@@ -142,12 +142,12 @@ export function traceEllipse({ center, u, v }: Ellipse): string {
   );
 }
 
-/** Continues from a move or line to `points[0]` through the others, along a Catmull-Rom spline. */
-function traceSpline(points: Point[]): string {
+/** Continues a subpath from `points[0]` through the others, along a Catmull-Rom spline. */
+export function traceSpline(points: Point[]): string {
   'worklet';
   const lastIndex = points.length - 1;
   if (lastIndex === 1) {
-    return formatPoint(points[1].x, points[1].y);
+    return 'L' + formatPoint(points[1].x, points[1].y);
   }
   let data = '';
   for (let index = 0; index < lastIndex; index++) {

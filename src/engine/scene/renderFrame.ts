@@ -8,8 +8,9 @@ import { mergeParts } from './layers';
 import type { Palette } from './palette';
 import type { Projection } from './projection';
 import { getGroundDepth } from './projection';
-import { createPropPart, createTrailPart } from './props';
+import { createPropPart } from './props';
 import { createShadowPart } from './shadows';
+import { createTrailParts } from './trails';
 
 export interface ViewAids {
   showsTrails: boolean;
@@ -70,7 +71,7 @@ export function createFrameParts(scene: Scene, projection: Projection, time: num
     const prop = { index, position, isFollowed: viewAids.followsProp && index === 0 };
     parts.push(createPropPart(context, prop));
     if (viewAids.showsTrails || prop.isFollowed) {
-      parts.push(createTrailPart(context, prop, timeline, time));
+      parts.push(...createTrailParts(context, prop, timeline, time));
     }
   });
   return parts;

@@ -1,5 +1,5 @@
 import type { Vector3 } from '../../motion/poseTypes';
-import { clampNumber } from '../../motion/scalar';
+import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, getDotProduct, subtractVectors } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
 import {
@@ -34,8 +34,8 @@ export interface Arm {
 }
 
 const FOREARM_RADIUS = 0.039;
-/** An upper arm is drawn over its torso until it is this far behind it, so a twist cannot swap them. */
-const UPPER_ARM_BIAS = 0.09;
+/** An arm beside its torso is drawn over it until it is this far behind, so a twist cannot swap them. */
+const SHOULDER_BIAS = 0.09;
 const SLEEVE_DEPTH = 1e-5;
 /** Metres by which a hand is ordered behind the prop that it holds, and its near digits in front. */
 const GRIP_DEPTH = 0.004;
@@ -67,14 +67,14 @@ function addJoint(shape: CelShape, sphere: Sphere, isPaintedFirst: boolean): voi
   (isPaintedFirst ? addSphere : addOpenJoint)(shape, sphere);
 }
 
-function getUpperArmBand(context: DrawContext, { shoulder, elbow }: UpperArm): number {
+function getUpperArmBand(context: DrawContext, { upperArm, spine }: Arm): number {
   'worklet';
-  const { right } = context.projection;
-  const middle = interpolatePoint(shoulder, elbow, 0.4);
-  return getBand(
-    context,
-    addScaledVector(middle, { x: right.y, y: -right.x, z: 0 }, UPPER_ARM_BIAS),
-  );
+  const { projection } = context;
+  const { right } = projection;
+  const point = getPointNearestSpine(projection, spine, upperArm.shoulder, upperArm.elbow);
+  const sideDistance = Math.abs(getDotProduct(subtractVectors(point, spine), right));
+  const bias = SHOULDER_BIAS * getSmoothstep(sideDistance, 0.1, 0.15);
+  return getBand(context, addScaledVector(point, { x: right.y, y: -right.x, z: 0 }, bias));
 }
 
 function createGripPart({ palette }: DrawContext, hand: Hand, band: number): Part {
@@ -98,7 +98,7 @@ export function createArmParts(context: DrawContext, arm: Arm): Part[] {
   const { elbow, elbowSphere, shoulderSphere } = upperArm;
   const { center, wrist } = hand;
 
-  const upperArmBand = getUpperArmBand(context, upperArm);
+  const upperArmBand = getUpperArmBand(context, arm);
   const forearmPoint = getPointNearestSpine(projection, arm.spine, elbow, hand.position);
   const forearmBand = getBand(context, forearmPoint);
   const handBand = getBand(context, hand.position);
