@@ -15,7 +15,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Category: { categoryId: string } | { collectionId: CollectionId };
   Favourites: undefined;
-  List: { listId: string };
+  /** The list scrolls to `savedTrickId`. */
+  List: { listId: string; savedTrickId?: string };
   Animation: TrickReference;
   Practice: TrickReference;
   Editor: EditorParams;

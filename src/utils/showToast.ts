@@ -7,15 +7,13 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 8000;
+const DURATION_MS_BY_TONE = { success: 4000, info: 5000, error: 8000 };
 
 export function showToast(content: ToastContent): void {
-  const isBrief = content.tone === 'success' && content.action === undefined;
   Toast.show({
     type: 'message',
     props: content,
-    visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    visibilityTime: DURATION_MS_BY_TONE[content.tone],
   });
   AccessibilityInfo.announceForAccessibility(content.message);
 }

@@ -7,10 +7,16 @@ import { AppText } from '../ui/AppText/AppText';
 
 interface SiteswapTextProps extends TextProps {
   siteswap: string;
+  /** Starts a new line at each `|`. */
+  hasLinePerJuggler?: boolean;
 }
 
 /** A siteswap with each throw in the colour of its height. Invalid text has no colours. */
-export function SiteswapText({ siteswap, ...textProps }: SiteswapTextProps): ReactElement {
+export function SiteswapText({
+  siteswap,
+  hasLinePerJuggler = false,
+  ...textProps
+}: SiteswapTextProps): ReactElement {
   const spans = useMemo((): NotationSpan[] => {
     const analysis = analyzeSiteswap(siteswap);
     return analysis.isValid ? splitNotation(analysis.pattern) : [{ text: siteswap }];
@@ -20,7 +26,7 @@ export function SiteswapText({ siteswap, ...textProps }: SiteswapTextProps): Rea
     <AppText variant="notation" color={colors.textSecondary} {...textProps}>
       {spans.map(({ text, height }, spanIndex) =>
         height === undefined ? (
-          text
+          text.replace('|', hasLinePerJuggler ? '\n|' : '|')
         ) : (
           <Text key={spanIndex} style={{ color: getThrowColor(height) }}>
             {text}

@@ -50,12 +50,15 @@ export function TrickActions({
   const [isChoosingList, setIsChoosingList] = useState(false);
 
   function saveToList(listId: string): void {
-    saveTrickToList(reference, listId);
+    const savedTrickId = saveTrickToList(reference, listId);
     haptics.playEvent('save');
     showToast({
       tone: 'success',
       message: `Saved to ${getList(listId)?.name}.`,
-      action: { label: 'Open', onPress: () => navigation.navigate('List', { listId }) },
+      action: {
+        label: 'Open',
+        onPress: () => navigation.navigate('List', { listId, savedTrickId }),
+      },
     });
   }
 
