@@ -6,8 +6,8 @@ const DIGIT_HEIGHTS = [1, 2, 3, 4, 5, 6, 7, 8, 9];
 
 /**
  * Returns a predicate that is true for each spelling, rotation and mirror image of `pattern`.
- * Only text with the pattern's single-digit heights and no others is parsed, which keeps a search
- * of thousands of tricks within one frame.
+ * Only text with the pattern's single-digit heights and no others, and with several jugglers only if
+ * the pattern has them, is parsed, which keeps a search of thousands of tricks within one frame.
  */
 export function createPatternMatcher(pattern: ParsedPattern): (siteswap: string) => boolean {
   const heights = new Set(pattern.beats.flat().map(toss => toss.height));
@@ -28,7 +28,11 @@ export function createPatternMatcher(pattern: ParsedPattern): (siteswap: string)
   }
 
   return siteswap => {
-    if (absentHeight.test(siteswap) || !presentDigits.every(digit => siteswap.includes(digit))) {
+    if (
+      absentHeight.test(siteswap) ||
+      siteswap.includes('|') !== pattern.jugglers > 1 ||
+      !presentDigits.every(digit => siteswap.includes(digit))
+    ) {
       return false;
     }
     const isMatch = resultsBySiteswap.get(siteswap) ?? hasSameKey(siteswap);

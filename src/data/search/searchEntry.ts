@@ -12,6 +12,8 @@ export interface SearchEntry<Trick extends SearchableTrick> {
   nameWords: string;
   /** Each word of the name and the aliases after a space. */
   allWords: string;
+  /** The compact siteswap twice, so that it contains each of its rotations. */
+  doubledNotation: string;
 }
 
 export const ALIAS_DELIMITER = '\n';
@@ -49,5 +51,13 @@ export function createSearchEntry<Trick extends SearchableTrick>(trick: Trick): 
     compactAliases += removeSpaces(normalizedAlias) + ALIAS_DELIMITER;
     allWords += ` ${normalizedAlias}`;
   }
-  return { trick, compactName: removeSpaces(name), compactAliases, nameWords, allWords };
+  const notation = removeSpaces(trick.siteswap.toLowerCase());
+  return {
+    trick,
+    doubledNotation: notation + notation,
+    compactName: removeSpaces(name),
+    compactAliases,
+    nameWords,
+    allWords,
+  };
 }

@@ -76,18 +76,16 @@ function getNameRank(entry: SearchEntry<SearchableTrick>, query: Query): number 
 }
 
 function getNotationRank(
-  { siteswap, handPreset }: SearchableTrick,
+  { trick, doubledNotation }: SearchEntry<SearchableTrick>,
   { isSamePattern, notationFragment }: Query,
 ): number | undefined {
-  if (isSamePattern?.(siteswap)) {
-    return handPreset === 'normal' ? RANK.samePattern : RANK.samePatternWithMovement;
+  if (isSamePattern?.(trick.siteswap)) {
+    return trick.handPreset === 'normal' ? RANK.samePattern : RANK.samePatternWithMovement;
   }
   const hasFragment =
     notationFragment !== undefined &&
-    notationFragment.length <= siteswap.length &&
-    removeSpaces(siteswap + siteswap)
-      .toLowerCase()
-      .includes(notationFragment);
+    2 * notationFragment.length <= doubledNotation.length &&
+    doubledNotation.includes(notationFragment);
   return hasFragment ? RANK.notationFragment : undefined;
 }
 
@@ -124,7 +122,7 @@ export function searchTricks<Trick extends SearchableTrick>(
   for (const entry of entries) {
     const nameRank =
       getNameRank(entry, query) ?? (spelledQuery && getNameRank(entry, spelledQuery));
-    const rank = Math.min(nameRank ?? Infinity, getNotationRank(entry.trick, query) ?? Infinity);
+    const rank = Math.min(nameRank ?? Infinity, getNotationRank(entry, query) ?? Infinity);
     if (rank !== Infinity) {
       tricksByRank[rank].push(entry.trick);
     }

@@ -20,8 +20,9 @@ export interface Profile {
   level: number;
 }
 
+/** The level is an estimate for normal hands, which `practiceIndex` adjusts. */
 export function createProfile(pattern: ParsedPattern, movement: Movement): Profile {
-  const skills = getSkills(pattern, movement);
+  const skills = getSkills(pattern);
   const statistics = getHeightStatistics(pattern);
   return {
     pattern,
@@ -30,6 +31,6 @@ export function createProfile(pattern: ParsedPattern, movement: Movement): Profi
     skills,
     maxHeight: statistics.maxHeight,
     load: statistics.load,
-    level: estimateDifficulty(pattern, movement, statistics, skills),
+    level: estimateDifficulty(pattern, statistics, skills),
   };
 }

@@ -3,7 +3,6 @@
 // count for less near the top of the scale. The weights are a least-squares fit to the catalog,
 // reduced by a fifth so that a drill is rarely rated above the trick that it simplifies. The result
 // is continuous and unbounded, so that it also orders patterns that would share a rating.
-import type { Movement } from '../../types/trick';
 import type { ParsedPattern } from '../notation/types';
 import type { SkillKind, Skills } from './getSkills';
 
@@ -25,7 +24,8 @@ const STACKED_PROP_WEIGHT = 0.4;
 const BOUNCE_BASE_SCALE = 0.88;
 const SPREAD_WEIGHT = 0.9;
 const EXCESS_HEIGHT_WEIGHT = 0.08;
-const MOVEMENT_WEIGHT = 0.6;
+/** Applies once for any movement, and again for each of its skills. */
+const MOVEMENT_WEIGHT = 0.7;
 const SKILL_WEIGHTS: Record<SkillKind, number> = {
   throw: 0.25,
   sequence: 0.01,
@@ -34,7 +34,6 @@ const SKILL_WEIGHTS: Record<SkillKind, number> = {
   rhythm: 0.05,
   passing: 1.1,
   oneHand: 0.8,
-  movement: 0.65,
 };
 
 export function getHeightStatistics({ beats, period, jugglers }: ParsedPattern): HeightStatistics {
@@ -65,9 +64,19 @@ function getBaseDifficulty(load: number): number {
   return lower + (BASE_DIFFICULTIES[lowerCount + 1] - lower) * (load - lowerCount);
 }
 
+/** 1 at the three-ball cascade, and less towards the top of the scale. */
+function getDepartureScale(difficulty: number): number {
+  return Math.max(MIN_DEPARTURE_SCALE, (SCALE_END - difficulty) / (SCALE_END - 2));
+}
+
+export function addMovementDifficulty(plainDifficulty: number, movementSkillCount: number): number {
+  const departure = MOVEMENT_WEIGHT * (1 + movementSkillCount);
+  return plainDifficulty + departure * getDepartureScale(plainDifficulty);
+}
+
+/** Estimates `pattern` with normal hands. */
 export function estimateDifficulty(
   pattern: ParsedPattern,
-  movement: Movement,
   { maxHeight, load, spread }: HeightStatistics,
   skills: Skills,
 ): number {
@@ -77,12 +86,8 @@ export function estimateDifficulty(
     departure += SKILL_WEIGHTS[kind];
     baseScale = kind === 'bounce' ? BOUNCE_BASE_SCALE : baseScale;
   }
-  if (movement.handPreset !== 'normal') {
-    departure += MOVEMENT_WEIGHT;
-  }
   const stackedPropCount = pattern.balls / pattern.jugglers - load;
   const base = baseScale * getBaseDifficulty(load + STACKED_PROP_WEIGHT * stackedPropCount);
-  const headroom = Math.max(MIN_DEPARTURE_SCALE, (SCALE_END - base) / (SCALE_END - 2));
   // With fewer than three props there is time to spare for any departure.
-  return base + departure * headroom * Math.min(1, load / 3);
+  return base + departure * getDepartureScale(base) * Math.min(1, load / 3);
 }

@@ -47,11 +47,9 @@ function getBaseSiteswaps(goal: Profile, suffix: string): string[] {
 
 /** Returns the standard counts that pass with the same hands as `passes`, and no more often. */
 function getPassingSiteswaps({ pattern }: Profile, passes: Throw[]): string[] {
-  const usesBothHands = passes.some(toss =>
-    passes.some(
-      other => other.fromJuggler === toss.fromJuggler && other.fromHand !== toss.fromHand,
-    ),
-  );
+  const passingJugglers = new Set(passes.map(toss => toss.fromJuggler));
+  const passingHands = new Set(passes.map(toss => toss.fromJuggler + toss.fromHand));
+  const usesBothHands = passingHands.size > passingJugglers.size;
   if (pattern.swapsHandsOnRepeat || usesBothHands) {
     return [ONE_COUNT];
   }

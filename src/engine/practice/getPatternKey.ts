@@ -31,22 +31,34 @@ function encodeBeats(pattern: ParsedPattern, symmetry: Symmetry): string {
   return encodedBeats;
 }
 
+/** Returns the index in `cycle` of each beat after the first. */
+function getBeatOffsets(cycle: string): number[] {
+  const offsets: number[] = [];
+  let offset = cycle.indexOf(BEAT_PREFIX, 1);
+  while (offset !== -1) {
+    offsets.push(offset);
+    offset = cycle.indexOf(BEAT_PREFIX, offset + 1);
+  }
+  return offsets;
+}
+
 /** Returns the shortest prefix of `cycle` that repeats to form it. */
 function getShortestCycle(cycle: string): string {
-  return cycle.slice(0, (cycle + cycle).indexOf(cycle, 1));
+  const length = getBeatOffsets(cycle).find(
+    offset => cycle.length % offset === 0 && cycle.startsWith(cycle.slice(offset)),
+  );
+  return cycle.slice(0, length);
 }
 
 /** Returns the lexicographically least rotation of `cycle` that starts on a beat. */
 function getLeastRotation(cycle: string): string {
   const doubledCycle = cycle + cycle;
   let leastRotation = cycle;
-  let offset = cycle.indexOf(BEAT_PREFIX, 1);
-  while (offset !== -1) {
+  for (const offset of getBeatOffsets(cycle)) {
     const rotation = doubledCycle.slice(offset, offset + cycle.length);
     if (rotation < leastRotation) {
       leastRotation = rotation;
     }
-    offset = cycle.indexOf(BEAT_PREFIX, offset + 1);
   }
   return leastRotation;
 }

@@ -4,6 +4,7 @@ import type { Profile } from './createProfile';
 import { findRelatedTricks } from './findRelatedTricks';
 import { CASCADE_PROP_COUNT, getBaseDrills } from './getBaseDrills';
 import { getSimplifiedDrills } from './getSimplifiedDrills';
+import { isFlight } from './getSkills';
 import { getTrickKey } from './getTrickKey';
 import { resolveProfile, type CatalogProfile, type PracticeIndex } from './practiceIndex';
 import type { Drill, PracticeStep } from './types';
@@ -91,6 +92,9 @@ export function getPracticeSteps(
   const analysis = analyzeSiteswap(goal.siteswap);
   if (!analysis.isValid) {
     return undefined;
+  }
+  if (!analysis.pattern.beats.some(beat => beat.some(isFlight))) {
+    return [];
   }
   const profile = resolveProfile(index, analysis.pattern, goal);
   const catalogTrick = 'trick' in profile ? profile.trick : undefined;

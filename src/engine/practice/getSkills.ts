@@ -1,22 +1,13 @@
-import type { Movement } from '../../types/trick';
-import type { Coordinates, HandEntry } from '../notation/coordinateTypes';
 import { formatHeight } from '../notation/formatThrow';
-import { parseCoordinates } from '../notation/parseCoordinates';
 import type { ParsedPattern, Throw } from '../notation/types';
 
 export type SkillKind =
-  'throw' | 'sequence' | 'multiplex' | 'bounce' | 'rhythm' | 'passing' | 'oneHand' | 'movement';
+  'throw' | 'sequence' | 'multiplex' | 'bounce' | 'rhythm' | 'passing' | 'oneHand';
 
-/** The things that a trick makes a juggler practise. Each key is a skill, each value its kind. */
+/** The things that a pattern makes a juggler practise. Each key is a skill, each value its kind. */
 export type Skills = Map<string, SkillKind>;
 
-/** Centimetres above the hands' rest position, about shoulder height. */
-const RAISED_HAND_HEIGHT = 40;
-/** Centimetres forward of the hands' rest position, about the plane of the back. */
-const BEHIND_BODY_DEPTH = -30;
-
 export const ONE_HAND = 'juggling in one hand';
-export const OUTSIDE_THROWS = 'outside throws';
 const IDLE_SEQUENCE = /^[02 ]+$/;
 
 export function isFlight(toss: Throw): boolean {
@@ -92,50 +83,6 @@ function addJugglerSkills(skills: Skills, pattern: ParsedPattern, jugglerIndex: 
   }
 }
 
-function getHandEntrySkills({ points, catchIndex }: HandEntry): string[] {
-  const skills: string[] = [];
-  if ((points[0]?.x ?? 0) > Math.abs(points[catchIndex]?.x ?? 0)) {
-    skills.push(OUTSIDE_THROWS);
-  }
-  if (catchIndex < points.length - 1) {
-    skills.push('carries');
-  }
-  for (const point of points) {
-    if (point && point.x < 0) {
-      skills.push('crossed arms');
-    }
-    if (point && point.z >= RAISED_HAND_HEIGHT) {
-      skills.push('raised hands');
-    }
-    if (point && point.y <= BEHIND_BODY_DEPTH) {
-      skills.push('reaching behind the back');
-    }
-  }
-  return skills;
-}
-
-function getBodySkills(body: NonNullable<Coordinates['body']>): string[] {
-  return body.flatMap(entries => {
-    const [first, ...others] = entries.flat().filter(point => point !== null);
-    return [
-      ...(others.some(({ angle }) => angle !== first.angle) ? ['turning'] : []),
-      ...(others.some(({ x, y }) => x !== first.x || y !== first.y) ? ['stepping'] : []),
-    ];
-  });
-}
-
-function getMovementSkills({ handPreset, customHands }: Movement): string[] {
-  if (handPreset === 'normal') {
-    return [];
-  }
-  if (handPreset !== 'custom') {
-    return handPreset === 'windmill' ? [OUTSIDE_THROWS, 'crossed arms'] : [OUTSIDE_THROWS];
-  }
-  const analysis = parseCoordinates(customHands ?? '');
-  const { hands = [], body = [] } = analysis.isValid ? analysis.coordinates : {};
-  return [...hands.flat().flatMap(getHandEntrySkills), ...getBodySkills(body)];
-}
-
 function isOneHanded({ beats, jugglers, swapsHandsOnRepeat }: ParsedPattern): boolean {
   if (jugglers > 1 || swapsHandsOnRepeat) {
     return false;
@@ -147,7 +94,7 @@ function isOneHanded({ beats, jugglers, swapsHandsOnRepeat }: ParsedPattern): bo
   );
 }
 
-export function getSkills(pattern: ParsedPattern, movement: Movement): Skills {
+export function getSkills(pattern: ParsedPattern): Skills {
   const skills: Skills = new Map();
   for (let jugglerIndex = 0; jugglerIndex < pattern.jugglers; jugglerIndex++) {
     addJugglerSkills(skills, pattern, jugglerIndex);
@@ -160,9 +107,6 @@ export function getSkills(pattern: ParsedPattern, movement: Movement): Skills {
   }
   if (pattern.jugglers > 2) {
     skills.set('working with more than one partner', 'passing');
-  }
-  for (const skill of getMovementSkills(movement)) {
-    skills.set(skill, 'movement');
   }
   return skills;
 }

@@ -3,8 +3,9 @@ import type { Movement } from '../../types/trick';
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
 import type { ParsedPattern } from '../notation/types';
 import { createProfile, type Profile } from './createProfile';
+import { addMovementDifficulty } from './estimateDifficulty';
+import { getMovementSkills, OUTSIDE_THROWS } from './getMovementSkills';
 import { getPatternKey } from './getPatternKey';
-import { OUTSIDE_THROWS } from './getSkills';
 import { getTrickKey } from './getTrickKey';
 import { NORMAL_HANDS } from './types';
 
@@ -26,7 +27,6 @@ export interface PracticeIndex {
 
 /** Scales the estimate so that it only orders tricks of equal rating. */
 const TIE_BREAK_WEIGHT = 0.001;
-const MOVEMENT_LEVEL_INCREMENT = 0.5;
 const LEVEL_INCREMENT = 0.000001;
 
 /** Returns a string that is equal for equal patterns, and for few others. */
@@ -44,7 +44,8 @@ function createCatalogProfile(trick: CatalogTrick): CatalogProfile {
     throw new Error(`Catalog trick ${trick.id} has the invalid siteswap ${trick.siteswap}.`);
   }
   const profile = createProfile(analysis.pattern, trick);
-  return { ...profile, trick, level: trick.difficulty + TIE_BREAK_WEIGHT * profile.level };
+  const estimate = profile.level + (trick.handPreset === 'normal' ? 0 : 1);
+  return { ...profile, trick, level: trick.difficulty + TIE_BREAK_WEIGHT * estimate };
 }
 
 /** Raises each goal's level above those of its written steps, which may have the same rating. */
@@ -121,14 +122,19 @@ function findUsualForm(
   candidates: CatalogProfile[],
   profile: Profile,
 ): CatalogProfile | undefined {
-  return candidates
-    .filter(
-      ({ trick, skills, pattern }) =>
-        index.writtenStepsById.has(trick.id) &&
-        [...skills].every(([skill, kind]) => kind !== 'movement' || skill === OUTSIDE_THROWS) &&
-        getPatternKey(pattern) === getPatternKey(profile.pattern),
-    )
-    .sort((left, right) => left.level - right.level)[0];
+  const usualForms = candidates.filter(
+    ({ trick }) =>
+      index.writtenStepsById.has(trick.id) &&
+      !index.plainSiteswaps.has(trick.siteswap) &&
+      getMovementSkills(trick).every(skill => skill === OUTSIDE_THROWS),
+  );
+  if (usualForms.length === 0) {
+    return undefined;
+  }
+  const patternKey = getPatternKey(profile.pattern);
+  return usualForms
+    .sort((left, right) => left.level - right.level)
+    .find(({ pattern }) => getPatternKey(pattern) === patternKey);
 }
 
 /** Returns the profile of the catalog trick with these throws and this movement, or a new one. */
@@ -147,5 +153,8 @@ export function resolveProfile(
     return findUsualForm(index, candidates, profile) ?? profile;
   }
   const plainLevel = resolveProfile(index, pattern, NORMAL_HANDS).level;
-  return { ...profile, level: Math.max(profile.level, plainLevel + MOVEMENT_LEVEL_INCREMENT) };
+  return {
+    ...profile,
+    level: addMovementDifficulty(plainLevel, getMovementSkills(movement).length),
+  };
 }

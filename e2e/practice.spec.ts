@@ -1,0 +1,53 @@
+import type { Locator, Page } from '@playwright/test';
+import { expect, launchApp, tapButton, test } from './support/app';
+import { expectDrawn, getCanvas } from './support/canvas';
+
+function getStep(page: Page, stepNumber: number): Locator {
+  return page.getByRole('checkbox', { name: `Step ${stepNumber}:` });
+}
+
+test('a beginner reaches the one-ball drill in two taps', async ({ page }) => {
+  await tapButton(page, /^Start here/);
+  await tapButton(page, /^One ball.*, 1 prop$/);
+  await expectDrawn(getCanvas(page), { propCount: 1, jugglerCount: 1 });
+});
+
+test('progress through the cascade’s steps survives restarts', async ({ page }) => {
+  await tapButton(page, /^Start here/);
+  await getStep(page, 1).tap();
+  await getStep(page, 2).tap();
+  await expect(page.getByText('2/6', { exact: true })).toBeVisible();
+
+  await launchApp(page);
+
+  await tapButton(page, /^Keep practising: Cascade, Next: Two balls.*, 2\/6 done$/);
+  await expect(getStep(page, 2)).toBeChecked();
+  await expect(getStep(page, 3)).not.toBeChecked();
+  for (const stepNumber of [3, 4, 5, 6]) {
+    await getStep(page, stepNumber).tap();
+  }
+  await expect(page.getByText('All steps done')).toBeVisible();
+
+  await launchApp(page);
+
+  await expect(
+    page.getByRole('button', { name: /^You’re ready: Cascade.*6\/6 done$/ }),
+  ).toBeVisible();
+});
+
+test('a derived drill of a typed pattern animates, and its tick survives a restart', async ({
+  page,
+}) => {
+  await page.getByRole('searchbox').fill('97522');
+  await tapButton(page, 'Animate it: 97522');
+  await tapButton(page, 'Practice steps');
+  const drill = page.getByRole('checkbox', { name: '4 balls of 97522' });
+  await drill.tap();
+  await tapButton(page, '4 balls of 97522, 4 props');
+  await expectDrawn(getCanvas(page), { propCount: 4, jugglerCount: 1 });
+
+  await launchApp(page);
+
+  await tapButton(page, /^Keep practising: 97522/);
+  await expect(drill).toBeChecked();
+});
