@@ -3,12 +3,14 @@ import Star from 'lucide-react-native/icons/star';
 import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { TrickRow } from '../../components/TrickRow/TrickRow';
+import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
 import { Entrance } from '../../components/ui/Entrance/Entrance';
 import { StackHeader } from '../../components/ui/Header/Header';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { StarButton } from '../../components/ui/StarButton/StarButton';
+import { colors } from '../../constants/theme';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useListStore } from '../../store/listStore';
 import type { IdentifiedTrick } from '../../store/trickLookup';
@@ -28,11 +30,19 @@ const FavouriteRow = memo(function FavouriteRowContent({
   onUnstar,
 }: FavouriteRowProps): ReactElement {
   const listId = trick.source === 'bundled' ? undefined : trick.listId;
-  const listName = useListStore(({ listsById }) => listId && listsById.get(listId)?.name);
+  const listName = useListStore(({ listsById }) =>
+    listId === undefined ? undefined : listsById.get(listId)?.name,
+  );
   return (
     <TrickRow
       trick={trick}
-      note={listName}
+      footer={
+        listName !== undefined && (
+          <AppText variant="detail" color={colors.textPlaceholder} numberOfLines={1}>
+            In {listName}
+          </AppText>
+        )
+      }
       onPress={() => onOpen(trick)}
       trailing={<StarButton trickName={trick.name} isStarred onPress={() => onUnstar(trick)} />}
     />

@@ -34,7 +34,7 @@ export function useFavourites(): FavouritesModel {
       haptics.playEvent('star');
       showToast({
         tone: 'info',
-        message: `Removed “${trick.name}” from Favourites.`,
+        message: 'Removed from Favourites.',
         action: { label: 'Undo', onPress: () => restoreFavourite(favourite) },
       });
     },

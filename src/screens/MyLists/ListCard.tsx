@@ -55,7 +55,7 @@ export const ListCard = memo(function ListCardContent({
         style={styles.card}
       >
         <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {list.name}
           </AppText>
           <AppText variant="detail" color={colors.textSecondary}>

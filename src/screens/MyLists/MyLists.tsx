@@ -36,7 +36,7 @@ function GeneratorCard({ onPress }: { onPress: () => void }): ReactElement {
       <View style={styles.texts}>
         <AppText variant="row">Generator</AppText>
         <AppText variant="detail" color={colors.textSecondary}>
-          Find new patterns for your lists
+          Find new patterns
         </AppText>
       </View>
       <ChevronRight size={sizes.icon} color={colors.textSecondary} />

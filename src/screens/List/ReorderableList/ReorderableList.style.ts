@@ -12,8 +12,10 @@ export const styles = StyleSheet.create({
     left: spacing.screenEdge,
     right: spacing.screenEdge,
     paddingVertical: ROW_GAP / 2,
+    // FlatList's spacer views overlap the cells and must not take their touches.
+    zIndex: 1,
   },
-  draggedCell: { zIndex: 1 },
+  draggedCell: { zIndex: 2 },
   row: { flex: 1, borderRadius: radii.card },
   draggedRow: { backgroundColor: colors.overlaySurface, boxShadow: shadows.primary },
   handle: {
