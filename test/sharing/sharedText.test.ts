@@ -83,6 +83,14 @@ describe('labelled text', () => {
     expectTrick(text, TRICK, [expect.stringContaining('first')]);
   });
 
+  test('reads a Hands line that comes before the siteswap', () => {
+    expectTrick('Trick: Two-count\nHands: reverse\nSiteswap: <3p 3|3p 3>', TRICK);
+  });
+
+  test('does not count the word "siteswap:" in a later sentence as a trick', () => {
+    expectTrick(`${MESSAGE}\nWhat a siteswap: lovely`, TRICK);
+  });
+
   test('does not take the hands of a later trick', () => {
     const trick = { name: 'Mine', siteswap: '3', handPreset: 'normal' };
     expectTrick(`Trick: Mine\nSiteswap: 3\n${MESSAGE}`, trick, [expect.stringContaining('first')]);

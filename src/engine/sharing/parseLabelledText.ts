@@ -105,11 +105,11 @@ function findNameField(text: string, precedingFields: Field[]): Field | undefine
   return lineFields.find(isLabel) ?? lineFields[0];
 }
 
-function readName(text: string, nameField: Field, siteswapField: Field): string {
-  const value = text.slice(nameField.valueStart, siteswapField.start);
+function readName(text: string, nameField: Field, nextField: Field): string {
+  const value = text.slice(nameField.valueStart, nextField.start);
   if (value.includes('\n')) {
     const lines = listValueLines(value);
-    return isAtLineStart(text, siteswapField) ? lines.join(' ').trim() : lines[0];
+    return isAtLineStart(text, nextField) ? lines.join(' ').trim() : lines[0];
   }
   const isQuoted = />\s*$/.test(getLinePrefix(text, nameField));
   const name = value.trim().replace(/(?:(?:\\r)?\\n[> ]{0,8}){1,2}$/, '');
@@ -122,7 +122,7 @@ function readCoordinates(field: Field): string {
   return removeProseAfterCoordinates((endIndex < 0 ? lines : lines.slice(0, endIndex)).join(' '));
 }
 
-/** `fields` are those after the siteswap. Returns undefined for an unknown preset. */
+/** Returns undefined for an unknown preset. */
 function readMovement([firstField, secondField]: (Field | undefined)[]): Movement | undefined {
   if (firstField?.label === 'custom') {
     return { handPreset: 'custom', customHands: readCoordinates(firstField) };
@@ -150,20 +150,25 @@ export function parseLabelledText(pastedText: string): SharedTextResult | undefi
   }
   const siteswapIndex = findSiteswapIndex(text, fields);
   const [siteswapField, ...laterFields] = fields.slice(siteswapIndex);
-  const movement = readMovement(laterFields);
+  // A message that is typed by hand can have its `Hands:` line before the siteswap.
+  const previousField: Field | undefined = fields[siteswapIndex - 1];
+  const hasLeadingHands = previousField?.label === 'hands' && isAtLineStart(text, previousField);
+  const movementFields = hasLeadingHands ? [previousField, ...laterFields] : laterFields;
+  const movement = readMovement(movementFields);
   if (!movement) {
-    const preset = quoteValue(readFirstWord(laterFields[0]));
+    const preset = quoteValue(readFirstWord(movementFields[0]));
     return createFailure(`Hands must be normal, reverse, windmill or custom, not ${preset}.`);
   }
   const warnings: string[] = [];
-  if (laterFields.some(({ label }) => label === 'siteswap')) {
+  if (laterFields.some(({ label, value }) => label === 'siteswap' && /^\s*\S*\d/.test(value))) {
     warnings.push(SEVERAL_TRICKS_WARNING);
   }
   if (movement.handPreset === 'custom' && !movement.customHands) {
     warnings.push('The custom hand coordinates are missing from that text.');
   }
   const nameField = findNameField(text, fields.slice(0, siteswapIndex));
-  const name = nameField && readName(text, nameField, siteswapField);
+  const name =
+    nameField && readName(text, nameField, hasLeadingHands ? previousField : siteswapField);
   const trickFields = name ? { name, ...movement } : movement;
   return createResult(listReadings(siteswapField, laterFields[0]), trickFields, warnings);
 }

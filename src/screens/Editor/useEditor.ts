@@ -59,7 +59,7 @@ export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): 
     haptics.playEvent('save');
     clearDraft();
     navigation.popTo('Tabs', { screen: 'MyLists' });
-    navigation.navigate('List', { listId });
+    navigation.navigate('List', { listId, savedTrickId });
   }
 
   return {
