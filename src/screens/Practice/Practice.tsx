@@ -48,7 +48,7 @@ function PracticeContent({ model }: { model: PracticeModel }): ReactElement {
   }
   return (
     <>
-      <GoalCard name={goal.name} doneCount={progress.doneCount} stepCount={progress.steps.length} />
+      <GoalCard name={goal.name} progress={progress} />
       <Checklist
         goal={goal}
         progress={progress}

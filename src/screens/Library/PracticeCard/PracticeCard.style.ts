@@ -24,4 +24,12 @@ export const styles = StyleSheet.create({
   },
   bar: { flex: 1 },
   preview: { flex: 2, pointerEvents: 'none' },
+  previewFade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: spacing.section,
+    backgroundImage: `linear-gradient(90deg, ${colors.background} 0%, ${colors.background}00 100%)`,
+  },
 });

@@ -48,6 +48,7 @@ export function PracticeCard(): ReactElement {
       </View>
       <View aria-hidden style={styles.preview}>
         {analysis.isValid && <PatternPreview timeline={analysis.timeline} />}
+        <View style={styles.previewFade} />
       </View>
     </PressableCard>
   );

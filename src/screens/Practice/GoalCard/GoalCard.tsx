@@ -3,17 +3,24 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { colors } from '../../../constants/theme';
+import type { GoalProgress } from '../../../hooks/usePracticeProgress';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { styles } from './GoalCard.style';
 
 interface GoalCardProps {
   name: string;
-  doneCount: number;
-  stepCount: number;
+  progress: GoalProgress;
 }
 
-export function GoalCard({ name, doneCount, stepCount }: GoalCardProps): ReactElement {
-  const isFinished = doneCount === stepCount;
+function getMessage({ doneCount, nextStep }: GoalProgress): string {
+  if (!nextStep) {
+    return 'You’re ready for the real thing.';
+  }
+  return doneCount === 0 ? 'Tick a step when it feels easy.' : `Up next: ${nextStep.trick.name}`;
+}
+
+export function GoalCard({ name, progress }: GoalCardProps): ReactElement {
+  const isFinished = !progress.nextStep;
   return (
     <Card style={[styles.card, isFinished && styles.finishedCard]}>
       <View style={styles.texts}>
@@ -24,10 +31,10 @@ export function GoalCard({ name, doneCount, stepCount }: GoalCardProps): ReactEl
           {name}
         </AppText>
         <AppText variant="detail" aria-live="polite">
-          {isFinished ? 'You’re ready for the real thing.' : 'Tick a step when it feels easy.'}
+          {getMessage(progress)}
         </AppText>
       </View>
-      <ProgressRing doneCount={doneCount} stepCount={stepCount} />
+      <ProgressRing doneCount={progress.doneCount} stepCount={progress.steps.length} />
     </Card>
   );
 }
