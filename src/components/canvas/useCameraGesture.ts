@@ -1,4 +1,5 @@
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -40,7 +41,6 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
   };
 
   const orbit = usePanGesture({
-    testID: 'orbit-gesture',
     maxPointers: 1,
     onBegin: () => {
       'worklet';
@@ -57,7 +57,6 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
   });
 
   const pinch = usePinchGesture({
-    testID: 'pinch-gesture',
     onBegin: () => {
       'worklet';
       startMove('pinch');
@@ -83,7 +82,6 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
   });
 
   const reset = useTapGesture({
-    testID: 'reset-gesture',
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: () => {
@@ -97,5 +95,6 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
     },
   });
 
-  return useSimultaneousGestures(orbit, pinch, reset);
+  // Without the competition, two quick pinches would count as a double tap.
+  return useCompetingGestures(useSimultaneousGestures(orbit, pinch), reset);
 }

@@ -39,6 +39,8 @@ const MARGIN_FRACTION = 0.12;
 const DISTANCE_IN_RADII = 4.5;
 const FLOOR_SCALE = 1.35;
 const FLOOR_MARGIN = 0.45;
+/** Metres. On a tall screen this keeps a low pattern's redrawn area under 40% of the screen. */
+const MIN_VISIBLE_WIDTH = 1.66;
 const MIN_AREA_PIXELS = 40;
 
 function projectBounds(projection: Projection, spheres: BoundingSphere[]): Bounds {
@@ -68,7 +70,8 @@ export function createFraming(extents: Extents, options: FramingOptions): Framin
   );
   const width = Math.max(MIN_AREA_PIXELS, viewport.width - insets.left - insets.right);
   const height = Math.max(MIN_AREA_PIXELS, viewport.height - insets.top - insets.bottom);
-  const scale = (1 - MARGIN_FRACTION) * Math.min(width / (right - left), height / (bottom - top));
+  const fittedScale = Math.min(width / (right - left), height / (bottom - top));
+  const scale = Math.min((1 - MARGIN_FRACTION) * fittedScale, viewport.width / MIN_VISIBLE_WIDTH);
   const origin = {
     x: insets.left + (width - scale * (left + right)) / 2,
     y: insets.top + (height - scale * (top + bottom)) / 2,

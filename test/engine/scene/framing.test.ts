@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import type { Timeline } from '../../../src/engine/motion/timelineTypes';
+import type { Camera } from '../../../src/engine/scene/camera';
+import { traceFloor } from '../../../src/engine/scene/floor';
+import { getLayerCount, renderFrame } from '../../../src/engine/scene/renderFrame';
+import { HAND_PRESETS } from '../../../src/types/trick';
+import { buildPresetTimeline, buildTrick, listLoopTimes } from '../../support/motionHelpers';
+import {
+  FAMILIES,
+  SEED,
+  coordinatesArbitrary,
+  createSiteswapArbitrary,
+} from '../motion/randomTricks';
+import { INSETS, VIEWPORT, flattenPath, measurePaths, setUpScene } from './sceneHelpers';
+
+const timelineArbitrary = fc
+  .record({
+    siteswap: fc.oneof(...Object.values(FAMILIES).map(createSiteswapArbitrary)),
+    handPreset: fc.constantFrom(...HAND_PRESETS),
+    customHands: coordinatesArbitrary,
+  })
+  .map(trick => buildTrick(trick).timeline);
+const timeArbitrary = fc
+  .integer({ min: -20_000, max: 20_000 })
+  .map(milliseconds => milliseconds / 1000);
+const cameraArbitrary = fc.record({
+  yaw: fc.oneof(fc.constantFrom(0, 90, 180, 270), fc.integer({ min: -360, max: 360 })),
+  pitch: fc.oneof(fc.constantFrom(-80, 0, 80), fc.integer({ min: -80, max: 80 })),
+  zoom: fc.constantFrom(0.5, 1, 4),
+});
+const viewAidsArbitrary = fc.record({ followsProp: fc.boolean(), isOwnView: fc.boolean() });
+
+function measureFrames(timeline: Timeline, times: number[], camera: Partial<Camera> = {}) {
+  const { scene, projection, region } = setUpScene(timeline, camera);
+  const layers = times.flatMap(time => renderFrame(scene, projection, time));
+  return { region, drawn: measurePaths(layers.map(layer => layer.d)) };
+}
+
+describe('any pattern from any camera', () => {
+  test('has well-formed paths, in no more layers than the stack has', () => {
+    fc.assert(
+      fc.property(
+        timelineArbitrary,
+        timeArbitrary,
+        cameraArbitrary,
+        viewAidsArbitrary,
+        (timeline, time, camera, viewAids) => {
+          const { scene, projection, framing } = setUpScene(timeline, camera, viewAids);
+          const layers = renderFrame(scene, projection, time);
+          const { pool, rings } = traceFloor(projection, framing.floor);
+          expect(layers.length).toBeLessThanOrEqual(getLayerCount(timeline.jugglerCount));
+          for (const pathData of [pool, rings, ...layers.map(layer => layer.d)]) {
+            expect(flattenPath(pathData).length).toBeGreaterThan(0);
+          }
+        },
+      ),
+      { seed: SEED, numRuns: 150 },
+    );
+  });
+
+  test('is inside the animated SVG wherever it is inside the viewport', () => {
+    fc.assert(
+      fc.property(timelineArbitrary, timeArbitrary, cameraArbitrary, (timeline, time, camera) => {
+        const { region, drawn } = measureFrames(timeline, [time], camera);
+        expect(region.left).toBeLessThanOrEqual(Math.max(0, drawn.left));
+        expect(region.top).toBeLessThanOrEqual(Math.max(0, drawn.top));
+        expect(region.left + region.width).toBeGreaterThanOrEqual(
+          Math.min(VIEWPORT.width, drawn.right),
+        );
+        expect(region.top + region.height).toBeGreaterThanOrEqual(
+          Math.min(VIEWPORT.height, drawn.bottom),
+        );
+      }),
+      { seed: SEED, numRuns: 150 },
+    );
+  });
+});
+
+describe('the home camera', () => {
+  test('keeps any pattern between the header and the controls', () => {
+    fc.assert(
+      fc.property(timelineArbitrary, timeArbitrary, (timeline, time) => {
+        const { drawn } = measureFrames(timeline, [time]);
+        expect(drawn.left).toBeGreaterThan(0);
+        expect(drawn.right).toBeLessThan(VIEWPORT.width);
+        expect(drawn.top).toBeGreaterThan(INSETS.top);
+        expect(drawn.bottom).toBeLessThan(VIEWPORT.height - INSETS.bottom);
+      }),
+      { seed: SEED, numRuns: 100 },
+    );
+  });
+
+  test.each(['5', '97531', 'db97531'])('fills the height with %s, less the margin', siteswap => {
+    const timeline = buildPresetTimeline(siteswap);
+    const { drawn } = measureFrames(timeline, listLoopTimes(timeline, 2));
+    const fraction = (drawn.bottom - drawn.top) / (VIEWPORT.height - INSETS.top - INSETS.bottom);
+    expect(fraction).toBeGreaterThan(0.8);
+    expect(fraction).toBeLessThanOrEqual(0.88);
+  });
+});
+
+describe('the animated SVG', () => {
+  test.each(['3', '5'])('covers at most 40%% of the screen for %s', siteswap => {
+    const { region } = setUpScene(buildPresetTimeline(siteswap));
+    expect(region.width * region.height).toBeLessThanOrEqual(
+      0.4 * VIEWPORT.width * VIEWPORT.height,
+    );
+  });
+
+  test('is the viewport at 4x zoom', () => {
+    const { region } = setUpScene(buildPresetTimeline('5'), { zoom: 4 });
+    expect(region).toEqual({ left: 0, top: 0, ...VIEWPORT });
+  });
+
+  test('keeps a size when the pattern is outside the viewport', () => {
+    const { region } = setUpScene(buildPresetTimeline('z'), { panX: 5000 });
+    expect(region).toMatchObject({ left: VIEWPORT.width - 1, width: 1 });
+  });
+});
+
+test('gives the floor a height when it is seen edge-on, as a native gradient needs', () => {
+  const { projection, framing } = setUpScene(buildPresetTimeline('3'), { pitch: 0 });
+  const floorLevel = { ...projection, eye: { ...projection.eye, z: 0 } };
+  const { top, bottom } = measurePaths([traceFloor(floorLevel, framing.floor).pool]);
+  expect(bottom - top).toBeGreaterThanOrEqual(1);
+});
