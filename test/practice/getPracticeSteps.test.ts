@@ -27,6 +27,7 @@ test.each([
   ['one round from the base pattern', '97522', '555597522'],
   ['the same pattern two beats lower', '9753', '7531'],
   ['a shower with one ball fewer', 'b1', '91'],
+  ['a pattern that builds up to a high throw', '9151', '71'],
   ['the same throws without bounces', '6B4B2', '642'],
   ['one juggler’s part', '<5p 3 1|5p 3 1>', '531'],
   ['each loop', '55500441', '441'],

@@ -15,6 +15,7 @@ export function createPatternMatcher(pattern: ParsedPattern): (siteswap: string)
   const absentDigits = DIGIT_HEIGHTS.filter(height => !heights.has(height)).join('');
   // Digits after `p`, `^` or `{` are a juggler, a repeat count or part of a larger height.
   const absentHeight = new RegExp(`[${absentDigits}](?<![p^{]\\d+)`);
+  const isSolo = pattern.jugglers === 1;
   const patternKey = getPatternKey(pattern);
   const resultsBySiteswap = new Map<string, boolean>();
 
@@ -30,7 +31,7 @@ export function createPatternMatcher(pattern: ParsedPattern): (siteswap: string)
   return siteswap => {
     if (
       absentHeight.test(siteswap) ||
-      siteswap.includes('|') !== pattern.jugglers > 1 ||
+      siteswap.includes('|') === isSolo ||
       !presentDigits.every(digit => siteswap.includes(digit))
     ) {
       return false;

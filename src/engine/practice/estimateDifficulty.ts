@@ -1,8 +1,8 @@
 // Estimates the catalog's 1 to 10 rating from a pattern alone: the rating of the base pattern for
 // the props that each juggler keeps in the air, plus a term for each departure from it. Departures
-// count for less near the top of the scale. The weights are a least-squares fit to the catalog,
-// reduced by a fifth so that a drill is rarely rated above the trick that it simplifies. The result
-// is continuous and unbounded, so that it also orders patterns that would share a rating.
+// count for less near the top of the scale. The weights follow the catalog's ratings but err
+// low, so that a drill is rarely rated above the trick that it simplifies. The result is
+// continuous and unbounded, so that it also orders patterns that would share a rating.
 import type { ParsedPattern } from '../notation/types';
 import type { SkillKind, Skills } from './getSkills';
 

@@ -17,6 +17,7 @@ export interface RelatedTrick {
 
 const NEW_SKILL_SCORES: Record<SharedSkill[1], number> = {
   throw: 4,
+  lowerThrow: 2,
   sequence: 1,
   multiplex: 4,
   bounce: 4,
@@ -32,11 +33,14 @@ function describeSkills(newSkills: SharedSkill[]): string {
     return 'The same movement in an easier pattern.';
   }
   const names = newSkills
-    .filter(([, kind]) => kind !== 'sequence')
+    .filter(([, kind]) => kind !== 'sequence' && kind !== 'lowerThrow')
     .map(([skill, kind]) => (kind === 'throw' || skill.startsWith('[') ? `the ${skill}` : skill))
     .slice(0, 2);
   if (names.length > 0) {
     return `Teaches ${names.join(' and ')}.`;
+  }
+  if (newSkills.some(([, kind]) => kind === 'lowerThrow')) {
+    return 'Builds up to the highest throw.';
   }
   return newSkills.length > 0
     ? 'Has some of the same throws in the same order.'

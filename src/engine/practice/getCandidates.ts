@@ -1,9 +1,10 @@
+import { formatHeight } from '../notation/formatThrow';
 import type { Profile } from './createProfile';
 import { getMovementSkills } from './getMovementSkills';
 import type { SkillKind } from './getSkills';
 import type { CatalogProfile, PracticeIndex } from './practiceIndex';
 
-export type SharedSkill = [skill: string, kind: SkillKind | 'movement'];
+export type SharedSkill = [skill: string, kind: SkillKind | 'movement' | 'lowerThrow'];
 
 /** An easier catalog trick that could be a step towards a goal. */
 export interface Candidate {
@@ -15,6 +16,8 @@ export interface Candidate {
 
 export const SAME_MOVEMENT_SKILL = 'the same movement';
 
+/** From this height a throw is best approached through the one two beats lower. */
+const MIN_HIGH_THROW_HEIGHT = 7;
 const MAX_CATALOG_LEVEL = 11;
 const MAX_LEVEL_GAP = 4.5;
 const IDEAL_LEVEL_GAP = 1;
@@ -80,11 +83,15 @@ function compareThrows(
   goalKinds: Set<SkillKind>,
 ): Candidate[] {
   const sharedSkills: SharedSkill[] = [];
+  const lowerThrowSkill =
+    goal.maxHeight >= MIN_HIGH_THROW_HEIGHT ? formatHeight(goal.maxHeight - 2) : undefined;
   let score = getSuitability(index, profile, goal);
   for (const [skill, kind] of profile.skills) {
     if (goal.skills.has(skill)) {
       sharedSkills.push([skill, kind]);
       score += SHARED_SKILL_SCORE;
+    } else if (skill === lowerThrowSkill) {
+      sharedSkills.push([skill, 'lowerThrow']);
     } else if (SPECIALIST_KINDS.includes(kind) && !goalKinds.has(kind)) {
       return [];
     } else {
