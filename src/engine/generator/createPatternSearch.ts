@@ -75,19 +75,15 @@ export function createPatternSearch(prefs: GeneratorPrefs): PatternSearch {
     return level >= levelEnd || foundSiteswaps.size >= settings.limit;
   }
 
-  function findNextSiteswap(): string | undefined {
-    levelSearch ??= createLevelSearch(state, level);
-    const outcome = levelSearch?.findNext() ?? 'exhausted';
-    if (outcome === 'found') {
-      return grid.laneCount > 1
-        ? writePattern(state.cellTurns, state.groundMask)
-        : writePattern(state.chosenTurns, state.turnGroundMask);
+  function recordPattern(step: SearchStep): void {
+    const hasLaneStages = grid.laneCount > 1;
+    const groundMask = hasLaneStages ? state.groundMask : state.turnGroundMask;
+    const siteswap = writePattern(hasLaneStages ? state.cellTurns : state.chosenTurns, groundMask);
+    if (!foundSiteswaps.has(siteswap)) {
+      foundSiteswaps.add(siteswap);
+      step.siteswaps.push(siteswap);
+      step.groundStateFlags.push(groundMask !== 0);
     }
-    if (outcome === 'exhausted') {
-      level++;
-      levelSearch = undefined;
-    }
-    return undefined;
   }
 
   function getProgress(): number {
@@ -98,18 +94,21 @@ export function createPatternSearch(prefs: GeneratorPrefs): PatternSearch {
   }
 
   function runStep(): SearchStep {
-    const siteswaps: string[] = [];
+    const step: SearchStep = { siteswaps: [], groundStateFlags: [], progress, isDone: false };
     budget.remaining = WORK_PER_STEP;
     while (budget.remaining > 0 && !isDone()) {
-      const siteswap = findNextSiteswap();
-      if (siteswap !== undefined && !foundSiteswaps.has(siteswap)) {
-        foundSiteswaps.add(siteswap);
-        siteswaps.push(siteswap);
+      levelSearch ??= createLevelSearch(state, level);
+      const outcome = levelSearch?.findNext() ?? 'exhausted';
+      if (outcome === 'found') {
+        recordPattern(step);
+      } else if (outcome === 'exhausted') {
+        level++;
+        levelSearch = undefined;
       }
     }
     // A pause just after backtracking reports the start of the subtree that it has just passed.
     progress = Math.max(progress, getProgress());
-    return { siteswaps, progress, isDone: isDone() };
+    return { ...step, progress, isDone: isDone() };
   }
 
   return { runStep };

@@ -11,6 +11,7 @@ export interface Grid {
   rowCount: number;
   laneCount: number;
   cellCount: number;
+  jugglerCount: number;
   lanesPerJuggler: number;
   beatsPerRow: number;
   /** The height of a held 2. */
@@ -26,6 +27,7 @@ export function createGrid({ period, jugglers, sync }: GeneratorSettings): Grid 
     rowCount,
     laneCount,
     cellCount: rowCount * laneCount,
+    jugglerCount: jugglers,
     lanesPerJuggler,
     beatsPerRow,
     holdHeight: HELD_THROW_BEATS / beatsPerRow,

@@ -1,4 +1,4 @@
-import { createPatternFormatter, encodeCell, getTargetOffset } from './formatPattern';
+import { createPatternFormatter, encodeCell, getTargetOffset } from './cellCodes';
 import type { SearchState } from './searchState';
 import type { Turn } from './turns';
 

@@ -19,9 +19,9 @@ function listPermutations(values: number[]): number[][] {
 
 /** Returns every relabelling, the identity first. An asynchronous mirror is a rotation instead. */
 export function listRelabellings(grid: Grid): Relabelling[] {
-  const { laneCount, lanesPerJuggler } = grid;
+  const { laneCount, jugglerCount, lanesPerJuggler } = grid;
   const lanes = Array.from({ length: laneCount }, (_, lane) => lane);
-  return listPermutations(lanes.slice(0, laneCount / lanesPerJuggler)).flatMap(jugglerOrder =>
+  return listPermutations(lanes.slice(0, jugglerCount)).flatMap(jugglerOrder =>
     lanes.slice(0, lanesPerJuggler).map(handShift => {
       const newLanes = lanes.map(
         lane =>

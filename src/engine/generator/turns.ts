@@ -1,4 +1,4 @@
-import { encodeCell } from './formatPattern';
+import { encodeCell } from './cellCodes';
 import type { Grid } from './grid';
 import type { GeneratorSettings } from './types';
 

@@ -22,6 +22,8 @@ export interface GeneratorSettings extends Required<Omit<GeneratorPrefs, 'exclud
 export interface SearchStep {
   /** The results found during this step. */
   siteswaps: string[];
+  /** For each result, whether it passes through the ground state. */
+  groundStateFlags: boolean[];
   /** The share of the search space passed, from 0 to 1. */
   progress: number;
   /** True once the search is exhausted or has reached its limit. */

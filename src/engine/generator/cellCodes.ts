@@ -1,5 +1,7 @@
-// Writes a pattern from cell codes. A code sorts higher throws first, then passes and crossing
-// throws before the others, and is the same wherever in the grid the turn stands.
+// A cell code is a turn and its targets as one number. It is greater for higher throws, then for
+// passes and crossing throws, and is the same wherever in the grid the turn stands.
+import { formatThrow, joinThrows } from '../notation/formatThrow';
+import type { Throw } from '../notation/types';
 import { getJugglerIndex, type Grid } from './grid';
 
 /** Exceeds every lane index. */
@@ -32,18 +34,20 @@ export function encodeCell(
   return first > second ? first * THROW_RADIX + second : second * THROW_RADIX + first;
 }
 
-function formatThrow(grid: Grid, throwCode: number, lane: number): string {
-  const { laneCount, lanesPerJuggler, beatsPerRow } = grid;
+/** The hands are placeholders, because the text of a throw does not name them. */
+function decodeThrow(grid: Grid, throwCode: number, lane: number): Throw {
   const targetOffset = throwCode % LANE_RADIX;
-  const height = (Math.floor(throwCode / LANE_RADIX) * beatsPerRow).toString(36);
-  const cross = targetOffset % lanesPerJuggler === 1 ? 'x' : '';
-  const jugglerOffset = getJugglerIndex(grid, targetOffset);
-  if (jugglerOffset === 0) {
-    return height + cross;
-  }
-  const jugglerCount = laneCount / lanesPerJuggler;
-  const targetNumber = ((getJugglerIndex(grid, lane) + jugglerOffset) % jugglerCount) + 1;
-  return `${height}${cross}p${jugglerCount > 2 ? targetNumber : ''}`;
+  const fromJuggler = getJugglerIndex(grid, lane);
+  return {
+    height: Math.floor(throwCode / LANE_RADIX) * grid.beatsPerRow,
+    fromJuggler,
+    toJuggler: (fromJuggler + getJugglerIndex(grid, targetOffset)) % grid.jugglerCount,
+    fromHand: 'R',
+    toHand: 'R',
+    cross: targetOffset % grid.lanesPerJuggler === 1,
+    isHeld: false,
+    bounces: 0,
+  };
 }
 
 /** Returns true when shifting `codes` by `cellShift`, with hands swapped or not, changes nothing. */
@@ -58,20 +62,19 @@ function isRepeating(codes: number[], cellShift: number, handSwap: number): bool
 
 /** Returns a function that writes the cell codes of a whole grid in their shortest form. */
 export function createPatternFormatter(grid: Grid): (codes: number[]) => string {
-  const { rowCount, laneCount, lanesPerJuggler } = grid;
+  const { rowCount, laneCount, jugglerCount, lanesPerJuggler } = grid;
   const isSync = lanesPerJuggler === 2;
-  const isPassing = laneCount > lanesPerJuggler;
-  const separator = isPassing ? ' ' : '';
+  const isPassing = jugglerCount > 1;
   const cellTexts = new Map<number, string>();
 
   function formatCell(code: number, lane: number): string {
     const key = code * LANE_RADIX + lane;
     let text = cellTexts.get(key);
     if (text === undefined) {
-      const first = formatThrow(grid, Math.floor(code / THROW_RADIX), lane);
-      const secondCode = code % THROW_RADIX;
-      text =
-        secondCode === 0 ? first : `[${first}${separator}${formatThrow(grid, secondCode, lane)}]`;
+      const [first, second] = [Math.floor(code / THROW_RADIX), code % THROW_RADIX].map(throwCode =>
+        formatThrow(decodeThrow(grid, throwCode, lane), jugglerCount, false),
+      );
+      text = second === '0' ? first : `[${joinThrows([first, second], jugglerCount)}]`;
       cellTexts.set(key, text);
     }
     return text;
@@ -82,7 +85,7 @@ export function createPatternFormatter(grid: Grid): (codes: number[]) => string 
     for (let cell = lane; cell < cellEnd; cell += laneCount) {
       const cellText = formatCell(codes[cell], lane);
       const turnText = isSync ? `(${cellText},${formatCell(codes[cell + 1], lane + 1)})` : cellText;
-      text += isPassing && cell > lane ? separator + turnText : turnText;
+      text += isPassing && cell > lane ? ` ${turnText}` : turnText;
     }
     return text;
   }

@@ -1,0 +1,59 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
+import { Button } from '../../components/ui/Button/Button';
+import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
+import type { GeneratorPrefs } from '../../engine/generator/types';
+import { useGeneratorStore } from '../../store/generatorStore';
+import type { TrickPattern } from '../../types/trick';
+
+const ILLUSTRATED_TRICK: TrickPattern = { siteswap: '7531', handPreset: 'normal' };
+const ILLUSTRATION_SIZE = 88;
+
+interface EmptyResultsProps {
+  canApplyFix: boolean;
+  onApplyFix: (fix: Partial<GeneratorPrefs>) => void;
+}
+
+export function EmptyResults({ canApplyFix, onApplyFix }: EmptyResultsProps): ReactElement | null {
+  const status = useGeneratorStore(state => state.status);
+  const cause = useGeneratorStore(state => state.cause);
+
+  if (status === 'running') {
+    return null;
+  }
+  if (status === 'idle') {
+    return (
+      <EmptyState
+        illustration={<Thumbnail trick={ILLUSTRATED_TRICK} size={ILLUSTRATION_SIZE} />}
+        title="Find your next pattern"
+        message="Generate lists every siteswap that fits, lowest throws first."
+      />
+    );
+  }
+  if (status === 'cancelled') {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Nothing found yet"
+        message="The search stopped early. Generate again to let it finish."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No patterns match these settings."
+      message={cause?.message ?? 'Try a higher throw, another period or fewer restrictions.'}
+    >
+      {cause && (
+        <Button
+          label={cause.fixLabel}
+          variant="secondary"
+          disabled={!canApplyFix}
+          onPress={() => onApplyFix(cause.fix)}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/ui/Chip/Chip';
+import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
+import type { NumberFieldName } from '../../engine/generator/types';
+import { listFormNotes } from './formFields';
+import { styles } from './Generator.style';
+import { InlineField } from './InlineField';
+import { StepperField } from './StepperField';
+import type { GeneratorFormState } from './useGeneratorForm';
+
+const FLAGS = [
+  { name: 'sync', label: 'Synchronous' },
+  { name: 'multiplex', label: 'Multiplex' },
+  { name: 'groundOnly', label: 'Ground state' },
+] as const;
+
+interface GeneratorFormProps {
+  form: GeneratorFormState;
+  /** Called by the keyboard's return key. */
+  onSubmit?: () => void;
+}
+
+export function GeneratorForm({ form, onSubmit }: GeneratorFormProps): ReactElement {
+  function renderStepper(name: NumberFieldName, label: string): ReactElement {
+    const field = form.getNumberField(name);
+    return <StepperField name={name} label={label} field={field} onSubmitEditing={onSubmit} />;
+  }
+
+  return (
+    <View style={styles.form}>
+      <View style={styles.fieldRow}>
+        {renderStepper('balls', 'Balls')}
+        {renderStepper('maxThrow', 'Highest throw')}
+      </View>
+      <View style={styles.fieldRow}>
+        {renderStepper('period', 'Period')}
+        {renderStepper('jugglers', 'Jugglers')}
+      </View>
+      <View style={styles.chipRow}>
+        {FLAGS.map(({ name, label }) => (
+          <Chip
+            key={name}
+            label={label}
+            isChecked={form.prefs[name]}
+            onPress={() => form.updatePrefs({ [name]: !form.prefs[name] })}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      <View style={styles.fieldRow}>
+        <InlineField
+          label="Leave out"
+          field={form.excludedField}
+          keyboardType="numbers-and-punctuation"
+          onSubmitEditing={onSubmit}
+          style={styles.excludedField}
+        />
+        <InlineField
+          label="Limit"
+          field={form.getNumberField('limit')}
+          inputMode="numeric"
+          onSubmitEditing={onSubmit}
+          style={styles.limitField}
+        />
+      </View>
+      {listFormNotes(form.prefs).map(note => (
+        <StatusMessage key={note} tone="info" message={note} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
+import { colors } from '../../constants/theme';
+import { FieldInput, MAX_FIELD_FONT_SCALE, type FieldInputProps } from './FieldInput';
+import { styles } from './Generator.style';
+
+interface InlineFieldProps extends Omit<FieldInputProps, 'style'> {
+  style: StyleProp<ViewStyle>;
+}
+
+/** A field with its label inside the box. */
+export function InlineField({ style, ...inputProps }: InlineFieldProps): ReactElement {
+  const { errorMessage } = inputProps.field;
+  return (
+    <View style={[styles.inlineField, style]}>
+      <View
+        style={[styles.controlRow, styles.inlineBox, errorMessage !== undefined && styles.invalid]}
+      >
+        <AppText
+          variant="detail"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+          aria-hidden
+        >
+          {inputProps.label}
+        </AppText>
+        <FieldInput {...inputProps} style={styles.inlineInput} />
+      </View>
+      {errorMessage !== undefined && <StatusMessage tone="error" message={errorMessage} />}
+    </View>
+  );
+}

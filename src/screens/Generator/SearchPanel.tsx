@@ -1,0 +1,61 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { Button } from '../../components/ui/Button/Button';
+import { Card } from '../../components/ui/Card/Card';
+import { ProgressBar } from '../../components/ui/ProgressBar/ProgressBar';
+import { colors } from '../../constants/theme';
+import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../store/generatorStore';
+import { styles } from './Generator.style';
+
+function formatSummary(status: SearchStatus, resultCount: number): string {
+  switch (status) {
+    case 'exhausted':
+      return resultCount === 1 ? 'Only 1 found' : `All ${resultCount} found`;
+    case 'limitReached':
+      return `Stopped at ${resultCount}`;
+    case 'cancelled':
+      return `Cancelled at ${resultCount}`;
+    default:
+      return `${resultCount} found`;
+  }
+}
+
+interface SearchPanelProps {
+  canGenerate: boolean;
+  onGenerate: () => void;
+}
+
+/** The Generate button, beside the state of the last search when there is one to show. */
+export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): ReactElement {
+  const { status, results, progress } = useGeneratorStore();
+  const generateProps = { label: 'Generate', disabled: !canGenerate, onPress: onGenerate };
+  if (status === 'idle' || (status === 'exhausted' && results.length === 0)) {
+    return <Button {...generateProps} icon={Sparkles} />;
+  }
+
+  const isRunning = status === 'running';
+  return (
+    <Card style={styles.panel}>
+      <View style={styles.panelStatus}>
+        <View style={styles.panelTexts}>
+          <AppText variant="row" aria-live={isRunning ? 'off' : 'polite'}>
+            {formatSummary(status, results.length)}
+          </AppText>
+          <AppText variant="detail" color={colors.textSecondary}>
+            {Math.round(progress * 100)}% searched
+          </AppText>
+        </View>
+        <ProgressBar label="Share searched" progress={progress} />
+      </View>
+      <Button
+        {...(isRunning
+          ? { label: 'Cancel', variant: 'secondary', onPress: cancelSearch }
+          : generateProps)}
+        isCompact
+        style={styles.panelButton}
+      />
+    </Card>
+  );
+}

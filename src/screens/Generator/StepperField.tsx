@@ -1,0 +1,65 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { Card } from '../../components/ui/Card/Card';
+import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
+import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
+import { colors } from '../../constants/theme';
+import type { NumberFieldName } from '../../engine/generator/types';
+import { FieldInput, type FieldInputProps } from './FieldInput';
+import { getSteppedValue } from './formFields';
+import { styles } from './Generator.style';
+
+const ICON_SIZE = 18;
+
+interface StepperFieldProps extends FieldInputProps {
+  name: NumberFieldName;
+}
+
+/** A number that can be typed, stepped or cleared. */
+export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactElement {
+  const { label, field } = inputProps;
+
+  function renderStepButton(offset: 1 | -1): ReactElement {
+    const steppedText = String(getSteppedValue(name, field.text, offset));
+    const Icon = offset > 0 ? Plus : Minus;
+    return (
+      <SpringPressable
+        aria-label={`${offset > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
+        disabled={steppedText === (field.text || field.placeholder)}
+        pressedScale={0.88}
+        onPress={() => field.onChangeText(steppedText)}
+        style={styles.stepButton}
+      >
+        <View style={styles.stepTile}>
+          <Icon size={ICON_SIZE} color={colors.text} />
+        </View>
+      </SpringPressable>
+    );
+  }
+
+  return (
+    <Card style={[styles.stepper, field.errorMessage !== undefined && styles.invalid]}>
+      <AppText
+        variant="detail"
+        color={colors.textSecondary}
+        style={styles.stepperLabel}
+        aria-hidden
+      >
+        {label}
+      </AppText>
+      <View style={styles.controlRow}>
+        {renderStepButton(-1)}
+        <FieldInput {...inputProps} inputMode="numeric" style={styles.stepperInput} />
+        {renderStepButton(1)}
+      </View>
+      {field.errorMessage !== undefined && (
+        <View style={styles.stepperError}>
+          <StatusMessage tone="error" message={field.errorMessage} />
+        </View>
+      )}
+    </Card>
+  );
+}

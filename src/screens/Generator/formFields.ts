@@ -1,0 +1,57 @@
+import { MAX_THROW_HEIGHT, readExcludedHeights } from '../../engine/generator/readExcludedHeights';
+import { NUMBER_FIELD_RANGES, resolveSettings } from '../../engine/generator/resolveSettings';
+import type { GeneratorPrefs, NumberFieldName } from '../../engine/generator/types';
+
+export interface FieldState {
+  text: string;
+  placeholder: string;
+  errorMessage?: string;
+  onChangeText: (text: string) => void;
+}
+
+/** Empty text is valid and has no value, which selects the default. */
+export function readNumberField(
+  name: NumberFieldName,
+  text: string,
+): { value?: number; errorMessage?: string } {
+  const { min, max } = NUMBER_FIELD_RANGES[name];
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') {
+    return {};
+  }
+  const value = Number(digits);
+  return /^\d+$/.test(digits) && value >= min && value <= max
+    ? { value }
+    : { errorMessage: `Use ${min} to ${max}.` };
+}
+
+/** Returns the value `offset` away from `text`, or from the default when `text` is no number. */
+export function getSteppedValue(name: NumberFieldName, text: string, offset: number): number {
+  const { min, max, defaultValue } = NUMBER_FIELD_RANGES[name];
+  const value = parseInt(text, 10);
+  return Math.min(Math.max((Number.isNaN(value) ? defaultValue : value) + offset, min), max);
+}
+
+export function getExcludedError(text: string): string | undefined {
+  const { invalidCharacter } = readExcludedHeights(text);
+  return invalidCharacter && `Use 0 to ${MAX_THROW_HEIGHT}, not “${invalidCharacter}”.`;
+}
+
+function joinWithAnd(values: number[]): string {
+  return values.join(', ').replace(/, (\d+)$/, ' and $1');
+}
+
+/** Returns a sentence for each preference that the search reads differently from how it looks. */
+export function listFormNotes(prefs: GeneratorPrefs): string[] {
+  const { period, excludedHeights } = resolveSettings(prefs);
+  const requestedPeriod = prefs.period ?? NUMBER_FIELD_RANGES.period.defaultValue;
+  const notes: string[] = [];
+  if (period !== requestedPeriod) {
+    notes.push(`Synchronous rounds period ${requestedPeriod} up to ${period}.`);
+  }
+  if (excludedHeights.length > 0 && getExcludedError(prefs.excluded ?? '') === undefined) {
+    const noun = excludedHeights.length === 1 ? 'height' : 'heights';
+    notes.push(`Leaving out ${noun} ${joinWithAnd(excludedHeights)}.`);
+  }
+  return notes;
+}
