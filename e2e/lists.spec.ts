@@ -80,6 +80,13 @@ test.describe('in a list taller than the screen', () => {
     await expect(getTrickRow(page, 'E')).not.toBeInViewport();
   });
 
+  test('a newly saved trick is scrolled into view', async ({ page }) => {
+    await tapButton(page, 'Back');
+    await typeNewTrick(page, '531', 'F');
+    await saveDraftToList(page, 'Warmups');
+    await expect(getTrickRow(page, 'F')).toBeInViewport({ ratio: 1 });
+  });
+
   test('a swipe beside the handles scrolls and does not reorder', async ({ page }) => {
     await dragFinger(page, { x: 160, y: 300 }, { x: 160, y: 20 });
     await expect(getTrickRow(page, 'E')).toBeInViewport();

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { Favourite, StoredData } from '../types/storedData';
 import { omitKeys } from '../utils/maps';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import { sortNewestFirst } from '../utils/sortNewestFirst';
 
 type FavouriteState = Pick<StoredData, 'favouritesByTrickId'>;
 
@@ -10,9 +11,7 @@ export const useFavouriteStore = create<FavouriteState>(() => ({ favouritesByTri
 /** Returns the favourites, newest first. */
 export const selectFavourites = memoizeByIdentity(
   ({ favouritesByTrickId }: FavouriteState): readonly Favourite[] =>
-    Array.from(favouritesByTrickId.values()).sort((left, right) =>
-      left.addedAt > right.addedAt ? -1 : 1,
-    ),
+    sortNewestFirst(favouritesByTrickId, favourite => favourite.addedAt),
 );
 
 export function getFavourite(trickId: string): Favourite | undefined {

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import type { PracticeProgress, StoredData } from '../types/storedData';
 import { omitKeys } from '../utils/maps';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
+import { sortNewestFirst } from '../utils/sortNewestFirst';
 
 type PracticeState = Pick<StoredData, 'progressByTrickId'>;
 
@@ -20,9 +21,7 @@ export function selectDoneStepIds(
 /** Returns the progress of every goal, most recently practised first. */
 export const selectRecentProgress = memoizeByIdentity(
   ({ progressByTrickId }: PracticeState): readonly PracticeProgress[] =>
-    Array.from(progressByTrickId.values()).sort((left, right) =>
-      left.lastPractisedAt > right.lastPractisedAt ? -1 : 1,
-    ),
+    sortNewestFirst(progressByTrickId, progress => progress.lastPractisedAt),
 );
 
 export function getProgress(targetTrickId: string): PracticeProgress | undefined {

@@ -1,14 +1,14 @@
 import type { PatternList } from '../types/storedData';
 
-export const MAX_LIST_NAME_LENGTH = 40;
-export const MAX_TRICK_NAME_LENGTH = 60;
+const MAX_LIST_NAME_LENGTH = 40;
+const MAX_TRICK_NAME_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 500;
 
 const WHITESPACE_OR_CONTROL = /[\s\p{Cc}]+/gu;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
 /** Counts code points, so that a surrogate pair is one character. */
-export function countCharacters(text: string): number {
+function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 

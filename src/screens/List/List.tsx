@@ -61,6 +61,7 @@ export function List({ route }: RootScreenProps<'List'>): ReactElement {
           <ReorderableList
             items={tricks}
             rowHeight={getRowHeight(fontScale)}
+            initialItemId={route.params.savedTrickId}
             hasHandles={isReorderable}
             onReorder={(trick, toIndex) => reorderTrick(trick.id, toIndex)}
             renderItem={({ item, index }) => (

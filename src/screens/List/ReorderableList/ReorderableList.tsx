@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { moveElement } from '../../../utils/moveElement';
@@ -6,12 +6,16 @@ import { styles } from './ReorderableList.style';
 import { RowCell, RowLayoutContext } from './RowCell';
 import { useRowDrag } from './useRowDrag';
 
+const ROWS_ABOVE_INITIAL_ITEM = 1;
+
 interface ReorderableListProps<Item> {
   items: readonly Item[];
   /** The height of every row, including `ROW_GAP`. */
   rowHeight: number;
   /** Shows a drag handle over the first `HANDLE_WIDTH` points of each row. */
   hasHandles: boolean;
+  /** The item that the list scrolls to when it is first laid out. */
+  initialItemId?: string;
   renderItem: ListRenderItem<Item>;
   onReorder: (item: Item, toIndex: number) => void;
 }
@@ -24,6 +28,7 @@ export function ReorderableList<Item extends { id: string }>({
   items,
   rowHeight,
   hasHandles,
+  initialItemId,
   renderItem,
   onReorder,
 }: ReorderableListProps<Item>): ReactElement {
@@ -42,6 +47,17 @@ export function ReorderableList<Item extends { id: string }>({
     [rowHeight, hasHandles, pendingMove, draggedTop],
   );
 
+  const isLaidOutRef = useRef(false);
+
+  // `initialScrollIndex` would leave the earlier rows unrendered in a list too short to scroll.
+  function scrollToInitialItem(): void {
+    const topIndex = items.findIndex(item => item.id === initialItemId) - ROWS_ABOVE_INITIAL_ITEM;
+    if (!isLaidOutRef.current && topIndex > 0) {
+      listRef.current?.scrollToOffset({ offset: topIndex * rowHeight, animated: false });
+    }
+    isLaidOutRef.current = true;
+  }
+
   return (
     <View style={styles.container}>
       <RowLayoutContext value={rowLayout}>
@@ -58,6 +74,7 @@ export function ReorderableList<Item extends { id: string }>({
           scrollEnabled={pendingMove === undefined}
           scrollEventThrottle={16}
           onScroll={event => setScrollOffset(event.nativeEvent.contentOffset.y)}
+          onContentSizeChange={scrollToInitialItem}
           onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
         />
       </RowLayoutContext>
