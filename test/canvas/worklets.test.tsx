@@ -1,6 +1,4 @@
-// On a phone these functions run on another JavaScript runtime, which receives only each worklet's
-// source text and closure. A function without the 'worklet' directive fails there and nowhere else.
-import { createContext, runInContext } from 'node:vm';
+import { createContext } from 'node:vm';
 import { act } from '@testing-library/react-native';
 import * as gestureHandler from 'react-native-gesture-handler';
 import * as reanimated from 'react-native-reanimated';
@@ -8,67 +6,23 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { renderFrame } from '../../src/engine/scene/renderFrame';
 import { setUpScene } from '../engine/scene/sceneHelpers';
 import { buildCustomTimeline } from '../support/motionHelpers';
+import { copyToRuntime, findFaults, listFirstArguments, type Worklet } from '../support/worklets';
 import { renderCanvas } from './renderCanvas';
 
-interface Worklet {
-  name: string;
-  __closure?: unknown[];
-  __initData?: { code: string };
-}
-
-function mockHooks(moduleName: string, hookNames: string[]) {
-  const library = jest.requireActual(moduleName);
-  const spies = hookNames.map(name => [name, { value: jest.fn(library[name]) }]);
-  return Object.create(library, Object.fromEntries(spies));
-}
-
 jest.mock('react-native-reanimated', () =>
-  mockHooks('react-native-reanimated', ['useAnimatedProps', 'useDerivedValue', 'useFrameCallback']),
+  require('../support/spyOnHooks').spyOnHooks('react-native-reanimated', [
+    'useAnimatedProps',
+    'useDerivedValue',
+    'useFrameCallback',
+  ]),
 );
 jest.mock('react-native-gesture-handler', () =>
-  mockHooks('react-native-gesture-handler', ['usePanGesture', 'usePinchGesture', 'useTapGesture']),
+  require('../support/spyOnHooks').spyOnHooks('react-native-gesture-handler', [
+    'usePanGesture',
+    'usePinchGesture',
+    'useTapGesture',
+  ]),
 );
-
-function listFirstArguments(...hooks: unknown[]): unknown[] {
-  return hooks.flatMap(hook => (hook as jest.Mock).mock.calls.map(([argument]) => argument));
-}
-
-/** Walks closures and the data in them. `visited` holds the values that are not walked. */
-function findFaults(value: unknown, path: string, visited: Set<unknown>): string[] {
-  if (visited.has(value) || reanimated.isSharedValue(value) || Object(value) !== value) {
-    return [];
-  }
-  visited.add(value);
-  if (typeof value !== 'function') {
-    return Object.values(value as object).flatMap(child => findFaults(child, path, visited));
-  }
-  const { name, __closure: closure, __initData: initData } = value as Worklet;
-  const ownPath = `${path} > ${name}`;
-  if (initData === undefined) {
-    return [`${ownPath} is not a worklet`];
-  }
-  return (closure ?? []).flatMap(child =>
-    child === undefined
-      ? [`${ownPath} captures a value before its definition`]
-      : findFaults(child, ownPath, visited),
-  );
-}
-
-/** Rebuilds `value` in `runtime` as react-native-worklets does: from source text and frozen copies. */
-function copyToRuntime(value: unknown, runtime: object): unknown {
-  if (typeof value === 'function') {
-    const { __closure: closure, __initData: initData } = value as Worklet;
-    return runInContext(initData!.code, runtime).bind({
-      __closure: copyToRuntime(closure, runtime),
-    });
-  }
-  if (typeof value !== 'object' || value === null) {
-    return value;
-  }
-  const copy = Array.isArray(value) ? [] : {};
-  const entries = Object.entries(value).map(([key, child]) => [key, copyToRuntime(child, runtime)]);
-  return Object.freeze(Object.assign(copy, Object.fromEntries(entries)));
-}
 
 test('every frame and gesture callback reaches only worklets', async () => {
   jest.useFakeTimers();

@@ -71,7 +71,8 @@ export function createFraming(extents: Extents, options: FramingOptions): Framin
   const width = Math.max(MIN_AREA_PIXELS, viewport.width - insets.left - insets.right);
   const height = Math.max(MIN_AREA_PIXELS, viewport.height - insets.top - insets.bottom);
   const fittedScale = Math.min(width / (right - left), height / (bottom - top));
-  const scale = Math.min((1 - MARGIN_FRACTION) * fittedScale, viewport.width / MIN_VISIBLE_WIDTH);
+  const maxScale = crop === 'upperBody' ? Infinity : viewport.width / MIN_VISIBLE_WIDTH;
+  const scale = Math.min((1 - MARGIN_FRACTION) * fittedScale, maxScale);
   const origin = {
     x: insets.left + (width - scale * (left + right)) / 2,
     y: insets.top + (height - scale * (top + bottom)) / 2,

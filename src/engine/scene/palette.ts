@@ -144,6 +144,6 @@ export function createPalette(colors: SceneColors): Palette {
 /** Returns the CSS gradient behind the scene: a soft glow. `center` is in percent of the viewport. */
 export function getBackdropGradient(palette: Palette, center: Point): string {
   const position = `${Math.round(center.x)}% ${Math.round(center.y)}%`;
-  const stops = `${palette.backdropCenter} 0%, ${palette.backdropEdge} 88%`;
+  const stops = `${palette.backdropCenter} 8%, ${palette.backdropEdge} 92%`;
   return `radial-gradient(ellipse farthest-corner at ${position}, ${stops})`;
 }

@@ -21,8 +21,8 @@ const RETRACTION_RATE = 3;
 const WIDTH_FRACTION = 0.72;
 /** The share of the trail that a second, brighter ribbon covers, so that it fades toward its end. */
 const BRIGHT_FRACTION = 0.55;
-/** Trails are ordered behind the arms and props of their band, so that they share layers. */
-const TRAIL_DEPTH = 10;
+/** Metres by which a trail is ordered behind its prop: behind hands, in front of upper arms. */
+const TRAIL_DEPTH = 0.12;
 
 /** Returns how many seconds of its flight a prop's trail shows: 0 for a held prop. */
 function getTrailSeconds(timeline: Timeline, propIndex: number, time: number): number {

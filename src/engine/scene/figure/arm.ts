@@ -102,7 +102,7 @@ export function createArmParts(context: DrawContext, arm: Arm): Part[] {
   const forearmPoint = getPointNearestSpine(projection, arm.spine, elbow, hand.position);
   const forearmBand = getBand(context, forearmPoint);
   const handBand = getBand(context, hand.position);
-  const upperArmOrder = getOrder(upperArmBand, elbowSphere.depth);
+  const upperArmOrder = getOrder(upperArmBand, (shoulderSphere.depth + elbowSphere.depth) / 2);
   const handOrder = getOrder(handBand, center.depth + GRIP_DEPTH);
   const forearmOrder = getOrder(
     forearmBand,

@@ -10,6 +10,8 @@ import type { Side } from './gait';
 interface Stroke {
   /** The head's surface normal there. */
   normal: Vector3;
+  /** The cosine of the angle between `normal` and the camera below which the stroke is hidden. */
+  minFacing: number;
   start: Vector3;
   end: Vector3;
   /** The control points of the two edges are `control ± spread`. */
@@ -19,13 +21,15 @@ interface Stroke {
 
 const BROW: Stroke = {
   normal: { x: 0.42, y: 0.9, z: 0.1 },
+  minFacing: 0.1,
   start: { x: 0.025, y: 0.094, z: 0.011 },
   end: { x: 0.057, y: 0.079, z: 0.006 },
   control: { x: 0.043, y: 0.089, z: 0.018 },
   spread: { x: 0, y: 0, z: 0.0045 },
 };
 const EAR: Stroke = {
-  normal: { x: 0.8, y: -0.1, z: 0 },
+  normal: { x: 1, y: 0, z: 0 },
+  minFacing: 0.6,
   start: { x: 0.099, y: 0.018, z: -0.01 },
   end: { x: 0.097, y: 0.02, z: -0.046 },
   control: { x: 0.102, y: -0.008, z: -0.016 },
@@ -33,25 +37,30 @@ const EAR: Stroke = {
 };
 const MOUTH: Stroke = {
   normal: { x: 0, y: 0.92, z: -0.38 },
+  minFacing: 0.04,
   start: { x: -0.028, y: 0.089, z: -0.061 },
   end: { x: 0.028, y: 0.089, z: -0.061 },
   control: { x: 0, y: 0.098, z: -0.083 },
   spread: { x: 0, y: 0, z: 0.008 },
 };
-const EYE_NORMAL: Vector3 = { x: 0.42, y: 0.9, z: -0.1 };
+const EYE = { normal: { x: 0.42, y: 0.9, z: -0.1 }, minFacing: 0.08 };
 /** Metres by which the eyes move across the face for each unit of the gaze direction. */
 const EYE_TRAVEL = 0.008;
 
 /** Returns 1 for a feature that faces the camera, falling to 0 as it passes the silhouette. */
-function getVisibility(normal: Vector3, side: Side, eyeDirection: Vector3): number {
+function getVisibility(
+  { normal, minFacing }: Pick<Stroke, 'normal' | 'minFacing'>,
+  side: Side,
+  eyeDirection: Vector3,
+): number {
   'worklet';
   const facing = getDotProduct({ x: side * normal.x, y: normal.y, z: normal.z }, eyeDirection);
-  return getSmoothstep(facing, 0.04, 0.3);
+  return getSmoothstep(facing, minFacing, minFacing + 0.25);
 }
 
 function traceStroke(head: ScreenBasis, eyeDirection: Vector3, stroke: Stroke, side: Side): string {
   'worklet';
-  const visibility = getVisibility(stroke.normal, side, eyeDirection);
+  const visibility = getVisibility(stroke, side, eyeDirection);
   if (visibility === 0) {
     return '';
   }
@@ -67,7 +76,7 @@ function traceStroke(head: ScreenBasis, eyeDirection: Vector3, stroke: Stroke, s
 
 function traceEye(head: ScreenBasis, eyeDirection: Vector3, gaze: Vector3, side: Side): string {
   'worklet';
-  const visibility = getVisibility(EYE_NORMAL, side, eyeDirection);
+  const visibility = getVisibility(EYE, side, eyeDirection);
   if (visibility === 0) {
     return '';
   }
