@@ -24,7 +24,7 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
   background: #150730;
   color-scheme: dark;
 }

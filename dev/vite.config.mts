@@ -38,7 +38,8 @@ export default defineConfig(({ mode }) => {
         transform: { define },
       },
     },
-    worker: { format: 'es' },
+    // op-sqlite's worker has a fallback module that only Metro can bundle and only Metro needs.
+    worker: { format: 'es', rolldownOptions: { external: [/opsqlite-web-wasm-asset/] } },
     build: {
       outDir: '../build/preview',
       emptyOutDir: true,
