@@ -64,9 +64,14 @@ export function TrickRow({
             ))}
           <View style={styles.detailRow}>
             {!isNamedByNotation && (
-              <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
-                {trick.siteswap}
-              </AppText>
+              <>
+                <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
+                  {trick.siteswap}
+                </AppText>
+                <AppText variant="detail" color={colors.textSecondary}>
+                  ·
+                </AppText>
+              </>
             )}
             <AppText
               variant="detail"
@@ -74,7 +79,7 @@ export function TrickRow({
               numberOfLines={1}
               style={styles.details}
             >
-              {isNamedByNotation ? details : `· ${details}`}
+              {details}
             </AppText>
           </View>
           {footer}

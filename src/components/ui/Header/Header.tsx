@@ -26,7 +26,7 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
         <AppText
           variant="heading"
           role="heading"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.centeredText}
         >

@@ -12,6 +12,7 @@ import { spacing } from '../../../constants/theme';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { styles } from './Sheet.style';
 
 const MAX_SHEET_WIDTH = 520;
@@ -79,6 +80,7 @@ export function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      containerComponent={DoubleTapGuard}
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
