@@ -47,6 +47,12 @@ async function editStoredTrick(draftFields: Partial<EditorDraft> = {}) {
   await pressButton('Edit');
 }
 
+test('names the limit for a valid siteswap whose loop has too many throws', async () => {
+  await openEditor({ siteswap: `([${'1'.repeat(21)}]^1000)` });
+
+  expect(screen.getByText(/within 20,000 throws/)).toBeOnTheScreen();
+});
+
 describe('saving', () => {
   test('stores the cleaned notation, which also fills an empty name', async () => {
     await openEditor();

@@ -1,6 +1,6 @@
 import type { Movement } from '../../types/trick';
 import type { Coordinates } from '../notation/coordinateTypes';
-import { formatLimit, MAX_LOOP_BEAT_COUNT } from '../notation/limits';
+import { formatLimit, MAX_LOOP_BEAT_COUNT, MAX_LOOP_THROW_COUNT } from '../notation/limits';
 import { parseCoordinates } from '../notation/parseCoordinates';
 import type { Hand, ParsedPattern, SiteswapError } from '../notation/types';
 import { createBodyTrack } from './createBodyTrack';
@@ -51,14 +51,26 @@ function getWarnings(
   return warnings;
 }
 
+/** The time to build a timeline grows with its throws, so they are limited as well as its beats. */
+function getLoopLimitMessage(pattern: ParsedPattern, loopBeatCount: number): string | undefined {
+  if (loopBeatCount > MAX_LOOP_BEAT_COUNT) {
+    return `The pattern, hands and body must repeat together within ${formatLimit(MAX_LOOP_BEAT_COUNT)} beats.`;
+  }
+  const periodThrowCount = pattern.beats.reduce((count, throws) => count + throws.length, 0);
+  if (periodThrowCount * (loopBeatCount / pattern.period) > MAX_LOOP_THROW_COUNT) {
+    return `The animation must repeat within ${formatLimit(MAX_LOOP_THROW_COUNT)} throws and holds.`;
+  }
+  return undefined;
+}
+
 function planFromCoordinates(
   pattern: ParsedPattern,
   preset: BuiltInPreset,
   coordinates: Coordinates,
 ): LoopPlanResult {
   const loopBeatCount = getLoopBeatCount(pattern, coordinates);
-  if (loopBeatCount > MAX_LOOP_BEAT_COUNT) {
-    const message = `The pattern, hands and body must repeat together within ${formatLimit(MAX_LOOP_BEAT_COUNT)} beats.`;
+  const message = getLoopLimitMessage(pattern, loopBeatCount);
+  if (message !== undefined) {
     return { isValid: false, error: { code: 'limit', message, ranges: [] } };
   }
 

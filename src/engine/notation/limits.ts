@@ -9,6 +9,7 @@ export const MAX_COORDINATES_LENGTH = 10000;
 export const MAX_COORDINATE_VALUE = 10000;
 export const MAX_COORDINATE_TOKEN_COUNT = 50000;
 export const MAX_LOOP_BEAT_COUNT = 5000;
+export const MAX_LOOP_THROW_COUNT = 20000;
 export const MAX_PASTED_LENGTH = 20000;
 
 /** Formats an integer with thousands separators, as in `4,000`. */

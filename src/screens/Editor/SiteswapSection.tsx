@@ -51,9 +51,9 @@ function CleanedNotation({ notation }: { notation: string }): ReactElement {
 export function SiteswapSection({ analysis, scrollProps }: SiteswapSectionProps): ReactElement {
   const field = useDraftField('siteswap');
   const [isGuideOpen, setIsGuideOpen] = useState(false);
-  const { siteswapAnalysis, warnings } = analysis;
+  const { siteswapAnalysis, loopError, warnings } = analysis;
   const typedText = field.inputProps.value;
-  const pattern = siteswapAnalysis.isValid ? siteswapAnalysis.pattern : undefined;
+  const pattern = siteswapAnalysis.isValid && !loopError ? siteswapAnalysis.pattern : undefined;
 
   return (
     <>
@@ -64,7 +64,7 @@ export function SiteswapSection({ analysis, scrollProps }: SiteswapSectionProps)
         scrollProps={scrollProps}
         textSize={getTextSize(typedText)}
         keyCharacters={KEY_CHARACTERS}
-        error={siteswapAnalysis.isValid ? undefined : siteswapAnalysis.error}
+        error={siteswapAnalysis.isValid ? loopError : siteswapAnalysis.error}
         guideLabel="Notation guide"
         onOpenGuide={() => setIsGuideOpen(true)}
       >

@@ -11,6 +11,8 @@ interface MovementAnalysis {
   /** Present when both the siteswap and the coordinates are valid. */
   timeline?: Timeline;
   coordinatesError?: SiteswapError;
+  /** A valid siteswap whose loop is past a limit even without coordinates. */
+  loopError?: SiteswapError;
   warnings: string[];
 }
 
@@ -21,9 +23,12 @@ export interface DraftAnalysis extends MovementAnalysis {
 function analyzeMovement(siteswapAnalysis: SiteswapAnalysis, movement: Movement): MovementAnalysis {
   if (siteswapAnalysis.isValid) {
     const result = buildTimeline(siteswapAnalysis.pattern, movement);
-    return result.isValid
-      ? { timeline: result.timeline, warnings: result.warnings }
-      : { coordinatesError: result.error, warnings: [] };
+    if (result.isValid) {
+      return { timeline: result.timeline, warnings: result.warnings };
+    }
+    return movement.handPreset === 'custom'
+      ? { coordinatesError: result.error, warnings: [] }
+      : { loopError: result.error, warnings: [] };
   }
   const result =
     movement.handPreset === 'custom' ? parseCoordinates(movement.customHands ?? '') : undefined;

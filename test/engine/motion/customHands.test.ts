@@ -88,6 +88,16 @@ test.each([
   expect(buildCustomTimeline(siteswap, customHands).loopBeatCount).toBe(expectedBeatCount);
 });
 
+test('a loop of more than 20,000 throws is refused with a message that names the limit', () => {
+  const customHands = `body=(0)${'.'.repeat(4002)}`;
+  expect(buildTimeline(getPattern('[33333]'), { handPreset: 'custom', customHands })).toMatchObject(
+    {
+      isValid: false,
+      error: { code: 'limit', message: expect.stringContaining('20,000 throws') },
+    },
+  );
+});
+
 test('a loop of more than 5,000 beats is refused with a message that names the limit', () => {
   const customHands = `hands=${'(10)(32).'.repeat(61)};body=(0)${'.'.repeat(41)}`;
   expect(buildTimeline(getPattern('3'), { handPreset: 'custom', customHands })).toMatchObject({

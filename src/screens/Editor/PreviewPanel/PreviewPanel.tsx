@@ -52,7 +52,9 @@ function PanelContent({ typedSiteswap, analysis, height }: PreviewPanelProps): R
         <IconBubble icon={EyeOff} color={colors.textSecondary} />
       )}
       <AppText variant="detail" color={colors.textSecondary} style={styles.centeredText}>
-        {isValid ? 'Finish the coordinates to watch it.' : 'Finish the pattern to watch it.'}
+        {isValid && !analysis.loopError
+          ? 'Finish the coordinates to watch it.'
+          : 'Finish the pattern to watch it.'}
       </AppText>
     </View>
   );
