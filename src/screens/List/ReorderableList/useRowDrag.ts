@@ -71,8 +71,8 @@ export function useRowDrag({ rowCount, rowHeight, onDrop }: RowDragOptions): Row
   const viewportHeight = useSharedValue(0);
   const isDragging = pendingMove !== undefined;
 
-  const previewMove = useCallback(
-    (fromIndex: number, toIndex: number) => {
+  const showPendingMove = useCallback(
+    function showMove(fromIndex: number, toIndex: number): void {
       haptics.playEvent('drag');
       setPendingMove({ fromIndex, toIndex });
     },
@@ -93,10 +93,10 @@ export function useRowDrag({ rowCount, rowHeight, onDrop }: RowDragOptions): Row
       draggedTop.set(top);
       activeDrag.set({ ...drag, pointerY, toIndex });
       if (toIndex !== drag.toIndex) {
-        scheduleOnRN(previewMove, drag.fromIndex, toIndex);
+        scheduleOnRN(showPendingMove, drag.fromIndex, toIndex);
       }
     },
-    [activeDrag, draggedTop, previewMove, rowCount, rowHeight, scrollOffset],
+    [activeDrag, draggedTop, showPendingMove, rowCount, rowHeight, scrollOffset],
   );
 
   const scrollNearEdge = useCallback(
@@ -137,7 +137,7 @@ export function useRowDrag({ rowCount, rowHeight, onDrop }: RowDragOptions): Row
       const grabOffset = contentY - fromIndex * rowHeight;
       draggedTop.set(fromIndex * rowHeight);
       activeDrag.set({ fromIndex, toIndex: fromIndex, startY: y, pointerY: y, grabOffset });
-      scheduleOnRN(previewMove, fromIndex, fromIndex);
+      scheduleOnRN(showPendingMove, fromIndex, fromIndex);
     },
     onUpdate: ({ y }) => {
       'worklet';
