@@ -5,7 +5,7 @@ import type { Camera } from '../../src/engine/scene/camera';
 import { measureExtents } from '../../src/engine/scene/extents';
 import { getFloorStops, traceFloor } from '../../src/engine/scene/floor';
 import { NO_INSETS, createFraming } from '../../src/engine/scene/framing';
-import { getHomeCamera } from '../../src/engine/scene/homeCamera';
+import { getFrontYaw, getHomeCamera } from '../../src/engine/scene/homeCamera';
 import { sampleHandPaths, traceHandPaths } from '../../src/engine/scene/handPaths';
 import { createPalette, getBackdropGradient } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL, formatViewBox } from '../../src/engine/scene/pathData';
@@ -22,7 +22,7 @@ function escapeHtml(text: string): string {
 
 function getCamera(timeline: Timeline, { angles }: View, isOwnView: boolean): Camera {
   const homeCamera = getHomeCamera(timeline, isOwnView);
-  const frontYaw = getHomeCamera(timeline, true).yaw - 180;
+  const frontYaw = getFrontYaw(timeline);
   return angles ? { ...homeCamera, yaw: frontYaw + angles.yaw, pitch: angles.pitch } : homeCamera;
 }
 

@@ -1,7 +1,6 @@
 // Reads what the canvas draws from its SVG paths. Positions are CSS pixels in the page.
 import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
-import { LOCKS } from '../../src/engine/scene/figure/hair';
 import { createPalette, type SceneColors } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
 import { expect } from './app';
@@ -18,11 +17,13 @@ export interface DrawnFrame {
   props: DrawnCircle[];
   /** The props in the colour of "follow one ball". They are in `props` too. */
   followedProps: DrawnCircle[];
-  /** A point of each juggler's hair, from left to right. A translucent juggler has none. */
+  /** The base of each juggler's head, from left to right. A translucent juggler has none. */
   heads: DrawnCircle[];
   hasTrails: boolean;
 }
 
+/** A shirt's shade has a circle at the left shoulder, the base of the neck and the right shoulder. */
+const CIRCLES_PER_SHIRT = 3;
 const CIRCLE_PATTERN = /M(-?\d+) (-?\d+)a(\d+) /g;
 
 /** The Animation screen's canvas. */
@@ -76,7 +77,7 @@ export async function recordFrames(
       props: sortFromLeft(getCircles(palette.prop.ball[0], palette.followedProp.ball[0])),
       followedProps: getCircles(palette.followedProp.ball[0]),
       heads: sortFromLeft(
-        getCircles(palette.head[2]).filter((_, index) => index % LOCKS.flat().length === 0),
+        getCircles(palette.shirt[0]).filter((_, index) => index % CIRCLES_PER_SHIRT === 1),
       ),
       hasTrails: getPathData(palette.prop.trail[0]) !== '',
     };

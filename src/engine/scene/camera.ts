@@ -27,9 +27,9 @@ export interface Point {
   y: number;
 }
 
-export const MIN_ZOOM = 0.5;
-export const MAX_ZOOM = 4;
-export const MAX_PITCH = 80;
+const MIN_ZOOM = 0.5;
+const MAX_ZOOM = 4;
+const MAX_PITCH = 80;
 const ORBIT_DEGREES_PER_PIXEL = 0.5;
 
 /** Returns the camera after a drag of `change` pixels. The scene turns with the finger. */

@@ -41,8 +41,8 @@ export interface Section {
 }
 
 /** The direction of the light on screen: from the upper left. */
-export const LIGHT_X = -0.88;
-export const LIGHT_Y = -0.47;
+const LIGHT_X = -0.88;
+const LIGHT_Y = -0.47;
 /** The shade crescent's greatest width, as a fraction of the solid's diameter. */
 export const SHADE_FRACTION = 0.17;
 const CONTOUR_METRES = 0.0022;

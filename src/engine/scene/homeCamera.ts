@@ -3,8 +3,19 @@ import { sampleBodyPlacement } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Camera } from './camera';
 
-/** Jugglers who are all this close to the first one's line of sight stand in a line. */
-const LINE_HALF_WIDTH = 0.4;
+/** A group whose width is less than this fraction of its length stands in a line. */
+const MAX_LINE_ASPECT_RATIO = 0.35;
+
+/** True when the jugglers start in a line along the first one's line of sight. */
+function isLineFormation(timeline: Timeline): boolean {
+  const bodies = timeline.jugglers.map((_, index) => sampleBodyPlacement(timeline, index, 0));
+  const positions = bodies.map(body => toBodySpace(bodies[0], body.position));
+  const getSpan = (axis: 'x' | 'y'): number => {
+    const coordinates = positions.map(position => position[axis]);
+    return Math.max(...coordinates) - Math.min(...coordinates);
+  };
+  return getSpan('x') < MAX_LINE_ASPECT_RATIO * getSpan('y');
+}
 
 /** Returns the yaw relative to the first juggler's front, and the pitch. */
 function getHomeAngles(timeline: Timeline, isOwnView: boolean): [yaw: number, pitch: number] {
@@ -13,22 +24,26 @@ function getHomeAngles(timeline: Timeline, isOwnView: boolean): [yaw: number, pi
     return [isOwnView ? 180 : 0, 8];
   }
   if (isOwnView) {
-    return [180, 16];
+    // A little to one side, so that the partner is not directly behind the juggler's own arms.
+    return [jugglerCount === 2 ? 196 : 180, 16];
   }
   if (jugglerCount === 2) {
     return [30, 25];
   }
-  const bodies = timeline.jugglers.map((_, index) => sampleBodyPlacement(timeline, index, 0));
-  if (bodies.every(body => Math.abs(toBodySpace(bodies[0], body.position).x) < LINE_HALF_WIDTH)) {
+  if (isLineFormation(timeline)) {
     return [50, 25];
   }
   // On a circle, these yaws look through a gap between two jugglers.
   return [jugglerCount % 2 === 0 ? 180 / jugglerCount : 12, 30];
 }
 
+/** Returns the yaw from which the first juggler is seen from the front at the start. */
+export function getFrontYaw(timeline: Timeline): number {
+  return (sampleBodyPlacement(timeline, 0, 0).angle * 180) / Math.PI;
+}
+
 /** Returns the camera that a pattern opens with, and that a double tap returns to. */
 export function getHomeCamera(timeline: Timeline, isOwnView: boolean): Camera {
-  const frontYaw = (sampleBodyPlacement(timeline, 0, 0).angle * 180) / Math.PI;
   const [yaw, pitch] = getHomeAngles(timeline, isOwnView);
-  return { yaw: frontYaw + yaw, pitch, zoom: 1, panX: 0, panY: 0 };
+  return { yaw: getFrontYaw(timeline) + yaw, pitch, zoom: 1, panX: 0, panY: 0 };
 }

@@ -110,12 +110,11 @@ function mergeNearestLayers(layers: StackLayer[]): void {
       lowerIndex >= 0 && index - lowerIndex < distance;
       lowerIndex--
     ) {
-      if (underFills.includes(layers[lowerIndex].fill)) {
-        return;
-      }
       if (layers[lowerIndex].fill === fill) {
         sourceIndex = index;
         distance = index - lowerIndex;
+      } else if (underFills.includes(layers[lowerIndex].fill)) {
+        return;
       }
     }
   });

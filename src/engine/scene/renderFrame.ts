@@ -48,14 +48,19 @@ export function getLayerCount(jugglerCount: number): number {
   );
 }
 
-export function createFrameParts(scene: Scene, projection: Projection, time: number): Part[] {
+function createFrameParts(scene: Scene, projection: Projection, time: number): Part[] {
   'worklet';
   const { timeline, palette, viewAids } = scene;
   const { propPositions, jugglerPoses } = samplePose(timeline, time);
   const skeletons = jugglerPoses.map((pose, jugglerIndex) =>
     createSkeleton(timeline, jugglerIndex, time, pose, propPositions),
   );
-  const bodyDepths = skeletons.map(({ pelvis, chest }) => {
+  const translucentIndex = viewAids.isOwnView ? 0 : null;
+  const bodyDepths = skeletons.map(({ pelvis, chest }, jugglerIndex) => {
+    if (jugglerIndex === translucentIndex) {
+      // A translucent body hides nothing, so it starts no band.
+      return -Infinity;
+    }
     const spine = subtractVectors(chest.origin, pelvis.origin);
     return getGroundDepth(projection, addScaledVector(pelvis.origin, spine, 0.5));
   });
@@ -63,7 +68,7 @@ export function createFrameParts(scene: Scene, projection: Projection, time: num
 
   const parts = [createShadowPart(context, skeletons, propPositions)];
   jugglerPoses.forEach((pose, jugglerIndex) => {
-    const isTranslucent = viewAids.isOwnView && jugglerIndex === 0;
+    const isTranslucent = jugglerIndex === translucentIndex;
     const figure = { jugglerIndex, pose, skeleton: skeletons[jugglerIndex], isTranslucent };
     parts.push(...createFigureParts(context, figure, propPositions));
   });

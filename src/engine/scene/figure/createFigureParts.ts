@@ -1,4 +1,5 @@
 import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
+import { createBounds, includeBounds } from '../celShape';
 import type { DrawContext } from '../drawContext';
 import { getBodyBand, getOrder } from '../drawContext';
 import type { Part } from '../layers';
@@ -17,6 +18,8 @@ import { createUpperArm } from './upperArm';
 
 /** A step in `Part.order` between the parts of one body: less than any depth. */
 const STACKING_STEP = 0.01;
+/** Metres by which a translucent juggler's arms are ordered back, so that they hide no prop. */
+const OWN_ARMS_DEPTH = 0.5;
 
 /** Each part of the body covers the one below it, unless the eye is under the plane between them. */
 function createBodyParts(
@@ -41,11 +44,12 @@ function createBodyParts(
   ];
 }
 
-/** Replaces `parts` by their common silhouette, behind everything else. */
-function createSilhouetteParts(parts: Part[], material: Material): Part[] {
+/** Returns the common silhouette of `parts`, behind everything else. */
+function createSilhouettePart(parts: Part[], material: Material): Part {
   'worklet';
-  const d = parts.map(part => part.paths.join('')).join('');
-  return [{ order: 0, bounds: parts[0].bounds, material, paths: [d] }];
+  const bounds = createBounds();
+  parts.forEach(part => includeBounds(bounds, part.bounds));
+  return { order: 0, bounds, material, paths: [parts.map(part => part.paths.join('')).join('')] };
 }
 
 export interface Figure {
@@ -74,8 +78,10 @@ export function createFigureParts(
   const leftArm = createArm(pose.leftHand, pose.leftElbow, -1);
   const rightArm = createArm(pose.rightHand, pose.rightElbow, 1);
   const body = createBodyParts(context, skeleton, [leftArm.upperArm, rightArm.upperArm], bodyBand);
-  return (isTranslucent ? createSilhouetteParts(body, palette.translucentBody) : body).concat(
-    createArmParts(context, leftArm),
-    createArmParts(context, rightArm),
-  );
+  const arms = createArmParts(context, leftArm).concat(createArmParts(context, rightArm));
+  if (isTranslucent) {
+    const farArms = arms.map(part => ({ ...part, order: part.order - OWN_ARMS_DEPTH }));
+    return farArms.concat(createSilhouettePart(body, palette.translucentBody));
+  }
+  return body.concat(arms);
 }

@@ -31,7 +31,7 @@ import type { Skeleton } from './skeleton';
 const HEAD_SCALE = 1.12;
 const CRANIUM_RADIUS = 0.1;
 const HEAD_SHADE_FRACTION = 0.1;
-const NECK_RADIUS = 0.043;
+const NECK_RADIUS = 0.038;
 /** The collar is lower at the front. This is the normal of its plane, in the chest's coordinates. */
 const COLLAR_NORMAL: Vector3 = { x: 0, y: 0.5, z: 0.866 };
 
@@ -39,16 +39,15 @@ function addNeck(skin: CelShape, chest: ScreenBasis, head: ScreenBasis): void {
   'worklet';
   const collar = {
     center: getScreenPoint(chest, 0, 0.012, 0.04),
-    u: getScreenVector(chest, 0.052, 0, 0),
-    v: getScreenVector(chest, 0, 0.062 * COLLAR_NORMAL.z, -0.062 * COLLAR_NORMAL.y),
+    u: getScreenVector(chest, 0.05, 0, 0),
+    v: getScreenVector(chest, 0, 0.058 * COLLAR_NORMAL.z, -0.058 * COLLAR_NORMAL.y),
   };
-  const getSection = (basis: ScreenBasis, y: number, z: number): typeof collar => ({
-    center: getScreenPoint(basis, 0, y, z),
-    u: getScreenVector(basis, NECK_RADIUS, 0, 0),
-    v: getScreenVector(basis, 0, NECK_RADIUS, 0),
-  });
-  const sections = [collar, getSection(chest, 0.002, 0.075), getSection(head, -0.012, -0.06)];
-  skin.shade += traceEllipse(collar) + traceTubeSides(sections);
+  const top = {
+    center: getScreenPoint(head, 0, -0.014, -0.05),
+    u: getScreenVector(head, NECK_RADIUS, 0, 0),
+    v: getScreenVector(head, 0, NECK_RADIUS, 0),
+  };
+  skin.shade += traceEllipse(collar) + traceTubeSides([collar, top]);
   extendBoundsByEllipse(skin, collar);
 }
 

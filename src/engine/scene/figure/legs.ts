@@ -104,6 +104,6 @@ export function createLegShapes(projection: Projection, skeleton: Skeleton): Leg
   const axes = { u: basis.right, v: basis.forward };
   const getSection = (z: number, halfWidth: number, halfDepth: number): Section =>
     createSection(getScreenPoint(basis, 0, 0, z), axes, halfWidth, halfDepth, SHADE_FRACTION);
-  addTube(shapes.trousers, [getSection(0.025, 0.147, 0.098), getSection(-0.075, 0.151, 0.088)]);
+  addTube(shapes.trousers, [getSection(0.025, 0.149, 0.1), getSection(-0.075, 0.152, 0.093)]);
   return shapes;
 }

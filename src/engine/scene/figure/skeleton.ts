@@ -33,7 +33,7 @@ const MAX_GAZE_HEIGHT = 2.5;
 /** Added to the forward distance of the props, so that the head turns less than the eyes. */
 const GAZE_FOCUS_DISTANCE = 0.62;
 const MIN_HEAD_ELEVATION = -0.2;
-const MAX_HEAD_ELEVATION = 0.62;
+const MAX_HEAD_ELEVATION = 0.5;
 
 /** Returns a weighted mean of the props that favours high and near ones, and so moves smoothly. */
 function getGazeTarget(eyes: Vector3, propPositions: Vector3[]): Vector3 {
