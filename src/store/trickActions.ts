@@ -1,7 +1,6 @@
 // Actions on tricks. Each keeps lists, favourites, practice progress and the draft consistent.
 import uuid from 'react-native-uuid';
 import { analyzeTrick } from '../engine/analyzeTrick';
-import { analyzeSiteswap } from '../engine/notation/analyzeSiteswap';
 import type {
   StoredTrick,
   TrickContent,
@@ -34,10 +33,7 @@ type ListPosition = Pick<StoredTrick, 'listId' | 'sortIndex'>;
 const UNLISTED_POSITION: ListPosition = { listId: undefined, sortIndex: 0 };
 
 function isValidPattern(trickPattern: TrickPattern): boolean {
-  // Only custom coordinates can make a valid siteswap fail, and a timeline is costly to build.
-  return trickPattern.handPreset === 'custom'
-    ? analyzeTrick(trickPattern).isValid
-    : analyzeSiteswap(trickPattern.siteswap).isValid;
+  return analyzeTrick(trickPattern).isValid;
 }
 
 /** Returns exactly the content fields, in their stored form. */
