@@ -38,7 +38,10 @@ export function createBacktracking(
     while (budget.remaining-- > 0) {
       const depth = choiceCount % depthsPerStage;
       const stageIndex = (choiceCount - depth) / depthsPerStage;
-      const choice = stages[stageIndex]?.applyNextChoice(depth, minChoice) ?? NO_CHOICE;
+      const choice =
+        choiceCount < maxChoiceCount
+          ? stages[stageIndex].applyNextChoice(depth, minChoice)
+          : NO_CHOICE;
       if (choice !== NO_CHOICE) {
         choices[choiceCount++] = choice;
         minChoice = 0;
@@ -52,10 +55,8 @@ export function createBacktracking(
         return 'exhausted';
       } else {
         const lastChoice = choices[--choiceCount];
-        stages[depth === 0 ? stageIndex - 1 : stageIndex].undoChoice(
-          choiceCount % depthsPerStage,
-          lastChoice,
-        );
+        const lastStage = stages[depth === 0 ? stageIndex - 1 : stageIndex];
+        lastStage.undoChoice(choiceCount % depthsPerStage, lastChoice);
         minChoice = lastChoice + 1;
       }
     }

@@ -6,7 +6,9 @@
 // Every turn thus takes two slots, and a full grid is valid exactly when no slot count is exceeded.
 //
 // The heights must also add up to `balls * rowCount`. That fixes the sum of the times, in rows, at
-// which the free slots are filled, and each slot can only be reached at certain times.
+// which the free slots are filled, and each slot can only be reached at certain times. And since
+// there are as many slots of each kind, every turn that takes two first-prop slots (a split) needs
+// one that takes two second-prop slots (a lone joining hold), which adds little height.
 import type { SearchState } from './searchState';
 import { isSecondProp, type Turn } from './turns';
 
@@ -17,6 +19,8 @@ interface Placement {
   firstSlot: number;
   secondSlot: number;
   heightSum: number;
+  /** 1 for a split, -1 for a lone joining hold, otherwise 0. */
+  splitSurplus: number;
 }
 
 /** By slot: the first and last time at which it can be filled. */
@@ -33,6 +37,8 @@ interface Remainder {
   laterThrowTimeSum: number;
   /** The heights left for this turn and the later ones. */
   heightSum: number;
+  /** The sum over the earlier turns. */
+  splitSurplus: number;
   /** How far the free slots' landing times can move from their earliest and their latest. */
   earliestSlack: number;
   latestSlack: number;
@@ -47,59 +53,74 @@ export interface CatchCapacity {
   getKey(depth: number): string;
 }
 
-/** `depthRows` is the row that each depth throws on, in descending order. */
-export function createCatchCapacity(
-  { settings, grid }: SearchState,
-  turns: Turn[],
-  depthRows: number[],
-): CatchCapacity {
-  const { rowCount, laneCount, cellCount } = grid;
-  const freeCounts = new Array<number>(2 * rowCount).fill(laneCount);
+function countSlots({ settings, grid }: SearchState): number {
   // Without multiplex every turn takes its own row's second-prop slot, which decides nothing.
-  const slotCount = settings.multiplex ? 2 * rowCount : rowCount;
-  const minTurnSum = Math.min(...turns.map(turn => turn.heightSum));
-  const maxTurnSum = Math.max(...turns.map(turn => turn.heightSum));
+  return settings.multiplex ? 2 * grid.rowCount : grid.rowCount;
+}
 
-  const remainders = new Array<Remainder>(cellCount);
-  let times: LandingTimes = {
-    earliest: freeCounts.map((_, slot) => (slot < slotCount ? UNREACHABLE : 0)),
-    latest: freeCounts.map((_, slot) => (slot < slotCount ? -UNREACHABLE : 0)),
-  };
-
-  function recordLanding(row: number, turn: Turn, propIndex: number): number {
+/** Returns the placements of `turns` on `row`, and extends `times` by their landings. */
+function placeTurns(
+  state: SearchState,
+  turns: Turn[],
+  row: number,
+  times: LandingTimes,
+): Placement[] {
+  const { rowCount } = state.grid;
+  function recordLanding(turn: Turn, propIndex: number): number {
     const time = row + (turn.heights[propIndex] ?? 0);
     const slot = (time % rowCount) + (isSecondProp(turn, propIndex) ? rowCount : 0);
     times.earliest[slot] = Math.min(times.earliest[slot], time);
     times.latest[slot] = Math.max(times.latest[slot], time);
     return slot;
   }
+  return turns.map(turn => {
+    const firstSlot = recordLanding(turn, 0);
+    const secondSlot = state.settings.multiplex ? recordLanding(turn, 1) : rowCount + row;
+    const splitSurplus = (firstSlot < rowCount ? 1 : 0) - (secondSlot < rowCount ? 0 : 1);
+    return { firstSlot, secondSlot, heightSum: turn.heightSum, splitSurplus };
+  });
+}
 
-  let placements: Placement[] = [];
-  for (let depth = cellCount - 1, laterThrowTimeSum = 0; depth >= 0; depth--) {
-    const row = depthRows[depth];
-    const laterTimes = times;
-    if (row !== depthRows[depth + 1]) {
-      times = { earliest: times.earliest.slice(), latest: times.latest.slice() };
-      placements = turns.map(turn => ({
-        firstSlot: recordLanding(row, turn, 0),
-        secondSlot: settings.multiplex ? recordLanding(row, turn, 1) : rowCount + row,
-        heightSum: turn.heightSum,
-      }));
+function createRemainders(state: SearchState, turns: Turn[]): Remainder[] {
+  const { rowCount, laneCount } = state.grid;
+  const slotCount = countSlots(state);
+  const createTimes = (time: number): number[] =>
+    new Array<number>(2 * rowCount).fill(0).fill(time, 0, slotCount);
+  const remainders: Remainder[] = [];
+  let laterTimes = { earliest: createTimes(UNREACHABLE), latest: createTimes(-UNREACHABLE) };
+  let laterThrowTimeSum = 0;
+  for (let row = 0; row < rowCount; row++) {
+    const times = { earliest: laterTimes.earliest.slice(), latest: laterTimes.latest.slice() };
+    const placements = placeTurns(state, turns, row, times);
+    for (let lane = 0; lane < laneCount; lane++) {
+      remainders.push({
+        placements,
+        laterTimes,
+        laterThrowTimeSum,
+        heightSum: 0,
+        splitSurplus: 0,
+        earliestSlack: 0,
+        latestSlack: 0,
+      });
+      laterTimes = times;
+      laterThrowTimeSum += row * (slotCount / rowCount);
     }
-    remainders[depth] = {
-      placements,
-      laterTimes,
-      laterThrowTimeSum,
-      heightSum: 0,
-      earliestSlack: 0,
-      latestSlack: 0,
-    };
-    laterThrowTimeSum += (row * slotCount) / rowCount;
   }
+  return remainders.reverse();
+}
 
-  function updateRemainder(remainder: Remainder, heightSum: number): void {
+/** Depth 0 is the grid's last cell, and the greatest depth its first. */
+export function createCatchCapacity(state: SearchState, turns: Turn[]): CatchCapacity {
+  const { rowCount, laneCount, cellCount, holdHeight } = state.grid;
+  const freeCounts = new Array<number>(2 * rowCount).fill(laneCount);
+  const slotCount = countSlots(state);
+  const minTurnSum = Math.min(...turns.map(turn => turn.heightSum));
+  const maxTurnSum = Math.max(...turns.map(turn => turn.heightSum));
+  const remainders = createRemainders(state, turns);
+
+  function updateSlack(remainder: Remainder): void {
     const { earliest, latest } = remainder.laterTimes;
-    let earliestSlack = remainder.laterThrowTimeSum + heightSum;
+    let earliestSlack = remainder.laterThrowTimeSum + remainder.heightSum;
     let latestSlack = -earliestSlack;
     for (let slot = 0; slot < slotCount; slot++) {
       const freeCount = freeCounts[slot];
@@ -108,7 +129,6 @@ export function createCatchCapacity(
         latestSlack += freeCount * latest[slot];
       }
     }
-    remainder.heightSum = heightSum;
     remainder.earliestSlack = earliestSlack;
     remainder.latestSlack = latestSlack;
   }
@@ -129,6 +149,8 @@ export function createCatchCapacity(
       const { firstSlot, secondSlot } = placement;
       if (
         freeCounts[firstSlot] > 0 &&
+        (remainder.splitSurplus + placement.splitSurplus) * (maxTurnSum - holdHeight) <=
+          heightSum - minSum &&
         heightSum - earliest[firstSlot] - earliest[secondSlot] <= remainder.earliestSlack &&
         latest[firstSlot] + latest[secondSlot] - heightSum <= remainder.latestSlack &&
         freeCounts[secondSlot] > (firstSlot === secondSlot ? 1 : 0)
@@ -141,11 +163,17 @@ export function createCatchCapacity(
 
   function reserve(depth: number, turnIndex: number): void {
     const remainder = remainders[depth];
-    const { firstSlot, secondSlot, heightSum } = remainder.placements[turnIndex];
+    const { firstSlot, secondSlot, heightSum, splitSurplus } = remainder.placements[turnIndex];
     freeCounts[firstSlot]--;
     freeCounts[secondSlot]--;
     if (depth + 1 < cellCount) {
-      updateRemainder(remainders[depth + 1], remainder.heightSum - heightSum);
+      const next = remainders[depth + 1];
+      next.heightSum = remainder.heightSum - heightSum;
+      next.splitSurplus = remainder.splitSurplus + splitSurplus;
+      // The last turn fits whenever its slots are free and its heights complete the sum.
+      if (depth + 2 < cellCount) {
+        updateSlack(next);
+      }
     }
   }
 
@@ -161,6 +189,7 @@ export function createCatchCapacity(
     );
   }
 
-  updateRemainder(remainders[0], settings.balls * rowCount);
+  remainders[0].heightSum = state.settings.balls * rowCount;
+  updateSlack(remainders[0]);
   return { findFittingTurn, reserve, release, getKey };
 }

@@ -6,6 +6,8 @@ import type { Relabelling } from './relabellings';
 import { createRowPermutationStage } from './rowPermutationStage';
 import type { SearchState } from './searchState';
 
+const START_COST_PER_CELL = 3;
+
 interface Flight {
   height: number;
   /** 2 for twins. A flight of no props stands for an empty hand. */
@@ -78,20 +80,19 @@ export function createCatchStage(state: SearchState): SearchStage {
     );
   }
 
+  function getLink(flight: Flight, lane: number): number {
+    return flight.propCount === 0
+      ? 0
+      : createLink(flight.sourceJuggler, getJugglerIndex(grid, lane));
+  }
+
   function collectPossibleLinks(): void {
     for (let cell = cellCount - 1; cell >= 0; cell--) {
       const lane = cell % laneCount;
       possibleLinks[cell] = possibleLinks[cell + 1];
-      for (
-        let index = cell - lane;
-        caughtCounts[cell] > 0 && index < cell - lane + laneCount;
-        index++
-      ) {
+      for (let index = cell - lane; index < cell - lane + laneCount; index++) {
         if (flights[index].propCount === caughtCounts[cell]) {
-          possibleLinks[cell] |= createLink(
-            flights[index].sourceJuggler,
-            getJugglerIndex(grid, lane),
-          );
+          possibleLinks[cell] |= getLink(flights[index], lane);
         }
       }
     }
@@ -112,8 +113,7 @@ export function createCatchStage(state: SearchState): SearchStage {
       return false;
     }
     const lane = cell % laneCount;
-    const link = flight.propCount && createLink(flight.sourceJuggler, getJugglerIndex(grid, lane));
-    links[cell + 1] = links[cell] | link;
+    links[cell + 1] = links[cell] | getLink(flight, lane);
     groundMasks[cell + 1] = groundMasks[cell] & getCatchMask(cell, flight);
     targetLanes[flight.sourceCell].fill(
       lane,
@@ -128,7 +128,7 @@ export function createCatchStage(state: SearchState): SearchStage {
 
   return createRowPermutationStage(state, {
     start() {
-      state.budget.remaining -= 3 * cellCount;
+      state.budget.remaining -= START_COST_PER_CELL * cellCount;
       collectFlights();
       collectPossibleLinks();
       groundMasks[0] = state.turnGroundMask;

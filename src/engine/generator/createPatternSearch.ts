@@ -1,3 +1,4 @@
+import { getGreatestCommonDivisor } from '../getGreatestCommonDivisor';
 import { createBacktracking, type SearchOutcome, type SearchStage } from './backtracking';
 import { createCatchStage } from './catchStage';
 import { getMinHighestThrow } from './grid';
@@ -15,10 +16,6 @@ const WORK_PER_STEP = 1500;
 interface LevelSearch {
   findNext(): SearchOutcome;
   getProgress(): number;
-}
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? Math.abs(first) : getGreatestCommonDivisor(second, first % second);
 }
 
 /** The heights add up to `balls * rowCount`, and turns can change the sum only in certain steps. */

@@ -41,13 +41,9 @@ export function createTurnStage(
   highestThrow: number,
 ): TurnStage {
   const { settings, grid, budget, chosenTurns } = state;
-  const { rowCount, laneCount, cellCount } = grid;
+  const { laneCount, cellCount } = grid;
   const { groundOnly, multiplex } = settings;
-  const depthRows = Array.from(
-    { length: cellCount },
-    (_, depth) => rowCount - 1 - Math.floor(depth / laneCount),
-  );
-  const capacity = createCatchCapacity(state, turns, depthRows);
+  const capacity = createCatchCapacity(state, turns);
   const groundFilter = createTurnGroundFilter(state, turns);
   const firstHighestIndex = turns.findIndex(turn => turn.heights.includes(highestThrow));
   const scanCost = Math.floor(turns.length / TURNS_PER_WORK_UNIT);

@@ -41,22 +41,23 @@ export function isSecondProp(
 
 function listMultiplexTurns(heights: number[], { holdHeight, laneCount }: Grid): Turn[] {
   const turns = heights.map(height => createTurn([height, height], 'twin'));
-  // With one lane, two throws of one height can only be twins.
-  const canSeparate = (first: number, second: number): boolean => first !== second || laneCount > 1;
+  // Two props that are thrown apart can only come together again through a joining hold.
+  if (!heights.includes(holdHeight)) {
+    return turns;
+  }
   for (const first of heights) {
-    for (const second of heights) {
-      if (second <= first && canSeparate(first, second)) {
+    // With one lane, two throws of one height can only be twins.
+    const secondHeights = heights.filter(second => second !== first || laneCount > 1);
+    for (const second of secondHeights) {
+      if (second <= first) {
         turns.push(createTurn([first, second]));
       }
-      if (second === holdHeight && canSeparate(first, second)) {
+      if (second === holdHeight) {
         turns.push(createTurn([first, second], 'joiningHold'));
       }
     }
   }
-  if (heights.includes(holdHeight)) {
-    turns.push(createTurn([holdHeight], 'joiningHold'));
-  }
-  return turns;
+  return [...turns, createTurn([holdHeight], 'joiningHold')];
 }
 
 /**

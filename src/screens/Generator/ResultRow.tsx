@@ -27,11 +27,7 @@ export const ResultRow = memo(function ResultRowContent({
     <TrickRow
       trick={{ ...unsavedTrick, name: siteswap }}
       title={
-        <SiteswapText
-          siteswap={siteswap}
-          hasLinePerJuggler={siteswap.length > MAX_SHORT_LINE_LENGTH}
-          style={isLong && styles.longSiteswap}
-        />
+        <SiteswapText siteswap={siteswap} hasLinePerJuggler style={isLong && styles.longSiteswap} />
       }
       note={isGroundState ? 'Ground state' : 'Excited state'}
       onPress={() => navigation.navigate('Animation', { unsavedTrick })}

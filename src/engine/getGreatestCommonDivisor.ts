@@ -1,0 +1,3 @@
+export function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? Math.abs(first) : getGreatestCommonDivisor(second, first % second);
+}
