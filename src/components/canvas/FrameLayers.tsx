@@ -19,15 +19,14 @@ interface FrameLayersProps {
   time: SharedValue<number>;
 }
 
-const UNUSED_LAYER: Layer = { d: 'M0 0', fill: '#000000' };
-
 const FrameLayer = memo(function FrameLayerContent({
   layers,
   index,
 }: FrameLayerProps): ReactElement {
   const animatedProps = useAnimatedProps(() => {
-    const { d, fill } = layers.get()[index] ?? UNUSED_LAYER;
-    return { d, color: fill };
+    const layer: Layer | undefined = layers.get()[index];
+    // Reanimated skips unchanged props, but never counts props with a colour as unchanged.
+    return layer ? { d: layer.d, color: layer.fill } : { d: 'M0 0' };
   });
   // `color` is a plain colour in the native component's spec; `fill` is a brush that React builds.
   return <AnimatedPath testID="canvas-layer" fill="currentColor" animatedProps={animatedProps} />;

@@ -24,6 +24,7 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
   const { origin } = stage.framing.lens;
   const { startCameraMove, commitCamera } = store.getState();
   const activeMoves = useSharedValue<CameraMove[]>([]);
+  const isPinching = useSharedValue(false);
   const previousFocus = useSharedValue<Point>({ x: 0, y: 0 });
 
   // A move starts when a finger lands, so that the SVG has grown before the camera changes.
@@ -48,7 +49,10 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
     },
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      camera.set(orbitCamera(camera.get(), { x: changeX, y: changeY }));
+      // On iOS, `maxPointers` does not end a pan that a second finger joins.
+      if (!isPinching.get()) {
+        camera.set(orbitCamera(camera.get(), { x: changeX, y: changeY }));
+      }
     },
     onFinalize: () => {
       'worklet';
@@ -63,6 +67,7 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
     },
     onActivate: ({ focalX, focalY }) => {
       'worklet';
+      isPinching.set(true);
       previousFocus.set({ x: focalX, y: focalY });
     },
     onUpdate: ({ scaleChange, focalX, focalY, numberOfPointers }) => {
@@ -77,6 +82,7 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
     },
     onFinalize: () => {
       'worklet';
+      isPinching.set(false);
       endMove('pinch');
     },
   });
