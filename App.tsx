@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Screen } from './src/components/ui/Screen/Screen';
+import { SheetProvider } from './src/components/ui/Sheet/SheetProvider';
 import { ToastHost } from './src/components/ui/ToastHost/ToastHost';
 import { usePersistence } from './src/hooks/usePersistence';
 import { ServicesContext } from './src/hooks/useServices';
@@ -18,9 +18,7 @@ export default function App({ services }: { services: Services }): ReactElement 
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <NavigationContainer theme={navigationTheme}>
-            <BottomSheetModalProvider>
-              {isLoaded ? <RootNavigator /> : <Screen>{null}</Screen>}
-            </BottomSheetModalProvider>
+            <SheetProvider>{isLoaded ? <RootNavigator /> : <Screen>{null}</Screen>}</SheetProvider>
           </NavigationContainer>
           <ToastHost />
         </ServicesContext>

@@ -47,7 +47,11 @@ test('starts at the default speed', async () => {
 test('does not store a change of speed', async () => {
   await renderRoute('Animation', createReference('3'));
 
-  await fireEvent(screen.getByLabelText('Speed'), 'valueChange', 0.5);
+  await fireEvent(
+    screen.getByTestId('speed-slider', { includeHiddenElements: true }),
+    'valueChange',
+    0.5,
+  );
 
   expect(screen.getByText('0.5×')).toBeOnTheScreen();
   expect(useSettingsStore.getState().settings.defaultSpeed).toBe(1);

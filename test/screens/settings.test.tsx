@@ -38,9 +38,21 @@ test('explains an invalid hex code', async () => {
 });
 
 test('rounds the single-precision value of the native slider', async () => {
-  await fireEvent(screen.getByLabelText('Default speed'), 'valueChange', Math.fround(0.3));
+  await fireEvent(
+    screen.getByTestId('speed-slider', { includeHiddenElements: true }),
+    'valueChange',
+    Math.fround(0.3),
+  );
 
   expect(getSettings().defaultSpeed).toBe(0.3);
+});
+
+test('lets a screen reader raise the speed by one step', async () => {
+  await fireEvent(screen.getByRole('slider', { name: 'Default speed' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(getSettings().defaultSpeed).toBe(1.1);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
+  screens: { flex: 1 },
   background: {
     backgroundColor: colors.overlaySurface,
     borderRadius: 0,

@@ -5,11 +5,18 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../constants/theme';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
+import { registerVisibleSheet } from '../../../store/sheetStore';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -25,6 +32,12 @@ interface SheetProps {
   /** Dims the screen less, for a sheet whose controls change what is behind it. */
   revealsScreen?: boolean;
   children: ReactNode;
+}
+
+/** Mounted from when a sheet starts to open until it has closed. */
+function Container({ children }: PropsWithChildren): ReactElement {
+  useEffect(registerVisibleSheet, []);
+  return <DoubleTapGuard>{children}</DoubleTapGuard>;
 }
 
 function Backdrop(props: BottomSheetBackdropProps & { opacity?: number }): ReactElement {
@@ -80,7 +93,7 @@ export function Sheet({
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
-      containerComponent={DoubleTapGuard}
+      containerComponent={Container}
       stackBehavior="push"
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
@@ -93,7 +106,6 @@ export function Sheet({
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           style={[styles.content, { paddingBottom: bottom + spacing.large }]}
         >
