@@ -21,6 +21,7 @@ export const colors = {
   text: '#FFFFFF',
   textSecondary: '#CDBBEB',
   textPlaceholder: '#A993D4',
+  textSelection: 'rgba(255, 210, 74, 0.33)',
   success: '#5BE3A6',
   warning: '#FF9F5A',
   error: '#FF8C9C',

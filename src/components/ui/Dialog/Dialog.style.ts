@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.screenEdge,
   },
+  aboveKeyboard: { justifyContent: 'flex-start', paddingTop: '16%' },
   dialog: {
     width: '100%',
     maxWidth: 380,

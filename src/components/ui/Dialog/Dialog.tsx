@@ -15,6 +15,8 @@ export interface DialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Places the dialog near the top, because Android may not report a modal's keyboard. */
+  isAboveKeyboard?: boolean;
   onConfirm: () => void;
   /** Also called by Android's back button. */
   onCancel: () => void;
@@ -30,6 +32,7 @@ export function Dialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
+  isAboveKeyboard = false,
   onConfirm,
   onCancel,
   onShow,
@@ -50,7 +53,7 @@ export function Dialog({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{ marginTop: top, marginBottom: bottom }}
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[styles.scrollContent, isAboveKeyboard && styles.aboveKeyboard]}
         >
           <View style={styles.dialog}>
             <View style={styles.titleRow}>

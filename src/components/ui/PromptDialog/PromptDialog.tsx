@@ -47,7 +47,12 @@ export function PromptDialog({
 
   // `autoFocus` runs before Android attaches the modal's window, which leaves the keyboard closed.
   return (
-    <Dialog {...dialogProps} onConfirm={submitText} onShow={() => inputRef.current?.focus()}>
+    <Dialog
+      {...dialogProps}
+      isAboveKeyboard
+      onConfirm={submitText}
+      onShow={() => inputRef.current?.focus()}
+    >
       <TextField
         ref={inputRef}
         label={fieldLabel}

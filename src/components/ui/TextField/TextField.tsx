@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '../../../constants/theme';
 import { AppText } from '../AppText/AppText';
 import { StatusMessage } from '../StatusMessage/StatusMessage';
@@ -13,6 +13,15 @@ export interface TextFieldProps extends TextInputProps {
   isNotation?: boolean;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
+
+export const INPUT_COLOR_PROPS: TextInputProps = {
+  keyboardAppearance: 'dark',
+  placeholderTextColor: colors.textPlaceholder,
+  // Android paints this behind the text at its own opacity. iOS fades it, and uses it for the caret.
+  selectionColor: Platform.select({ android: colors.textSelection, default: colors.accent }),
+  cursorColor: colors.accent,
+  selectionHandleColor: colors.accent,
+};
 
 export const NOTATION_INPUT_PROPS: TextInputProps = {
   autoCapitalize: 'none',
@@ -41,9 +50,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.textPlaceholder}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...INPUT_COLOR_PROPS}
         {...(isNotation && NOTATION_INPUT_PROPS)}
         {...inputProps}
         onFocus={event => {

@@ -4,7 +4,10 @@ import { Text, TextInput, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
-import { NOTATION_INPUT_PROPS } from '../../../components/ui/TextField/TextField';
+import {
+  INPUT_COLOR_PROPS,
+  NOTATION_INPUT_PROPS,
+} from '../../../components/ui/TextField/TextField';
 import { colors } from '../../../constants/theme';
 import type { SiteswapError } from '../../../engine/notation/types';
 import { NotationKeys } from '../NotationKeys/NotationKeys';
@@ -84,6 +87,7 @@ export function NotationField({
           <TextInput
             ref={inputRef}
             aria-label={label}
+            {...INPUT_COLOR_PROPS}
             {...NOTATION_INPUT_PROPS}
             {...field.inputProps}
             multiline
@@ -92,10 +96,7 @@ export function NotationField({
             submitBehavior="blurAndSubmit"
             returnKeyType="done"
             keyboardType="numbers-and-punctuation"
-            keyboardAppearance="dark"
             placeholder={placeholder}
-            placeholderTextColor={colors.textPlaceholder}
-            selectionColor={colors.accent}
             style={[textStyle, styles.input]}
             onFocus={() => {
               setIsFocused(true);
