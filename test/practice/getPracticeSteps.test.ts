@@ -23,6 +23,7 @@ test.each([
   ['the one-hand base pattern', '802080', '60'],
   ['the bounce base pattern', '6B4B2', '4BL'],
   ['the count that it is built on', '<3p 5 2 2|3p 3 3 3>', '<3p 3 3 3|3p 3 3 3>'],
+  ['three-count when both hands pass between selfs', '<5p 3 1|5p 3 1>', '<3p 3 3|3p 3 3>'],
   ['the pattern without an orbit', '97522', '97022'],
   ['one round from the base pattern', '97522', '555597522'],
   ['the same pattern two beats lower', '9753', '7531'],
@@ -33,6 +34,28 @@ test.each([
   ['each loop', '55500441', '441'],
 ])('the steps include %s', (_, goal, expectedSiteswap) => {
   expect(getSiteswaps(goal)).toContain(expectedSiteswap);
+});
+
+test.each([
+  ['a lowered pattern whose throws became holds', '8444', '6222'],
+  ['a lowered multiplex of hand-acrosses', '[43]', '[21]'],
+  ['a multiplex drill without a multiplex', '[43]11', '411'],
+  ['three in one hand for a goal with two props in each', '5623', '60'],
+  ['the tossed fountain for a bounced one', '4BF', '4'],
+  ['a side-by-side pattern for a face-to-face goal', '<5p 3 1|5p 3 1>', '<5p 0|0 5p>'],
+])('the steps exclude %s', (_, goal, excludedSiteswap) => {
+  const siteswaps = getSiteswaps(goal);
+  expect(siteswaps.length).toBeGreaterThanOrEqual(2);
+  expect(siteswaps).not.toContain(excludedSiteswap);
+});
+
+test('a five-ball goal has no step that only teaches the hand-across', () => {
+  expect(getSteps('8448641').map(step => step.reason)).not.toContain('Teaches the 1.');
+});
+
+test('a drill is named by the siteswap when the goal name states a prop count', () => {
+  const names = getSteps('97522', { name: 'Five-ball stack' }).map(step => step.trick.name);
+  expect(names).toContain('4 balls of 97522');
 });
 
 test('a pattern with a movement is first learnt with normal hands', () => {
@@ -59,8 +82,13 @@ test('a rotation of a catalog trick gets that trick’s steps', () => {
   expect(getSteps('144')).toEqual(getCatalogSteps('siteswap-441'));
 });
 
-test('the plain siteswap of the box gets the box’s steps', () => {
-  expect(getSteps('(4,2x)*')).toEqual(getCatalogSteps('box'));
+test.each([
+  ['(4,2x)*', 'box'],
+  ['51', 'shower'],
+  ['31', 'two-ball-shower'],
+  ['(2x,4x)', 'synchronous-shower'],
+])('the plain siteswap %s gets the steps of %s', (siteswap, trickId) => {
+  expect(getSteps(siteswap)).toEqual(getCatalogSteps(trickId));
 });
 
 test('a left-hand drill keeps its own steps', () => {

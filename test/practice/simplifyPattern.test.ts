@@ -12,6 +12,7 @@ test.each([
   ['5B31', ['5B01']],
   ['(6,4)', ['(6,0)']],
   ['[43]23', ['[43]20', '420']],
+  ['[44]', ['[44][44][44]4', '[44][44][44]0']],
   ['441', []],
 ])('removing props from %s gives %j', (siteswap, expected) => {
   expect(removeProps(getPattern(siteswap)).map(pattern => pattern.notation)).toEqual(expected);

@@ -1,6 +1,8 @@
 // A greedy set cover: each round takes the easier catalog trick that teaches most of the goal's
 // remaining skills and asks for the fewest that the goal does not need.
+import { formatHeight } from '../notation/formatThrow';
 import type { Profile } from './createProfile';
+import { CASCADE_PROP_COUNT } from './getBaseDrills';
 import {
   getCandidates,
   SAME_MOVEMENT_SKILL,
@@ -47,6 +49,12 @@ function describeSkills(newSkills: SharedSkill[]): string {
     : 'An easier pattern with similar throws.';
 }
 
+/** Returns the throws too low to need a step at the goal's prop count: 1 to 3 with five balls. */
+function getAssumedSkills({ load }: Profile): string[] {
+  const assumedCount = load > CASCADE_PROP_COUNT ? Math.floor(load) - 2 : 0;
+  return Array.from({ length: assumedCount }, (_, index) => formatHeight(index + 1));
+}
+
 interface RelatedTrickRequest {
   /** The steps so far. None of them is returned again. */
   chosenProfiles: readonly Profile[];
@@ -62,12 +70,13 @@ export function findRelatedTricks(
   goal: Profile,
   { chosenProfiles, teachingProfiles, minCount, maxCount }: RelatedTrickRequest,
 ): RelatedTrick[] {
-  const taughtSkills = new Set(
-    teachingProfiles.flatMap(profile => [
+  const taughtSkills = new Set([
+    ...getAssumedSkills(goal),
+    ...teachingProfiles.flatMap(profile => [
       ...profile.skills.keys(),
       ...getMovementSkills(profile.movement),
     ]),
-  );
+  ]);
   const candidates = new Set(
     getCandidates(index, goal).filter(({ profile }) => !chosenProfiles.includes(profile)),
   );

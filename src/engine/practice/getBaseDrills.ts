@@ -8,6 +8,7 @@ import { NORMAL_HANDS, type Drill } from './types';
 export const CASCADE_PROP_COUNT = 3;
 const ONE_COUNT = '<3p|3p>';
 const TWO_COUNT = '<3p 3|3p 3>';
+const THREE_COUNT = '<3p 3 3|3p 3 3>';
 const FOUR_COUNT = '<3p 3 3 3|3p 3 3 3>';
 
 function createDrills(siteswaps: string[], reason: string): Drill[] {
@@ -45,15 +46,15 @@ function getBaseSiteswaps(goal: Profile, suffix: string): string[] {
     .map(propCount => getBaseSiteswap(goal, propCount, suffix));
 }
 
-/** Returns the standard counts that pass with the same hands as `passes`, and no more often. */
+/** Returns the standard counts that pass with the same hands as `passes`, about as often. */
 function getPassingSiteswaps({ pattern }: Profile, passes: Throw[]): string[] {
   const passingJugglers = new Set(passes.map(toss => toss.fromJuggler));
   const passingHands = new Set(passes.map(toss => toss.fromJuggler + toss.fromHand));
   const usesBothHands = passingHands.size > passingJugglers.size;
-  if (pattern.swapsHandsOnRepeat || usesBothHands) {
-    return [ONE_COUNT];
-  }
   const beatsPerPass = (pattern.period * pattern.jugglers) / passes.length;
+  if (pattern.swapsHandsOnRepeat || usesBothHands) {
+    return beatsPerPass > 2 ? [THREE_COUNT, ONE_COUNT] : [ONE_COUNT];
+  }
   return beatsPerPass > 2 ? [FOUR_COUNT] : [TWO_COUNT, FOUR_COUNT];
 }
 

@@ -1,7 +1,7 @@
 import { formatHeight } from '../notation/formatThrow';
 import type { Profile } from './createProfile';
 import { getMovementSkills } from './getMovementSkills';
-import type { SkillKind } from './getSkills';
+import { ONE_HAND, type SkillKind } from './getSkills';
 import type { CatalogProfile, PracticeIndex } from './practiceIndex';
 
 export type SharedSkill = [skill: string, kind: SkillKind | 'movement' | 'lowerThrow'];
@@ -51,8 +51,9 @@ function getLevelGap(profile: Profile, goal: Profile): number {
 }
 
 function isWithinGoal(profile: Profile, goal: Profile): boolean {
-  const { level, pattern, maxHeight } = profile;
+  const { level, pattern, maxHeight, skills } = profile;
   const { balls, jugglers } = goal.pattern;
+  const propsPerHand = Math.ceil(goal.load / 2);
   return (
     level < goal.level &&
     (level > FIRST_DRILLS_LEVEL || goal.level < FIRST_DRILLS_LEVEL + 1) &&
@@ -61,6 +62,7 @@ function isWithinGoal(profile: Profile, goal: Profile): boolean {
     pattern.balls <= balls &&
     pattern.balls >= Math.min(balls - 1, 2) &&
     pattern.balls / pattern.jugglers <= Math.ceil(balls / jugglers) &&
+    (!skills.has(ONE_HAND) || goal.skills.has(ONE_HAND) || pattern.balls <= propsPerHand) &&
     maxHeight <= Math.max(goal.maxHeight, 3) &&
     // A left-hand drill, such as `04`, would only repeat its right-hand one.
     !pattern.notation.startsWith('0')
@@ -121,6 +123,8 @@ function compareMovement(index: PracticeIndex, candidate: Candidate, goal: Profi
     return [];
   }
   const movementSkills = isSameMovement ? [...skills, SAME_MOVEMENT_SKILL] : skills;
+  // Coordinates with no skill only give a trick its usual shape, as in the box and the shower.
+  const penalty = skills.length > 0 ? OTHER_MOVEMENT_PENALTY : 0;
   return [
     {
       profile,
@@ -128,7 +132,7 @@ function compareMovement(index: PracticeIndex, candidate: Candidate, goal: Profi
         ...sharedSkills,
         ...movementSkills.map((skill): SharedSkill => [skill, 'movement']),
       ],
-      score: score + (isSameMovement ? SAME_MOVEMENT_SCORE : -OTHER_MOVEMENT_PENALTY),
+      score: score + (isSameMovement ? SAME_MOVEMENT_SCORE : -penalty),
     },
   ];
 }

@@ -43,6 +43,11 @@ function getBodySkills(body: NonNullable<Coordinates['body']>): string[] {
   });
 }
 
+function getFormationSkills(body: NonNullable<Coordinates['body']>): string[] {
+  const angles = body.map(entries => entries.flat().find(point => point !== null)?.angle);
+  return angles.length > 1 && new Set(angles).size === 1 ? ['standing side by side'] : [];
+}
+
 function listMovementSkills({ handPreset, customHands }: Movement): string[] {
   if (handPreset === 'normal') {
     return [];
@@ -52,7 +57,11 @@ function listMovementSkills({ handPreset, customHands }: Movement): string[] {
   }
   const analysis = parseCoordinates(customHands ?? '');
   const { hands = [], body = [] } = analysis.isValid ? analysis.coordinates : {};
-  return [...hands.flat().flatMap(getHandEntrySkills), ...getBodySkills(body)];
+  return [
+    ...hands.flat().flatMap(getHandEntrySkills),
+    ...getBodySkills(body),
+    ...getFormationSkills(body),
+  ];
 }
 
 /**

@@ -17,6 +17,7 @@ const MAX_DRILL_COUNT = 4;
 const MAX_RELATED_COUNT = 3;
 /** Keeps a drill's name within the 60 characters of a trick name. */
 const MAX_QUOTED_NAME_LENGTH = 40;
+const PROP_COUNT_IN_NAME = /\b(balls?|props?|in one hand)\b/i;
 
 interface ProfiledStep {
   profile: Profile;
@@ -52,6 +53,12 @@ function removeDuplicateSteps(steps: ProfiledStep[]): ProfiledStep[] {
   return steps.filter((_, stepIndex) => keys.indexOf(keys[stepIndex]) === stepIndex);
 }
 
+/** A name that states a prop count would contradict the drill: "3 balls of Five-ball bounce". */
+function getQuotedName({ pattern }: Profile, goalName: string): string {
+  const name = PROP_COUNT_IN_NAME.test(goalName) ? pattern.notation : goalName;
+  return name.length <= MAX_QUOTED_NAME_LENGTH ? name : 'the trick';
+}
+
 function deriveSteps(index: PracticeIndex, goal: Profile, goalName: string): ProfiledStep[] {
   const getEasierSteps = (drills: Drill[]): ProfiledStep[] =>
     drills
@@ -59,8 +66,7 @@ function deriveSteps(index: PracticeIndex, goal: Profile, goalName: string): Pro
       .filter(({ profile }) => profile.level < goal.level);
 
   const baseSteps = getBaseDrills(goal).flatMap(drills => getEasierSteps(drills).slice(0, 1));
-  const quotedName = goalName.length <= MAX_QUOTED_NAME_LENGTH ? goalName : 'the trick';
-  const drillSteps = getEasierSteps(getSimplifiedDrills(goal, quotedName));
+  const drillSteps = getEasierSteps(getSimplifiedDrills(goal, getQuotedName(goal, goalName)));
   const steps = removeDuplicateSteps([...baseSteps, ...drillSteps]).slice(
     0,
     baseSteps.length + MAX_DRILL_COUNT,

@@ -4,7 +4,7 @@ import type { Profile } from './createProfile';
 import { buildIfValid, mapThrows, parseIfValid, rotateToHighestThrow } from './editSchedule';
 import { findLoops } from './findLoops';
 import { CASCADE_PROP_COUNT } from './getBaseDrills';
-import { isFlight } from './getSkills';
+import { getSkills, hasSkillKind, isFlight } from './getSkills';
 import { removeProps } from './removeProps';
 import { NORMAL_HANDS, type Drill } from './types';
 
@@ -24,7 +24,7 @@ function hasSeveralHeights({ beats }: ParsedPattern): boolean {
   return new Set(beats.flat().map(toss => toss.height)).size > 1;
 }
 
-function getFewerPropDrills({ pattern, movement }: Profile, goalName: string): Drill[] {
+function getFewerPropDrills({ pattern, movement, skills }: Profile, goalName: string): Drill[] {
   const isPlain = movement.handPreset === 'normal';
   const maxPeriod = pattern.notation.includes('[')
     ? MAX_REDUCED_MULTIPLEX_PERIOD
@@ -39,6 +39,8 @@ function getFewerPropDrills({ pattern, movement }: Profile, goalName: string): D
       movement,
       name: `${reduced.balls} ${reduced.balls === 1 ? 'ball' : 'balls'} of ${goalName}`,
       reason: `The same ${isPlain ? 'rhythm' : 'movement'} with fewer balls. Leave the gaps empty.`,
+      isCatalogOnly:
+        hasSkillKind(skills, 'multiplex') && !hasSkillKind(getSkills(reduced), 'multiplex'),
     }));
 }
 
@@ -77,6 +79,12 @@ function lowerAllThrows(pattern: ParsedPattern): ParsedPattern[] {
     : [];
 }
 
+/** A throw lowered to a 2 becomes a hold, and a lowered multiplex barely leaves the hand. */
+function hasLostShape({ beats, notation }: ParsedPattern): boolean {
+  const maxLostHeight = notation.includes('[') ? 2 : 0;
+  return beats.flat().some(toss => toss.isHeld || toss.height <= maxLostHeight);
+}
+
 /** Lowering one throw by the period keeps its landing beat and removes a prop: `71` gives `51`. */
 function lowerHighestThrow({ pattern, maxHeight }: Profile): ParsedPattern[] {
   const highestThrow = pattern.beats.flat().find(toss => toss.height === maxHeight);
@@ -94,7 +102,11 @@ function getLoweredDrills(goal: Profile, goalName: string): Drill[] {
   const reason = 'A similar shape, lower and with fewer balls.';
   const drill = { movement, name: `${goalName}, lower`, reason };
   return [
-    ...lowerAllThrows(pattern).map(lowered => ({ ...drill, pattern: lowered })),
+    ...lowerAllThrows(pattern).map(lowered => ({
+      ...drill,
+      pattern: lowered,
+      isCatalogOnly: hasLostShape(lowered),
+    })),
     ...lowerHighestThrow(goal)
       .filter(hasSeveralHeights)
       .map(lowered => ({ ...drill, pattern: lowered, isCatalogOnly: true })),
@@ -136,7 +148,8 @@ export function getSimplifiedDrills(goal: Profile, goalName: string): Drill[] {
   }
   const hasBounce = pattern.beats.some(beat => beat.some(toss => toss.bounces > 0));
   return [
-    ...(hasBounce ? getTossedDrills(goal, goalName) : []),
+    // A cascade or fountain has no rhythm to learn, and is no easier tossed than bounced.
+    ...(hasBounce && hasSeveralHeights(pattern) ? getTossedDrills(goal, goalName) : []),
     ...(pattern.jugglers > 1 ? getSoloPartDrills : getLoopDrills)(goal, goalName),
     ...getSingleRoundDrills(goal, goalName),
     ...getFewerPropDrills(goal, goalName),

@@ -94,6 +94,10 @@ function isOneHanded({ beats, jugglers, swapsHandsOnRepeat }: ParsedPattern): bo
   );
 }
 
+export function hasSkillKind(skills: Skills, kind: SkillKind): boolean {
+  return [...skills.values()].includes(kind);
+}
+
 export function getSkills(pattern: ParsedPattern): Skills {
   const skills: Skills = new Map();
   for (let jugglerIndex = 0; jugglerIndex < pattern.jugglers; jugglerIndex++) {

@@ -114,7 +114,7 @@ function findEqualTrick(
 }
 
 /**
- * The catalog has the box and the half showers only with coordinates that give them their usual
+ * The catalog has the box and the showers only with coordinates that give them their usual
  * shape. Such a trick stands for its plain siteswap too.
  */
 function findUsualForm(

@@ -82,9 +82,10 @@ function getImportance({ throws }: Orbit): number {
  * until each prop has its own: `5` gives `55550` and `55500`.
  */
 export function removeProps(pattern: ParsedPattern): ParsedPattern[] {
+  const maxHeight = Math.max(...pattern.beats[0].map(toss => toss.height));
   const isRepeated =
-    pattern.period === 1 && pattern.swapsHandsOnRepeat && pattern.balls <= MAX_GAP_PATTERN_PERIOD;
-  const schedule = isRepeated ? sliceSchedule(pattern, 0, pattern.balls) : pattern;
+    pattern.period === 1 && pattern.swapsHandsOnRepeat && maxHeight <= MAX_GAP_PATTERN_PERIOD;
+  const schedule = isRepeated ? sliceSchedule(pattern, 0, maxHeight) : pattern;
   // Among equally important orbits the last goes first, so that the result starts with a throw.
   const orbits = traceOrbits(schedule)
     .reverse()
