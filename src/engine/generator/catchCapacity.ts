@@ -58,19 +58,23 @@ function countSlots({ settings, grid }: SearchState): number {
   return settings.multiplex ? 2 * grid.rowCount : grid.rowCount;
 }
 
-/** Returns the placements of `turns` on `row`, and extends `times` by their landings. */
+/** Returns the placements of `turns` on `row`, and extends the landing times by theirs. */
 function placeTurns(
   state: SearchState,
   turns: Turn[],
   row: number,
-  times: LandingTimes,
+  { earliest, latest }: LandingTimes,
 ): Placement[] {
   const { rowCount } = state.grid;
   function recordLanding(turn: Turn, propIndex: number): number {
     const time = row + (turn.heights[propIndex] ?? 0);
     const slot = (time % rowCount) + (isSecondProp(turn, propIndex) ? rowCount : 0);
-    times.earliest[slot] = Math.min(times.earliest[slot], time);
-    times.latest[slot] = Math.max(times.latest[slot], time);
+    if (time < earliest[slot]) {
+      earliest[slot] = time;
+    }
+    if (time > latest[slot]) {
+      latest[slot] = time;
+    }
     return slot;
   }
   return turns.map(turn => {

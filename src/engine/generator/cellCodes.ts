@@ -60,8 +60,13 @@ function isRepeating(codes: number[], cellShift: number, handSwap: number): bool
   return true;
 }
 
-/** Returns a function that writes the cell codes of a whole grid in their shortest form. */
-export function createPatternFormatter(grid: Grid): (codes: number[]) => string {
+/**
+ * Returns a function that writes the cell codes of a whole grid in their shortest form. There can
+ * be a shorter one only when `isSymmetric`: some rotation or relabelling leaves the codes unchanged.
+ */
+export function createPatternFormatter(
+  grid: Grid,
+): (codes: number[], isSymmetric: boolean) => string {
   const { rowCount, laneCount, jugglerCount, lanesPerJuggler } = grid;
   const isSync = lanesPerJuggler === 2;
   const isPassing = jugglerCount > 1;
@@ -103,8 +108,8 @@ export function createPatternFormatter(grid: Grid): (codes: number[]) => string 
     count => rowCount % count === 0,
   );
 
-  return codes => {
-    for (let index = 0; index < divisors.length; index++) {
+  return (codes, isSymmetric) => {
+    for (let index = 0; isSymmetric && index < divisors.length; index++) {
       const cellShift = divisors[index] * laneCount;
       if (isRepeating(codes, cellShift, 0)) {
         return formatRows(codes, divisors[index]);

@@ -38,7 +38,8 @@ export function createPatternWriter(
   state: SearchState,
 ): (cellTurns: Turn[], groundMask: number) => string {
   const { grid, targetLanes, budget } = state;
-  const { rowCount, laneCount, cellCount } = grid;
+  const { laneCount, cellCount } = grid;
+  const { allRows } = state.groundMasks;
   const formatPattern = createPatternFormatter(grid);
   const rowForms = listRowForms(state);
   const codes = new Array<number>(cellCount).fill(0);
@@ -47,8 +48,8 @@ export function createPatternWriter(
 
   function selectStartForms(groundMask: number): number {
     let formCount = 0;
-    for (let row = 0; row < rowCount; row++) {
-      if (groundMask === 0 || groundMask & (1 << row)) {
+    for (let row = 0, rows = groundMask || allRows; rows > 0; row++, rows >>= 1) {
+      if (rows & 1) {
         const startForms = rowForms[row];
         for (let index = 0; index < startForms.length; index++) {
           forms[formCount++] = startForms[index];
@@ -90,6 +91,6 @@ export function createPatternWriter(
       codes[cell] = greatestCode;
     }
     budget.remaining -= Math.ceil(comparisonCount / COMPARISONS_PER_WORK_UNIT);
-    return formatPattern(codes);
+    return formatPattern(codes, formCount > 1);
   };
 }

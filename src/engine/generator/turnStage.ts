@@ -13,7 +13,7 @@ import type { Turn } from './turns';
 /** A dead end with fewer nodes than this is cheaper to repeat than to remember. */
 const MIN_DEAD_END_NODE_COUNT = 3;
 /** Bounds the heap. */
-const MAX_DEAD_END_COUNT = 100000;
+const MAX_DEAD_END_COUNT = 75000;
 const DEAD_END_KEY_COST = 2;
 const TURNS_PER_WORK_UNIT = 16;
 const NO_TIE = 0;
