@@ -6,7 +6,7 @@ import { getTrickKey } from '../../src/engine/practice/getTrickKey';
 import { getDescriptionError, getTrickNameError } from '../../src/store/textRules';
 import type { CatalogTrick } from '../../src/types/catalog';
 import { HAND_PRESETS } from '../../src/types/trick';
-import { getPattern } from '../notation/notationHelpers';
+import { getPattern } from '../support/notationHelpers';
 
 const { tricks } = loadCatalog();
 

@@ -5,7 +5,7 @@ import type { Timeline } from '../../src/engine/motion/timelineTypes';
 import { addScaledVector, scaleVector, subtractVectors } from '../../src/engine/motion/vector';
 import type { Hand, ParsedPattern } from '../../src/engine/notation/types';
 import type { HandPreset, TrickPattern } from '../../src/types/trick';
-import { getPattern } from '../notation/notationHelpers';
+import { getPattern } from './notationHelpers';
 
 export type PositionSampler = (timeSeconds: number) => Vector3;
 

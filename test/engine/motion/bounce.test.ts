@@ -7,7 +7,12 @@ import type { BounceKind } from '../../../src/engine/notation/types';
 import type { TrickPattern } from '../../../src/types/trick';
 import { buildPresetTimeline, buildTrick } from '../../support/motionHelpers';
 import { SITESWAPS_BY_FAMILY } from './namedTricks';
-import { coordinatesArbitrary, createSiteswapArbitrary, FAMILIES, SEED } from './randomTricks';
+import {
+  coordinatesArbitrary,
+  createSiteswapArbitrary,
+  FAMILIES,
+  SEED,
+} from '../../support/randomTricks';
 
 const CONTACT_HEIGHT = 0.035;
 const SIMULATION_STEP_SECONDS = 0.01;

@@ -1,7 +1,7 @@
 import { buildTimeline } from '../../../src/engine/motion/buildTimeline';
 import { samplePose } from '../../../src/engine/motion/samplePose';
 import { getDistance } from '../../../src/engine/motion/vector';
-import { getPattern } from '../../notation/notationHelpers';
+import { getPattern } from '../../support/notationHelpers';
 import {
   buildCustomTimeline,
   buildPresetTimeline,

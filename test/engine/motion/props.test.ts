@@ -6,7 +6,7 @@ import {
 } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
 import { getDistance } from '../../../src/engine/motion/vector';
-import { getPattern } from '../../notation/notationHelpers';
+import { getPattern } from '../../support/notationHelpers';
 import {
   buildCustomTimeline,
   buildPresetTimeline,

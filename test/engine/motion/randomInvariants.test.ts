@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { findMotionViolations } from '../../support/motionInvariants';
-import { coordinatesArbitrary, createSiteswapArbitrary, FAMILIES, SEED } from './randomTricks';
+import {
+  coordinatesArbitrary,
+  createSiteswapArbitrary,
+  FAMILIES,
+  SEED,
+} from '../../support/randomTricks';
 
 describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
   const siteswapArbitrary = createSiteswapArbitrary(family);

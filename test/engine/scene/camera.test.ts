@@ -7,7 +7,7 @@ import {
 import { getHomeCamera } from '../../../src/engine/scene/homeCamera';
 import { createProjection, projectPoint } from '../../../src/engine/scene/projection';
 import { buildCustomTimeline, buildPresetTimeline } from '../../support/motionHelpers';
-import { VIEWPORT } from './sceneHelpers';
+import { VIEWPORT } from '../../support/sceneHelpers';
 
 const FRONT: Camera = { yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0 };
 const LENS = { target: { x: 0, y: 0, z: 1 }, distance: 5, origin: { x: 195, y: 400 }, scale: 200 };

@@ -10,8 +10,14 @@ import {
   SEED,
   coordinatesArbitrary,
   createSiteswapArbitrary,
-} from '../motion/randomTricks';
-import { INSETS, VIEWPORT, flattenPath, measurePaths, setUpScene } from './sceneHelpers';
+} from '../../support/randomTricks';
+import {
+  INSETS,
+  VIEWPORT,
+  flattenPath,
+  measurePaths,
+  setUpScene,
+} from '../../support/sceneHelpers';
 
 const timelineArbitrary = fc
   .record({

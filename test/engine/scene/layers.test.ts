@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { mergeParts, type Part } from '../../../src/engine/scene/layers';
-import { SEED } from '../motion/randomTricks';
+import { SEED } from '../../support/randomTricks';
 
 const SKIN = ['skin shade', 'skin lit'];
 const SHIRT = ['shirt shade', 'shirt lit'];

@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS } from '../../../src/constants/storedDefaults';
 import { getFloorStops } from '../../../src/engine/scene/floor';
 import { formatColor, parseColor } from '../../../src/engine/scene/hslColor';
 import { createPalette } from '../../../src/engine/scene/palette';
-import { SEED } from '../motion/randomTricks';
+import { SEED } from '../../support/randomTricks';
 
 const colorArbitrary = fc.oneof(
   fc.constantFrom('#000000', '#FFFFFF', '#FF0000', '#808080'),

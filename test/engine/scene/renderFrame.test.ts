@@ -10,7 +10,13 @@ import {
   buildPresetTimeline,
   listLoopTimes,
 } from '../../support/motionHelpers';
-import { PALETTE, flattenPath, getColorAt, measurePaths, setUpScene } from './sceneHelpers';
+import {
+  PALETTE,
+  flattenPath,
+  getColorAt,
+  measurePaths,
+  setUpScene,
+} from '../../support/sceneHelpers';
 
 const CASCADE = buildPresetTimeline('3');
 const BALL_COLORS: unknown[] = PALETTE.prop.ball.slice(0, 2);

@@ -1,0 +1,39 @@
+import { suggestSiteswaps } from '../../../src/engine/notation/suggestSiteswaps';
+
+test('offers the nearest single changes for 532', () => {
+  expect(suggestSiteswaps('532')).toEqual(['531', '522', '534']);
+});
+
+test.each([
+  ['543', '534'],
+  ['5B2', '5b2'],
+  ['3bf', '3BF'],
+  ['5³1', '(5^3)1'],
+  ['(531)^3', '(531^3)'],
+  ['10,8,6', 'a86'],
+  ['10 8 6', 'a86'],
+  ['<3p33|3p33>', '<3p 3 3|3p 3 3>'],
+  ['<3p3|3p3>', '<3p 3|3p 3>'],
+  ['<3p23|3p33|3p13>', '<3p2 3|3p3 3|3p1 3>'],
+  ['<3p,3|3p,3>', '<3p 3|3p 3>'],
+  ['<3p 3|3p>', '<3p 3|3p 3>'],
+  ['<3p|3>', '<3p|3p>'],
+  ['3p|3p', '<3p|3p>'],
+  ['(4,2x)', '(4,2x)*'],
+  ['(4x,4)', '(4x,4x)'],
+  ['51*', '51x*'],
+  ['(4,4', '(4,4)'],
+  ['[6,6]', '[66]'],
+  ['5 B', '5B'],
+  ['“531”', '531'],
+])('for %s offers %s first', (text, expectedSuggestion) => {
+  expect(suggestSiteswaps(text)[0]).toBe(expectedSuggestion);
+});
+
+test('repairs the last throw of a 1,000-beat pattern', () => {
+  expect(suggestSiteswaps(`${'3'.repeat(999)}4`)[0]).toBe('3'.repeat(1000));
+});
+
+test.each(['531', '', '[]', '(((3^999)^999)^999)'])('offers nothing for %j', text => {
+  expect(suggestSiteswaps(text)).toEqual([]);
+});

@@ -1,0 +1,37 @@
+import { rotateToHighestThrow } from '../../../src/engine/practice/editSchedule';
+import { findLoops } from '../../../src/engine/practice/findLoops';
+import { removeProps } from '../../../src/engine/practice/removeProps';
+import { getPattern } from '../../support/notationHelpers';
+
+test.each([
+  ['531', ['501']],
+  ['97531', ['97031', '90501']],
+  ['3', ['330']],
+  ['4', ['4440', '4400']],
+  ['5', ['55550', '55500']],
+  ['5B31', ['5B01']],
+  ['(6,4)', ['(6,0)']],
+  ['[43]23', ['[43]20', '420']],
+  ['[44]', ['[44][44][44]4', '[44][44][44]0']],
+  ['441', []],
+])('removing props from %s gives %j', (siteswap, expected) => {
+  expect(removeProps(getPattern(siteswap)).map(pattern => pattern.notation)).toEqual(expected);
+});
+
+test.each([
+  ['531441', ['531', '441']],
+  ['3333531', ['3', '531']],
+  ['(4,4)(4x,4x)', ['(4,4)', '(4x,4x)']],
+  ['55500', []],
+  ['531', []],
+])('the loops of %s are %j', (siteswap, expected) => {
+  expect(findLoops(getPattern(siteswap)).map(pattern => pattern.notation)).toEqual(expected);
+});
+
+test.each([
+  ['030', '300'],
+  ['04', '40'],
+  ['(0,0)(6,6)(0,0)', '(6,6)(0,0)(0,0)'],
+])('%s from its highest throw is %s', (siteswap, expected) => {
+  expect(rotateToHighestThrow(getPattern(siteswap)).notation).toBe(expected);
+});

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { getRowHeight } from '../../src/screens/List/List.style';
+import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
+import { getTrickNames } from '../support/storeHelpers';
+import { openMyLists, pressButton, renderAppWithData } from '../support/uiHelpers';
+
+const WIDE_NAME = "Ann's wide one";
+
+async function openWarmups(data = SAMPLE_DATA) {
+  const services = await renderAppWithData(data);
+  await openMyLists();
+  await pressButton(/^Warmups, /);
+  return services;
+}
+
+describe('My Lists', () => {
+  test('refuses a duplicate name and keeps the typed text', async () => {
+    await renderAppWithData(SAMPLE_DATA);
+    await openMyLists();
+    await pressButton('New list');
+    await fireEvent.changeText(screen.getByLabelText('List name'), ' übungen 🤹');
+    await pressButton('Create');
+    expect(screen.getByText('A list with this name exists.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('List name')).toHaveDisplayValue(' übungen 🤹');
+  });
+
+  test('says how many tricks a deletion takes, and Cancel keeps them', async () => {
+    const { storageRepo } = await renderAppWithData(SAMPLE_DATA);
+    await openMyLists();
+    await pressButton('Options for Warmups');
+    await pressButton('Delete list');
+    expect(screen.getByText(/“Warmups” and its 2 tricks will be deleted/)).toBeOnTheScreen();
+    await pressButton('Cancel');
+    expect(storageRepo.data).toEqual(SAMPLE_DATA);
+  });
+});
+
+describe('a list', () => {
+  test('shows its new name after a rename', async () => {
+    await openWarmups();
+    await pressButton('List options');
+    await pressButton('Rename list');
+    await fireEvent.changeText(screen.getByLabelText('List name'), 'Drills');
+    await pressButton('Rename');
+    expect(screen.getByRole('heading', { name: 'Drills' })).toBeOnTheScreen();
+  });
+
+  test('moves a trick to another list', async () => {
+    await openWarmups();
+    await pressButton('Options for Tower');
+    await pressButton('Move to another list');
+    await pressButton('Übungen 🤹, 0 tricks');
+    expect(getTrickNames('list-show')).toEqual(['Tower']);
+    expect(screen.queryByRole('button', { name: /^Tower, / })).not.toBeOnTheScreen();
+  });
+
+  test('deletes a trick after confirmation', async () => {
+    const { storageRepo } = await openWarmups();
+    await pressButton('Options for Tower');
+    await pressButton('Delete trick');
+    expect(storageRepo.data.tricksById.has('trick-tower')).toBe(true);
+    await pressButton('Delete');
+    expect(storageRepo.data.tricksById.has('trick-tower')).toBe(false);
+  });
+
+  test("the first trick's menu can only move it down", async () => {
+    await openWarmups();
+    await pressButton('Options for Tower');
+    expect(screen.queryByRole('button', { name: 'Move up' })).not.toBeOnTheScreen();
+    await pressButton('Move down');
+    expect(getTrickNames('list-warmups')).toEqual([WIDE_NAME, 'Tower']);
+  });
+
+  test("a screen reader's Move up action reorders a trick", async () => {
+    await openWarmups();
+    await fireEvent(screen.getByRole('button', { name: /^Ann's/ }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveUp' },
+    });
+    expect(getTrickNames('list-warmups')).toEqual([WIDE_NAME, 'Tower']);
+  });
+
+  test('renders only some of 1,000 tricks', async () => {
+    const tricks = Array.from({ length: 1000 }, (_, sortIndex) => ({
+      ...TOWER_TRICK,
+      id: `trick-${sortIndex}`,
+      sortIndex,
+    }));
+    const tricksById = new Map(tricks.map(trick => [trick.id, trick]));
+    await openWarmups({ ...SAMPLE_DATA, tricksById });
+    expect(screen.getAllByRole('button', { name: /^Tower, / }).length).toBeLessThan(50);
+  });
+});
+
+describe('dragging', () => {
+  test.each([
+    ['past the end moves a trick last', 0.5, 9, 'end', [WIDE_NAME, 'Tower']],
+    ['past the start moves a trick first', 1.5, -9, 'end', [WIDE_NAME, 'Tower']],
+    ['by less than half a row changes nothing', 0.5, 0.9, 'end', ['Tower', WIDE_NAME]],
+    ['from below the last row changes nothing', 2.5, 0, 'end', ['Tower', WIDE_NAME]],
+    ['that the system cancels changes nothing', 0.5, 1.5, 'cancel', ['Tower', WIDE_NAME]],
+  ] as const)('%s', async (_name, startRow, endRow, ending, expectedNames) => {
+    await openWarmups();
+    const rowHeight = getRowHeight(Dimensions.get('window').fontScale);
+    await fireEvent(screen.getByRole('button', { name: /^Tower, / }), 'layout', {
+      nativeEvent: { layout: { width: 390, height: 700 } },
+    });
+    const gesture = createGestureController('row-drag');
+    await act(async () => gesture.begin({ y: startRow * rowHeight }));
+    await act(async () => gesture.activate());
+    await act(async () => gesture.update({ y: endRow * rowHeight }));
+    await act(async () => gesture[ending]());
+    expect(getTrickNames('list-warmups')).toEqual(expectedNames);
+  });
+});

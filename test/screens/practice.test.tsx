@@ -1,0 +1,81 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { deleteTrick } from '../../src/store/trickActions';
+import { putTricks } from '../../src/store/trickStore';
+import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
+import { pressButton, renderAppWithData } from '../support/uiHelpers';
+import { renderApp } from '../support/renderApp';
+
+function getStep(stepNumber: number) {
+  return screen.getByRole('checkbox', { name: new RegExp(`^Step ${stepNumber}:`) });
+}
+
+async function openCascadeSteps() {
+  const services = await renderApp();
+  await pressButton(/^Start here/);
+  return services;
+}
+
+async function tickAllSteps(): Promise<void> {
+  for (const checkbox of screen.getAllByRole('checkbox')) {
+    await fireEvent.press(checkbox);
+  }
+}
+
+test('a tick updates the count and plays a haptic', async () => {
+  const { haptics } = await openCascadeSteps();
+  await fireEvent.press(getStep(1));
+  expect(screen.getByText('1/6')).toBeOnTheScreen();
+  expect(haptics.playEvent.mock.calls).toEqual([['tick']]);
+});
+
+test('a second press removes the tick', async () => {
+  await openCascadeSteps();
+  await fireEvent.press(getStep(1));
+  await fireEvent.press(getStep(1));
+  expect(getStep(1)).not.toBeChecked();
+});
+
+test('"Mark as done" ticks the first step that is not done', async () => {
+  await openCascadeSteps();
+  await fireEvent.press(getStep(1));
+  await fireEvent.press(getStep(3));
+  await pressButton('Mark as done');
+  expect(getStep(2)).toBeChecked();
+  expect(getStep(4)).not.toBeChecked();
+});
+
+test('a finished goal offers goals that build on it', async () => {
+  await openCascadeSteps();
+  await tickAllSteps();
+  expect(screen.getByText('All steps done')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Over the top,/ })).toBeOnTheScreen();
+});
+
+test('ticks are stored per goal', async () => {
+  await openCascadeSteps();
+  await tickAllSteps();
+  await pressButton(/^Two-throw exchange,/);
+  await pressButton('Practice steps');
+  expect(getStep(1)).not.toBeChecked();
+});
+
+test('the first drill has nothing to learn first', async () => {
+  await openCascadeSteps();
+  await pressButton(/^One ball.*, 1 prop$/);
+  await pressButton('Practice steps');
+  expect(screen.getByText('Nothing to learn first')).toBeOnTheScreen();
+});
+
+test('a goal that is deleted while its steps are open says so', async () => {
+  await renderAppWithData(SAMPLE_DATA);
+  await pressButton(/^Keep practising: Tower/);
+  await act(() => deleteTrick(TOWER_TRICK.id));
+  expect(screen.getByText('This trick was deleted')).toBeOnTheScreen();
+});
+
+test('a stored goal with an invalid siteswap says so', async () => {
+  await renderAppWithData(SAMPLE_DATA);
+  await pressButton(/^Keep practising: Tower/);
+  await act(() => putTricks([{ ...TOWER_TRICK, siteswap: '532' }]));
+  expect(screen.getByText('This pattern can’t be juggled')).toBeOnTheScreen();
+});
