@@ -1,11 +1,10 @@
-import { readFileSync, readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
+import { getCatalogTrick } from '../../src/data/catalogQueries';
 import type { Size } from '../../src/engine/scene/camera';
 import type { Crop } from '../../src/engine/scene/framing';
 import type { SceneColors } from '../../src/engine/scene/palette';
 import type { ViewAids } from '../../src/engine/scene/renderFrame';
-import type { CatalogEntry } from '../../src/types/catalog';
 import { HAND_PRESETS, type TrickContent } from '../../src/types/trick';
 
 export const USAGE = `Usage: npm run strip -- [options] <siteswap or catalog id>...
@@ -48,7 +47,6 @@ export interface StripOptions {
   outputPath: string;
 }
 
-const CATALOG_DIRECTORY = 'src/data/catalog';
 const NAMED_ANGLES: Record<string, string> = {
   front: '0:8',
   side: '90:8',
@@ -80,13 +78,6 @@ function parseColors(text: string): SceneColors {
   return { bgColor, propColor, jugglerColor, floorColor };
 }
 
-function readCatalogEntries(): CatalogEntry[] {
-  return readdirSync(CATALOG_DIRECTORY)
-    .filter(fileName => fileName.endsWith('.json'))
-    .flatMap(fileName => JSON.parse(readFileSync(`${CATALOG_DIRECTORY}/${fileName}`, 'utf8')))
-    .filter(entry => 'siteswap' in entry);
-}
-
 export function parseOptions(args: string[]): StripOptions {
   const { values, positionals } = parseArgs({
     args,
@@ -113,12 +104,12 @@ export function parseOptions(args: string[]): StripOptions {
   if (handPreset === undefined) {
     throw new Error(`Unknown preset "${values.preset}".`);
   }
-  const entries = readCatalogEntries();
+
   const [width, height] = parseNumbers(values.size, 'x', 2);
   return {
     tricks: positionals.map(
       text =>
-        entries.find(entry => entry.id === text) ?? {
+        getCatalogTrick(text) ?? {
           name: handPreset,
           siteswap: text,
           handPreset,

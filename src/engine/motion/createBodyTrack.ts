@@ -2,12 +2,12 @@ import type { BodyEntry, BodyPoint } from '../notation/coordinateTypes';
 import { createPeriodicSpline } from './createSpline';
 import { HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from './dimensions';
 import type { Vector3 } from './poseTypes';
+import { convertToRadians } from './scalar';
 import type { BodyTrack } from './timelineTypes';
 import { getDistance, ZERO_VECTOR } from './vector';
 
 const PAIR_CIRCLE_RADIUS = 1;
 const RADIUS_PER_EXTRA_JUGGLER = 0.16;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function placeOnCircle(jugglerIndex: number, jugglerCount: number): BodyTrack {
   if (jugglerCount === 1) {
@@ -35,7 +35,7 @@ function unwrapDegrees(degrees: number, referenceDegrees: number): number {
 }
 
 function toRotationVector(degrees: number): Vector3 {
-  return { x: 0, y: 0, z: degrees * RADIANS_PER_DEGREE };
+  return { x: 0, y: 0, z: convertToRadians(degrees) };
 }
 
 /** `entries` is the juggler's `body` sequence. Without any point, the juggler joins the circle. */
@@ -66,7 +66,7 @@ export function createBodyTrack(
     keyframe => keyframe.degrees === degrees && getDistance(keyframe.position, position) === 0,
   );
   if (isStationary) {
-    return { isMoving: false, placement: { position, angle: degrees * RADIANS_PER_DEGREE } };
+    return { isMoving: false, placement: { position, angle: convertToRadians(degrees) } };
   }
 
   const closingDegrees = unwrapDegrees(degrees, keyframes[keyframes.length - 1].degrees);

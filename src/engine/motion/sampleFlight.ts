@@ -1,5 +1,6 @@
 import { GRAVITY } from './dimensions';
 import type { Vector3 } from './poseTypes';
+import { clampNumber } from './scalar';
 import { findSpan } from './spline';
 import type { Flight, FlightArc } from './timelineTypes';
 
@@ -25,4 +26,9 @@ export function sampleFlightPosition(flight: Flight, elapsed: number): Vector3 {
 export function getCatchVelocity({ arcs }: Flight): Vector3 {
   const { startVelocity, duration } = arcs[arcs.length - 1];
   return { x: startVelocity.x, y: startVelocity.y, z: startVelocity.z - GRAVITY * duration };
+}
+
+/** Returns the seconds from the start of `arc` to its highest point, which may be one of its ends. */
+export function getApexTime({ startVelocity, duration }: FlightArc): number {
+  return clampNumber(startVelocity.z / GRAVITY, 0, duration);
 }

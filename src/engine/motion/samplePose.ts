@@ -6,7 +6,7 @@ import { sampleBodyTrack } from './sampleBody';
 import { sampleFlightPosition } from './sampleFlight';
 import { solveArm } from './solveArm';
 import { findSpan, sampleSegment, sampleSpline, wrapTime } from './spline';
-import type { Timeline } from './timelineTypes';
+import type { PropPhase, Timeline } from './timelineTypes';
 import { addVectors } from './vector';
 
 const TORSO_LENGTH = SHOULDER_HEIGHT - HIP_HEIGHT;
@@ -37,16 +37,26 @@ export function sampleHandPosition(
   );
 }
 
+/** Returns the phase that a prop is in at `timeSeconds`, and that time wrapped into its orbit. */
+export function findPropPhase(
+  timeline: Timeline,
+  propIndex: number,
+  timeSeconds: number,
+): { phase: PropPhase; orbitTime: number } {
+  'worklet';
+  const { orbitIndex, timeOffset } = timeline.props[propIndex];
+  const { period, phases } = timeline.orbits[orbitIndex];
+  const orbitTime = wrapTime(timeSeconds + timeOffset, phases[0].startTime, period);
+  return { phase: findSpan(phases, orbitTime), orbitTime };
+}
+
 export function samplePropPosition(
   timeline: Timeline,
   propIndex: number,
   timeSeconds: number,
 ): Vector3 {
   'worklet';
-  const { orbitIndex, timeOffset } = timeline.props[propIndex];
-  const { period, phases } = timeline.orbits[orbitIndex];
-  const orbitTime = wrapTime(timeSeconds + timeOffset, phases[0].startTime, period);
-  const phase = findSpan(phases, orbitTime);
+  const { phase, orbitTime } = findPropPhase(timeline, propIndex, timeSeconds);
   if (phase.kind === 'flight') {
     return sampleFlightPosition(timeline.flights[phase.flightIndex], orbitTime - phase.startTime);
   }

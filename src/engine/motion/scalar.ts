@@ -15,3 +15,13 @@ export function saturateNumber(value: number, limit: number): number {
   'worklet';
   return limit * Math.tanh(value / limit);
 }
+
+export function interpolateNumber(start: number, end: number, fraction: number): number {
+  'worklet';
+  return start + (end - start) * fraction;
+}
+
+export function convertToRadians(degrees: number): number {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+}

@@ -1,5 +1,6 @@
+import { getGreatestCommonDivisor } from '../getGreatestCommonDivisor';
 import type { Coordinates } from '../notation/coordinateTypes';
-import { OPPOSITE_HAND } from '../notation/hands';
+import { getBeatThrows, getHandPeriod } from '../notation/hands';
 import type { Hand, ParsedPattern, Throw } from '../notation/types';
 
 export const HANDS: Hand[] = ['R', 'L'];
@@ -50,28 +51,6 @@ export interface Schedule {
   tosses: Toss[];
   /** One element for each juggler. */
   jugglers: Record<Hand, HandSchedule>[];
-}
-
-/** Returns the beats after which `pattern` repeats with the same hands. */
-export function getHandPeriod(pattern: ParsedPattern): number {
-  return pattern.swapsHandsOnRepeat ? 2 * pattern.period : pattern.period;
-}
-
-/** Returns the throws on `beat`, which may lie past the written period. */
-export function getBeatThrows(pattern: ParsedPattern, beat: number): Throw[] {
-  const throws = pattern.beats[beat % pattern.period];
-  if (beat % getHandPeriod(pattern) < pattern.period) {
-    return throws;
-  }
-  return throws.map(written => ({
-    ...written,
-    fromHand: OPPOSITE_HAND[written.fromHand],
-    toHand: OPPOSITE_HAND[written.toHand],
-  }));
-}
-
-function getGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
 }
 
 /** Returns the least common multiple of the lengths of the pattern and of the sequences in use. */

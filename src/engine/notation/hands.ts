@@ -13,6 +13,21 @@ export function getTargetHand(fromHand: Hand, height: number, cross: boolean): H
   return (height % 2 === 1) === cross ? fromHand : OPPOSITE_HAND[fromHand];
 }
 
+export function mirrorThrow(toss: Throw): Throw {
+  return { ...toss, fromHand: OPPOSITE_HAND[toss.fromHand], toHand: OPPOSITE_HAND[toss.toHand] };
+}
+
+/** Returns the beats after which `schedule` repeats with the same hands. */
+export function getHandPeriod({ period, swapsHandsOnRepeat }: ThrowSchedule): number {
+  return swapsHandsOnRepeat ? 2 * period : period;
+}
+
+/** Returns the throws on `beatIndex`, which may lie past the written period. */
+export function getBeatThrows(schedule: ThrowSchedule, beatIndex: number): Throw[] {
+  const throws = schedule.beats[beatIndex % schedule.period];
+  return beatIndex % getHandPeriod(schedule) < schedule.period ? throws : throws.map(mirrorThrow);
+}
+
 /**
  * Returns the index of a hand on a beat, from 0 to `period * jugglers * 2`. A `beatIndex` past the
  * period wraps, and the hands exchange on each wrap when the pattern swaps them.

@@ -3,9 +3,10 @@
 // group    = "(" sequence ("^" integer)? ")"
 // passing  = "<" sequence ("|" sequence)* ">"
 
-import { consumeCharacter, consumeInteger, skipSpace, type Cursor } from './cursor';
+import { consumeCharacter, skipSpace, type Cursor } from './cursor';
 import { formatLimit, MAX_BEAT_COUNT, MAX_JUGGLER_COUNT, MAX_NESTING_DEPTH } from './limits';
 import { ParseError, throwLimitError, throwSyntaxError } from './ParseError';
+import { parseRepeatCount } from './parseRepeatCount';
 import { parseThrows, skipSeparators } from './parseThrows';
 import type {
   PairNode,
@@ -96,26 +97,13 @@ function parsePair(parser: Parser): PairNode {
   return { kind: 'pair', beatCount, heightSum, leftThrows, rightThrows };
 }
 
-function parseRepeatCount(parser: Parser): number {
-  const start = parser.index;
-  if (!consumeCharacter(parser, '^')) {
-    return 1;
-  }
-  skipSpace(parser);
-  const repeatCount = consumeInteger(parser);
-  if (!repeatCount) {
-    throwSyntaxError('A ^ needs a count of 1 or more, as in (531^3).', start, parser.index);
-  }
-  return repeatCount;
-}
-
 function parseGroup(parser: Parser): SequenceNode {
   const start = parser.index++;
   if (++parser.depth > MAX_NESTING_DEPTH) {
     throwLimitError(`Groups can be nested at most ${MAX_NESTING_DEPTH} deep.`, start);
   }
   const group = parseSequence(parser);
-  group.repeatCount = parseRepeatCount(parser);
+  group.repeatCount = parseRepeatCount(parser, '(531^3)');
   consumeClosingBracket(parser, ')', start);
   parser.depth--;
   if (group.beatCount === 0) {

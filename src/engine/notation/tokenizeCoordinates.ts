@@ -1,4 +1,4 @@
-import { consumeInteger, getCodePointText, skipSpace, type Cursor } from './cursor';
+import { getCodePointText, skipSpace, type Cursor } from './cursor';
 import {
   formatLimit,
   MAX_COORDINATE_TOKEN_COUNT,
@@ -7,6 +7,7 @@ import {
   MAX_NESTING_DEPTH,
 } from './limits';
 import { throwLimitError, throwSyntaxError } from './ParseError';
+import { parseRepeatCount } from './parseRepeatCount';
 import type { CharacterRange } from './types';
 
 export interface CoordinateToken extends CharacterRange {
@@ -89,23 +90,10 @@ function parseBrackets(cursor: Cursor, depth: number): CoordinateToken[] {
   return tokens;
 }
 
-function parseRepeatCount(cursor: Cursor): number {
-  if (skipSpace(cursor) !== '^') {
-    return 1;
-  }
-  const start = cursor.index++;
-  skipSpace(cursor);
-  const repeatCount = consumeInteger(cursor);
-  if (!repeatCount) {
-    throwSyntaxError('A ^ needs a count of 1 or more, as in ((10)(32).)^3.', start, cursor.index);
-  }
-  return repeatCount;
-}
-
 function appendBrackets(tokens: CoordinateToken[], cursor: Cursor, depth: number): void {
   const start = cursor.index;
   const group = parseBrackets(cursor, depth);
-  const repeatCount = parseRepeatCount(cursor);
+  const repeatCount = parseRepeatCount(cursor, '((10)(32).)^3');
   if (tokens.length + Math.max(group.length, 1) * repeatCount > MAX_COORDINATE_TOKEN_COUNT) {
     const limits = `${formatLimit(MAX_LOOP_BEAT_COUNT)} beats and ${formatLimit(MAX_COORDINATE_TOKEN_COUNT)} points and marks`;
     throwLimitError(`Coordinates can repeat to at most ${limits}.`, start, cursor.index);

@@ -1,6 +1,6 @@
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
 import { formatPattern } from '../notation/formatPattern';
-import { isHeldByDefault, OPPOSITE_HAND, type ThrowSchedule } from '../notation/hands';
+import { getBeatThrows, isHeldByDefault, mirrorThrow, type ThrowSchedule } from '../notation/hands';
 import type { ParsedPattern, Throw } from '../notation/types';
 
 /** Returns the pattern of `siteswap` as an array of one element, or none when it is invalid. */
@@ -14,10 +14,6 @@ export function buildIfValid(schedule: ThrowSchedule): ParsedPattern[] {
   return parseIfValid(formatPattern(schedule));
 }
 
-function mirrorThrow(toss: Throw): Throw {
-  return { ...toss, fromHand: OPPOSITE_HAND[toss.fromHand], toHand: OPPOSITE_HAND[toss.toHand] };
-}
-
 /**
  * Returns `beatCount` beats from `startBeatIndex`, which may run past the period. A slice from an
  * odd beat is mirrored, so that it too starts with the right hand. Every throw is a new object.
@@ -27,15 +23,13 @@ export function sliceSchedule(
   startBeatIndex: number,
   beatCount: number,
 ): ThrowSchedule {
-  const { jugglers, period, swapsHandsOnRepeat } = schedule;
-  const beats = Array.from({ length: beatCount }, (_, offset) => {
-    const beatIndex = startBeatIndex + offset;
-    const isSwapped = swapsHandsOnRepeat && beatIndex % (2 * period) >= period;
-    const isMirrored = isSwapped !== (startBeatIndex % 2 === 1);
-    return schedule.beats[beatIndex % period].map(toss =>
+  const { jugglers } = schedule;
+  const isMirrored = startBeatIndex % 2 === 1;
+  const beats = Array.from({ length: beatCount }, (_, offset) =>
+    getBeatThrows(schedule, startBeatIndex + offset).map(toss =>
       isMirrored ? mirrorThrow(toss) : { ...toss },
-    );
-  });
+    ),
+  );
   return { jugglers, period: beatCount, beats, swapsHandsOnRepeat: beatCount % 2 === 1 };
 }
 

@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/formatCount';
 import { formatHeight } from '../notation/formatThrow';
 import type { ParsedPattern } from '../notation/types';
 import type { Profile } from './createProfile';
@@ -37,7 +38,7 @@ function getFewerPropDrills({ pattern, movement, skills }: Profile, goalName: st
     .map(reduced => ({
       pattern: isPlain ? rotateToHighestThrow(reduced) : reduced,
       movement,
-      name: `${reduced.balls} ${reduced.balls === 1 ? 'ball' : 'balls'} of ${goalName}`,
+      name: `${formatCount(reduced.balls, 'ball')} of ${goalName}`,
       reason: `The same ${isPlain ? 'rhythm' : 'movement'} with fewer balls. Leave the gaps empty.`,
       isCatalogOnly:
         hasSkillKind(skills, 'multiplex') && !hasSkillKind(getSkills(reduced), 'multiplex'),

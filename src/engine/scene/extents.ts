@@ -1,7 +1,7 @@
 import { toWorldSpace } from '../motion/bodySpace';
 import { GRAVITY } from '../motion/dimensions';
 import type { BodyPlacement, Vector3 } from '../motion/poseTypes';
-import { sampleArcPosition } from '../motion/sampleFlight';
+import { getApexTime, sampleArcPosition } from '../motion/sampleFlight';
 import { sampleBodyPlacement, sampleHandPosition } from '../motion/samplePose';
 import type { FlightArc, Timeline } from '../motion/timelineTypes';
 import { addScaledVector, getDistance } from '../motion/vector';
@@ -48,7 +48,7 @@ function getSampleTimes(timeline: Timeline, samplesPerBeat: number): number[] {
 /** Returns the Bézier control points of the arc's rising and falling halves, which enclose it. */
 function getArcHull(arc: FlightArc): Vector3[] {
   const { startPosition, startVelocity, duration } = arc;
-  const apexTime = Math.min(duration, Math.max(0, startVelocity.z / GRAVITY));
+  const apexTime = getApexTime(arc);
   const apexVelocity = { ...startVelocity, z: startVelocity.z - GRAVITY * apexTime };
   return [
     startPosition,

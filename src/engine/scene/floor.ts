@@ -1,10 +1,9 @@
-import { getSmoothstep } from '../motion/scalar';
+import { getSmoothstep, interpolateNumber } from '../motion/scalar';
 import type { BoundingSphere } from './extents';
 import type { Palette } from './palette';
 import { formatPoint, traceEllipseArc } from './pathData';
 import type { Projection } from './projection';
 import { projectPoint } from './projection';
-import { interpolateNumber } from './scalar';
 
 export interface GradientStop {
   offset: number;

@@ -1,3 +1,4 @@
+import { clampNumber } from '../motion/scalar';
 import type { Camera, Region, Size } from './camera';
 import type { Bounds } from './celShape';
 import { createBounds, extendBounds } from './celShape';
@@ -89,7 +90,7 @@ export function getDrawnRegion(extents: Extents, projection: Projection, viewpor
   const padding = MIN_PROP_DIAMETER_PIXELS;
   const getSpan = (start: number, end: number, length: number): [number, number] => {
     const limit = Math.floor(length);
-    const first = Math.max(0, Math.min(limit - 1, Math.floor(start - padding)));
+    const first = clampNumber(Math.floor(start - padding), 0, limit - 1);
     return [first, Math.max(1, Math.min(limit, Math.ceil(end + padding)) - first)];
   };
   const [left, width] = getSpan(bounds.left, bounds.right, viewport.width);

@@ -1,5 +1,4 @@
-import { samplePropPosition } from '../motion/samplePose';
-import { findSpan, wrapTime } from '../motion/spline';
+import { findPropPhase, samplePropPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Point } from './camera';
 import { createBounds, extendBounds } from './celShape';
@@ -27,10 +26,7 @@ const TRAIL_DEPTH = 0.12;
 /** Returns how many seconds of its flight a prop's trail shows: 0 for a held prop. */
 function getTrailSeconds(timeline: Timeline, propIndex: number, time: number): number {
   'worklet';
-  const { orbitIndex, timeOffset } = timeline.props[propIndex];
-  const { period, phases } = timeline.orbits[orbitIndex];
-  const orbitTime = wrapTime(time + timeOffset, phases[0].startTime, period);
-  const phase = findSpan(phases, orbitTime);
+  const { phase, orbitTime } = findPropPhase(timeline, propIndex, time);
   if (phase.kind === 'held') {
     return 0;
   }

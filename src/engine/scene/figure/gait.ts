@@ -2,9 +2,8 @@
 // where the body is at the middle of that stance, and a swing to the next such position. The two
 // feet are half a cycle apart. A body that does not move gives the same position every time.
 import { sampleBodyPlacement } from '../../motion/samplePose';
+import { clampNumber, getSmoothstep, interpolateNumber } from '../../motion/scalar';
 import type { Timeline } from '../../motion/timelineTypes';
-import { clampNumber, getSmoothstep } from '../../motion/scalar';
-import { interpolateNumber } from '../scalar';
 import type { Basis } from './basis';
 import { createTurnedBasis } from './basis';
 

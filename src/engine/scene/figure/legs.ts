@@ -1,18 +1,17 @@
 import type { Vector3 } from '../../motion/poseTypes';
+import { getSmoothstep, interpolateNumber } from '../../motion/scalar';
 import { addScaledVector, getLength, subtractVectors } from '../../motion/vector';
 import type { CelShape, Section, Sphere } from '../celShape';
 import {
-  SHADE_FRACTION,
   addCapsules,
   addTube,
   createCelShape,
   createSection,
   createSphere,
+  SHADE_FRACTION,
 } from '../celShape';
 import type { Projection } from '../projection';
 import { projectPoint } from '../projection';
-import { getSmoothstep } from '../../motion/scalar';
-import { interpolateNumber } from '../scalar';
 import type { Basis } from './basis';
 import {
   getDirection,

@@ -1,9 +1,7 @@
-import { GRAVITY, HAND_REST_HEIGHT } from '../../motion/dimensions';
+import { HAND_REST_HEIGHT } from '../../motion/dimensions';
 import type { Vector3 } from '../../motion/poseTypes';
-import { sampleArcPosition } from '../../motion/sampleFlight';
-import { sampleBodyPlacement, samplePropPosition } from '../../motion/samplePose';
-import { clampNumber } from '../../motion/scalar';
-import { findSpan, wrapTime } from '../../motion/spline';
+import { getApexTime, sampleArcPosition } from '../../motion/sampleFlight';
+import { findPropPhase, sampleBodyPlacement, samplePropPosition } from '../../motion/samplePose';
 import type { Flight, Timeline } from '../../motion/timelineTypes';
 
 const CARRY_SAMPLES_PER_BEAT = 4;
@@ -69,11 +67,8 @@ function getSnapshotTime(flights: Flight[]): number {
 }
 
 function getLatestThrowHeight(timeline: Timeline, propIndex: number, time: number): number {
-  const { orbitIndex, timeOffset } = timeline.props[propIndex];
-  const { phases, period } = timeline.orbits[orbitIndex];
-  const phaseIndex = phases.indexOf(
-    findSpan(phases, wrapTime(time + timeOffset, phases[0].startTime, period)),
-  );
+  const { phases } = timeline.orbits[timeline.props[propIndex].orbitIndex];
+  const phaseIndex = phases.indexOf(findPropPhase(timeline, propIndex, time).phase);
   for (let stepCount = 0; stepCount < phases.length; stepCount++) {
     const phase = phases[(phaseIndex - stepCount + phases.length) % phases.length];
     if (phase.kind === 'flight') {
@@ -97,12 +92,12 @@ export function collectThumbnailGeometry(timeline: Timeline): ThumbnailGeometry 
     for (const arc of flight.arcs) {
       const start = arc.startPosition;
       const end = sampleArcPosition(arc, arc.duration);
-      const apexTime = clampNumber(arc.startVelocity.z / GRAVITY, 0, arc.duration);
+
       arcs.push({
         height: flight.height,
         points: [start, sampleArcPosition(arc, arc.duration / 2), end],
       });
-      extremePoints.push(start, sampleArcPosition(arc, apexTime), end);
+      extremePoints.push(start, sampleArcPosition(arc, getApexTime(arc)), end);
     }
   }
 

@@ -2,6 +2,7 @@
 // screen. Width and height are scaled separately, which keeps a high pattern legible in a square.
 import type { Vector3 } from '../../motion/poseTypes';
 import type { Point } from '../camera';
+import { createBounds, extendBounds } from '../celShape';
 
 export const THUMBNAIL_SIZE = 100;
 const MARGIN = 11;
@@ -35,17 +36,9 @@ export function createThumbnailProjection(
   visiblePositions: Vector3[],
 ): (position: Vector3) => Point {
   const toView = createView(jugglerPositions);
-  let left = Infinity;
-  let right = -Infinity;
-  let top = Infinity;
-  let bottom = -Infinity;
-  for (const position of visiblePositions) {
-    const { x, y } = toView(position);
-    left = Math.min(left, x);
-    right = Math.max(right, x);
-    top = Math.min(top, y);
-    bottom = Math.max(bottom, y);
-  }
+  const bounds = createBounds();
+  visiblePositions.forEach(position => extendBounds(bounds, toView(position), 0, 0));
+  const { left, top, right, bottom } = bounds;
   const scaleX = (THUMBNAIL_SIZE - 2 * MARGIN) / Math.max(right - left, MIN_WIDTH);
   const scaleY = (THUMBNAIL_SIZE - 2 * MARGIN) / Math.max(bottom - top, MIN_HEIGHT);
   return position => {
