@@ -6,7 +6,7 @@
 //   T = (v + u·(1 + 2·Σ(i = 1..k−1) e^i + e^k) − w) / g
 //
 // The kind fixes the signs of v and w, so T is a function of |w|. It can have several roots, and
-// the one with the smallest |w| is the gentlest throw.
+// the one with the smallest |w| has the slowest catch.
 
 import type { BounceKind } from '../notation/types';
 import { GRAVITY, RESTITUTION } from './dimensions';
@@ -32,7 +32,7 @@ const STEP_GROWTH = 1.1;
 /** The first step, as a fraction of the speed of a free fall from the higher hand. */
 const INITIAL_STEP_FRACTION = 0.02;
 /** Reaches three times that free-fall speed. T increases from well below it. */
-const MINIMUM_SCAN_STEP_COUNT = 30;
+const DURATION_SCAN_STEP_COUNT = 30;
 const BISECTION_STEP_COUNT = 48;
 
 function createBounceCurve(problem: BounceProblem): BounceCurve {
@@ -76,7 +76,7 @@ export function getLimitingDuration(problem: BounceProblem): number {
   }
   let catchSpeed = minCatchSpeed;
   let step = initialStep;
-  for (let stepIndex = 0; stepIndex < MINIMUM_SCAN_STEP_COUNT; stepIndex++) {
+  for (let stepIndex = 0; stepIndex < DURATION_SCAN_STEP_COUNT; stepIndex++) {
     catchSpeed += step;
     step *= STEP_GROWTH;
     duration = Math.min(duration, getDuration(catchSpeed));

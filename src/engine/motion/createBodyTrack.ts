@@ -9,7 +9,7 @@ import { getDistance, ZERO_VECTOR } from './vector';
 const PAIR_CIRCLE_RADIUS = 1;
 const RADIUS_PER_EXTRA_JUGGLER = 0.16;
 
-function placeOnCircle(jugglerIndex: number, jugglerCount: number): BodyTrack {
+function createCircleFormationTrack(jugglerIndex: number, jugglerCount: number): BodyTrack {
   if (jugglerCount === 1) {
     return { isMoving: false, placement: { position: ZERO_VECTOR, angle: 0 } };
   }
@@ -58,7 +58,7 @@ export function createBodyTrack(
     });
   });
   if (keyframes.length === 0) {
-    return placeOnCircle(jugglerIndex, jugglerCount);
+    return createCircleFormationTrack(jugglerIndex, jugglerCount);
   }
 
   const { position, degrees } = keyframes[0];

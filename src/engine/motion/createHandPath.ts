@@ -73,11 +73,11 @@ export function createHandKnots(
 }
 
 /** Returns how far the hand may move from `knot` in the vertical direction of `handleHeight`. */
-function getVerticalRoom({ maxRise, maxDip }: HandKnot, handleHeight: number): number {
+function getVerticalClearance({ maxRise, maxDip }: HandKnot, handleHeight: number): number {
   return handleHeight > 0 ? maxRise : maxDip;
 }
 
-/** True when the carry has vertical room, is within reach and stays in front of the torso. */
+/** True when the carry has vertical clearance, is within reach and stays in front of the torso. */
 function isCarryFeasible(
   carry: SplineSegment,
   start: HandKnot,
@@ -87,8 +87,8 @@ function isCarryFeasible(
   const { startTime, duration, startHandle, endHandle } = carry;
   const shoulder = { x: getSideSign(hand) * SHOULDER_HALF_WIDTH, y: 0, z: SHOULDER_HEIGHT };
   return (
-    Math.abs(startHandle.z) <= getVerticalRoom(start, startHandle.z) &&
-    Math.abs(endHandle.z) <= getVerticalRoom(end, endHandle.z) &&
+    Math.abs(startHandle.z) <= getVerticalClearance(start, startHandle.z) &&
+    Math.abs(endHandle.z) <= getVerticalClearance(end, endHandle.z) &&
     CARRY_TEST_FRACTIONS.every(fraction => {
       const position = sampleSegment(carry, startTime + fraction * duration);
       return position.y >= MIN_CARRY_DEPTH && getDistance(position, shoulder) <= ARM_REACH;
@@ -97,8 +97,8 @@ function isCarryFeasible(
 }
 
 function getMaxHandleLength(knot: HandKnot, handleHeight: number): number {
-  const roomLimit = getVerticalRoom(knot, handleHeight) / MAX_EXCURSION_IN_HANDLES;
-  return knot.event === null ? roomLimit : Math.min(roomLimit, MAX_HANDLE_LENGTH);
+  const clearanceLimit = getVerticalClearance(knot, handleHeight) / MAX_EXCURSION_IN_HANDLES;
+  return knot.event === null ? clearanceLimit : Math.min(clearanceLimit, MAX_HANDLE_LENGTH);
 }
 
 function createHandSegment(

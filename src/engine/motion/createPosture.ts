@@ -1,4 +1,4 @@
-// The torso follows the hands, but is too heavy to follow each scoop. Its target is therefore
+// The torso follows the hands, but its inertia filters out each scoop. Its target is therefore
 // sampled twice a beat and smoothed with the weights (1, 2, 1)/4 into one knot a beat.
 
 import type { Hand } from '../notation/types';

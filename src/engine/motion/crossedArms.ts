@@ -22,7 +22,7 @@ const SEPARATED_DEPTH_DIFFERENCE = UPPER_HAND_DEPTH_SHIFT - LOWER_HAND_DEPTH_SHI
 const SEPARATED_HEIGHT_DIFFERENCE = 0.4;
 /** The height difference that a scoop or a follow-through must leave between crossed hands. */
 const FOREARM_CLEARANCE = 0.16;
-const MIN_VERTICAL_ROOM = 0.04;
+const MIN_VERTICAL_CLEARANCE = 0.04;
 
 interface CrossingSample {
   hand: Hand;
@@ -89,8 +89,8 @@ function separateSample(sample: CrossingSample, isUpper: boolean): void {
   const { x, y, z } = waypoint.position;
   const shift = isUpper ? UPPER_HAND_DEPTH_SHIFT : LOWER_HAND_DEPTH_SHIFT;
   waypoint.position = { x, y: y + shift * weight, z };
-  const room = Math.max(MIN_VERTICAL_ROOM, Math.abs(gap.z) - FOREARM_CLEARANCE) / weight;
-  waypoint[isUpper ? 'maxDip' : 'maxRise'] = room;
+  const clearance = Math.max(MIN_VERTICAL_CLEARANCE, Math.abs(gap.z) - FOREARM_CLEARANCE) / weight;
+  waypoint[isUpper ? 'maxDip' : 'maxRise'] = clearance;
 }
 
 /** Changes `waypoints` in place, so that crossed arms pass one over the other. */

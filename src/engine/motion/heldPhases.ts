@@ -18,7 +18,7 @@ const MAX_BEATS_WITHOUT_SETTLING = 1.25;
 
 type EventKnot = HandKnot & { event: HandEvent };
 
-/** A prop's stay in a hand, from a catch to the next real throw of that prop. */
+/** A prop's interval in a hand, from a catch to the next real throw of that prop. */
 export interface Hold {
   caughtFlightIndex: number;
   thrownFlightIndex: number;
@@ -76,7 +76,7 @@ function traceLevel(
   let knot = eventKnots[startIndex];
   const startTime = knot.time;
   let offsetKnot = createOffsetKnot(knot, level, 0, context);
-  function extendTo(nextOffsetKnot: Knot): void {
+  function appendPhase(nextOffsetKnot: Knot): void {
     phases.push(createHeldPhase(offsetKnot, nextOffsetKnot, schedule));
     offsetKnot = nextOffsetKnot;
   }
@@ -89,10 +89,10 @@ function traceLevel(
     if (time - offsetKnot.time > MAX_BEATS_WITHOUT_SETTLING * beatDuration) {
       const position = getSettledSlotOffset(schedule.hand, level, propCount);
       const settlingDuration = DWELL_BEATS * beatDuration;
-      extendTo({ time: offsetKnot.time + settlingDuration, position, velocity: ZERO_VECTOR });
-      extendTo({ time: time - settlingDuration, position, velocity: ZERO_VECTOR });
+      appendPhase({ time: offsetKnot.time + settlingDuration, position, velocity: ZERO_VECTOR });
+      appendPhase({ time: time - settlingDuration, position, velocity: ZERO_VECTOR });
     }
-    extendTo(createOffsetKnot(knot, level, time, context));
+    appendPhase(createOffsetKnot(knot, level, time, context));
     if (knot.event.retainedCount <= level) {
       break;
     }
@@ -110,7 +110,7 @@ function createEventlessHolds(schedule: HandSchedule, loopDuration: number): Hel
   });
 }
 
-/** Returns the stay of every prop that is in the hand during a loop. */
+/** Returns the hold of every prop that is in the hand during a loop. */
 export function traceHolds(
   schedule: HandSchedule,
   knots: HandKnot[],

@@ -12,17 +12,17 @@ import type { Waypoint } from './waypoints';
 
 /** Keeps a held prop, with its multiplex residual, above the floor. */
 const FLOOR_MARGIN = PROP_RADIUS + 0.01;
-/** The least room that a waypoint leaves for the hand to dip. */
+/** The minimum of a waypoint's `maxDip` near the floor. */
 const MIN_DIP = 0.015;
 
-/** Where one hand goes during a loop, before the tempo is known. */
+/** One hand's waypoints over a loop, which do not depend on the tempo. */
 export interface HandPlan extends HandSchedule {
   body: BodyTrack;
   waypoints: Waypoint[];
 }
 
 /** Raises a waypoint that is too low, and limits its dip, so that held props stay above the floor. */
-function keepAboveFloor(waypoint: Waypoint, minHeight: number): void {
+function clampWaypointToFloor(waypoint: Waypoint, minHeight: number): void {
   if (waypoint.position.z < minHeight + MIN_DIP) {
     waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
   }
@@ -48,7 +48,7 @@ export function planHands(
 
   const minHeight = getHighestFloorLevel(body) + FLOOR_MARGIN;
   return createByHand(hand => {
-    waypoints[hand].forEach(waypoint => keepAboveFloor(waypoint, minHeight));
+    waypoints[hand].forEach(waypoint => clampWaypointToFloor(waypoint, minHeight));
     const { jugglerIndex, turns } = schedules[hand];
     return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand] };
   });

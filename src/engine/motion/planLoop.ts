@@ -8,7 +8,7 @@ import { createFlights } from './createFlights';
 import { planHands, type HandPlan } from './planHands';
 import type { BuiltInPreset } from './presetPositions';
 import { createSchedule, getLoopBeatCount, type Toss } from './schedule';
-import { placeTosses, type TossEndpoints } from './slots';
+import { computeTossEndpoints, type TossEndpoints } from './slots';
 import type { Flight } from './timelineTypes';
 
 /** The tempo and the flights of one loop, with the points that the hands must pass through. */
@@ -82,7 +82,7 @@ function planFromCoordinates(
     const handSource = getSequence(coordinates.hands, jugglerIndex) ?? preset;
     return planHands(handSchedules, handSource, body, loopBeatCount);
   });
-  const endpoints = placeTosses(jugglers.flatMap(({ R, L }) => [R, L]));
+  const endpoints = computeTossEndpoints(jugglers.flatMap(({ R, L }) => [R, L]));
   const { beatsPerSecond, flights, forcedTosses } = createFlights(schedule.tosses, endpoints);
   const loopDuration = loopBeatCount / beatsPerSecond;
 
@@ -93,7 +93,7 @@ function planFromCoordinates(
   };
 }
 
-/** The first stage of `buildTimeline`. It is enough, and cheaper, where only flights are needed. */
+/** The first stage of `buildTimeline`, and the only one that can reject its input. */
 export function planLoop(pattern: ParsedPattern, movement: Movement): LoopPlanResult {
   if (movement.handPreset !== 'custom') {
     return planFromCoordinates(pattern, movement.handPreset, {});

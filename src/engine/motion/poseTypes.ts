@@ -5,7 +5,7 @@ export interface Vector3 {
   z: number;
 }
 
-/** Where a juggler stands. */
+/** The position and orientation of a juggler's body. */
 export interface BodyPlacement {
   /** The point on the floor under the pelvis; z is the offset from the normal standing height. */
   position: Vector3;

@@ -53,7 +53,7 @@ export function getEventSlotOffset(
   return offset;
 }
 
-interface PlacedEvent {
+interface PositionedEvent {
   event: HandEvent;
   hand: Hand;
   placement: BodyPlacement;
@@ -61,12 +61,14 @@ interface PlacedEvent {
 }
 
 /** Sorts the event's slots from outer to inner, and moves each endpoint to its slot. */
-function assignSlots(placedEvent: PlacedEvent, endpoints: TossEndpoints[]): void {
-  const { event, hand, placement, handPosition } = placedEvent;
+function assignSlots(positionedEvent: PositionedEvent, endpoints: TossEndpoints[]): void {
+  const { event, hand, placement, handPosition } = positionedEvent;
   const otherKind = OPPOSITE_EVENT_KIND[event.kind];
   function getOutwardSpeed({ toss: { index, height } }: Slot): number {
-    const travel = subtractVectors(endpoints[index][otherKind], endpoints[index][event.kind]);
-    return (getSideSign(hand) * rotateVector(travel, -placement.angle).x) / (height - DWELL_BEATS);
+    const displacement = subtractVectors(endpoints[index][otherKind], endpoints[index][event.kind]);
+    return (
+      (getSideSign(hand) * rotateVector(displacement, -placement.angle).x) / (height - DWELL_BEATS)
+    );
   }
   event.slots.sort((first, second) => getOutwardSpeed(second) - getOutwardSpeed(first));
 
@@ -80,9 +82,9 @@ function assignSlots(placedEvent: PlacedEvent, endpoints: TossEndpoints[]): void
  * Returns the endpoints of each toss by its index. The slots of each multiplex event are sorted in
  * place by direction of travel, so that their flights diverge instead of crossing.
  */
-export function placeTosses(plans: HandPlan[]): TossEndpoints[] {
+export function computeTossEndpoints(plans: HandPlan[]): TossEndpoints[] {
   const endpoints: TossEndpoints[] = [];
-  const multiplexEvents: Record<EventKind, PlacedEvent[]> = { throw: [], catch: [] };
+  const multiplexEvents: Record<EventKind, PositionedEvent[]> = { throw: [], catch: [] };
   for (const { hand, body, waypoints } of plans) {
     for (const { beat, position, event } of waypoints) {
       if (event !== null) {
@@ -99,8 +101,8 @@ export function placeTosses(plans: HandPlan[]): TossEndpoints[] {
     }
   }
   // Throws come first, so that props with equal flights are caught in the order they left in.
-  for (const placedEvent of [...multiplexEvents.throw, ...multiplexEvents.catch]) {
-    assignSlots(placedEvent, endpoints);
+  for (const positionedEvent of [...multiplexEvents.throw, ...multiplexEvents.catch]) {
+    assignSlots(positionedEvent, endpoints);
   }
   return endpoints;
 }

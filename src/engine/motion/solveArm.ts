@@ -24,7 +24,7 @@ import { addScaledVector, getLength, scaleVector, subtractVectors } from './vect
 const SHRUG_PER_HAND_HEIGHT = 0.07;
 const MAX_SHRUG = 0.05;
 
-/** The arm stretches rather than straightening further, because a locked elbow snaps. */
+/** Past this the arm stretches, because the elbow's speed is unbounded as an arm straightens. */
 const MAX_UNSTRETCHED_DISTANCE = ARM_REACH - 0.005;
 // The shoulder slides toward a distant hand, so that the arm's span approaches that limit smoothly.
 // It slides only in y and z: the collarbone keeps the shoulders' width.
@@ -44,7 +44,7 @@ const CROSSING_FULL_OUTWARD = -0.2;
 
 const ELBOW_RADIUS = 0.02;
 
-export interface Arm {
+export interface ArmJoints {
   shoulder: Vector3;
   elbow: Vector3;
 }
@@ -85,7 +85,7 @@ function getBendDirection(armDirection: Vector3, swivel: number, sideSign: numbe
 }
 
 /** Moves an elbow that custom coordinates would put inside the torso out to its surface. */
-function moveOutOfTorso(elbow: Vector3): Vector3 {
+function projectElbowOutOfTorso(elbow: Vector3): Vector3 {
   'worklet';
   const relativeX = elbow.x / (TORSO_HALF_WIDTH + ELBOW_RADIUS);
   const relativeY = elbow.y / (TORSO_HALF_DEPTH + ELBOW_RADIUS);
@@ -98,7 +98,7 @@ function moveOutOfTorso(elbow: Vector3): Vector3 {
 }
 
 /** `hand` and the result are in chest space. `tilt` is how far the shoulders fall per metre of x. */
-export function solveArm(hand: Vector3, sideSign: number, tilt: number): Arm {
+export function solveArm(hand: Vector3, sideSign: number, tilt: number): ArmJoints {
   'worklet';
   const shoulder = getShoulder(hand, sideSign, tilt);
   const toHand = subtractVectors(hand, shoulder);
@@ -114,5 +114,5 @@ export function solveArm(hand: Vector3, sideSign: number, tilt: number): Arm {
   const bendDirection = getBendDirection(armDirection, getSwivel(hand, sideSign), sideSign);
   const bendOrigin = addScaledVector(shoulder, armDirection, alongLength * stretch);
   const elbow = addScaledVector(bendOrigin, bendDirection, bendLength * stretch);
-  return { shoulder, elbow: moveOutOfTorso(elbow) };
+  return { shoulder, elbow: projectElbowOutOfTorso(elbow) };
 }

@@ -41,8 +41,9 @@ function describeCollision(
     throws => throws.length > 0 && throws.every(toss => toss.fromHand === throws[0].fromHand),
   );
   const location = hasOneHandPerBeat && expansion.jugglers === 1 ? '' : ` in ${hand}`;
-  const shortage = throwCount > 1 ? `, but only ${throwCount} props are thrown from there` : '';
-  return `The ${listNames(names)} land${location} on the same beat${shortage}.`;
+  const throwCountClause =
+    throwCount > 1 ? `, but only ${throwCount} props are thrown from there` : '';
+  return `The ${listNames(names)} land${location} on the same beat${throwCountClause}.`;
 }
 
 /** Returns an error unless catches equal throws for each beat, juggler and hand. */

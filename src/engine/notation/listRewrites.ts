@@ -44,7 +44,7 @@ function closeBrackets(text: string): string {
 }
 
 function listSyntaxRewrites(text: string, { ranges: [{ start, end }] }: SiteswapError): string[] {
-  const replaceFault = (replacement: string): string =>
+  const replaceErrorRange = (replacement: string): string =>
     text.slice(0, start) + replacement + text.slice(end);
   if (SUPERSCRIPT_DIGIT.test(text)) {
     return [rewriteRepeats(text)];
@@ -55,15 +55,15 @@ function listSyntaxRewrites(text: string, { ranges: [{ start, end }] }: Siteswap
     separatePassDigits(text, 1),
     closeBrackets(text),
     `<${text}>`,
-    // A juggler is short of one beat.
+    // One juggler's sequence lacks a beat.
     text.replace(/(?!^<)(.)\|/, '$1 3|'),
     text.replace(/(?!^<)(.)>$/, '$1 3>'),
     text.replace(/ (?=[BFHT])/g, ''),
     text.replace(/^\((.*,.*,.*)\)$/, '$1'),
     text.startsWith('<') ? text.replace(/ ?, ?/g, ' ') : text,
     text.replace(/[^0-9a-zA-Z()[\]{}<>|,!*^ ]/g, ''),
-    replaceFault(text.slice(start, end).replace(/[BFHLT]|p\d+/g, '')),
-    replaceFault(''),
+    replaceErrorRange(text.slice(start, end).replace(/[BFHLT]|p\d+/g, '')),
+    replaceErrorRange(''),
   ];
 }
 

@@ -60,22 +60,22 @@ function listRedirections(
   return redirections;
 }
 
-/** Redirects each surplus throw, in the order of `arrivals`, to the cheapest slot still short. */
-function redirectGreedily(
+/** Redirects each surplus throw, in the order of `arrivals`, to the cheapest slot with a deficit. */
+function createGreedyEdit(
   expansion: Expansion,
   arrivals: ScheduledThrow[],
-  shortSlots: number[],
+  deficitSlotIndices: number[],
 ): Edit {
   const surpluses = countSurplusCatches(expansion);
   const edit: Edit = { replacements: [], cost: 0 };
   for (const arrival of arrivals) {
-    const catchSlot = arrival.catchSlotIndex;
-    const [cheapest] = shortSlots
+    const { catchSlotIndex } = arrival;
+    const [cheapest] = deficitSlotIndices
       .filter(slotIndex => surpluses[slotIndex] < 0)
       .flatMap(slotIndex => listRedirections(expansion, arrival, slotIndex))
       .sort((left, right) => left.cost - right.cost);
-    if (cheapest && surpluses[catchSlot] > 0) {
-      surpluses[catchSlot]--;
+    if (cheapest && surpluses[catchSlotIndex] > 0) {
+      surpluses[catchSlotIndex]--;
       surpluses[cheapest.slotIndex]++;
       edit.replacements.push(cheapest);
       edit.cost += cheapest.cost;
@@ -120,7 +120,7 @@ export function listThrowEdits(expansion: Expansion, text: string, maxCount: num
     .filter(scheduled => surpluses[scheduled.catchSlotIndex] > 0)
     .slice(-MAX_CANDIDATE_COUNT)
     .reverse();
-  const shortSlots = surpluses
+  const deficitSlotIndices = surpluses
     .flatMap((surplus, slotIndex) => (surplus < 0 ? [slotIndex] : []))
     .slice(0, MAX_CANDIDATE_COUNT);
 
@@ -128,11 +128,13 @@ export function listThrowEdits(expansion: Expansion, text: string, maxCount: num
   const hasRepeats =
     new Set(expansion.scheduledThrows.map(({ node }) => node)).size <
     expansion.scheduledThrows.length;
-  const singleChanges = (shortSlots.length === 1 || hasRepeats ? arrivals : [])
-    .flatMap(arrival => shortSlots.flatMap(slot => listRedirections(expansion, arrival, slot)))
+  const singleChanges = (deficitSlotIndices.length === 1 || hasRepeats ? arrivals : [])
+    .flatMap(arrival =>
+      deficitSlotIndices.flatMap(slot => listRedirections(expansion, arrival, slot)),
+    )
     .map(redirection => ({ replacements: [redirection], cost: redirection.cost }));
   const multipleChanges = [arrivals, [...arrivals].reverse()]
-    .map(order => redirectGreedily(expansion, order, shortSlots))
+    .map(order => createGreedyEdit(expansion, order, deficitSlotIndices))
     .filter(({ replacements: { length } }) => length > 1 && length <= MAX_REDIRECTED_THROW_COUNT);
   // Exchanging throws keeps the sum, so it cannot repair the average.
   const heightSum = expansion.scheduledThrows.reduce((sum, { toss }) => sum + toss.height, 0);

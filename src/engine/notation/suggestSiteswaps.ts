@@ -12,7 +12,7 @@ const MAX_SUGGESTION_COUNT = 3;
 const VALIDATION_BUDGET = 6000;
 const MAX_EDIT_COUNT = 40;
 
-/** `text` must parse, so its only fault is the average or a collision. */
+/** `text` must parse, so its only error is the average or a collision. */
 function listEditsWithinBudget(text: string): string[] {
   const notation = normalizeSiteswap(text).text;
   const expansion = expandSyntaxTree(parseSiteswap(notation));

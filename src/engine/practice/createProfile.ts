@@ -4,7 +4,7 @@ import { estimateDifficulty, getHeightStatistics } from './estimateDifficulty';
 import { getSkills, type Skills } from './getSkills';
 import { getMovementKey } from './getTrickKey';
 
-/** What the derivation of practice steps knows about one trick. */
+/** The properties of one trick that practice steps are derived from. */
 export interface Profile {
   pattern: ParsedPattern;
   movement: Movement;

@@ -16,7 +16,7 @@ export interface HeightStatistics {
 
 /** The ratings of the base patterns, indexed by prop count. */
 const BASE_DIFFICULTIES = [0, 0.6, 1.3, 2.1, 5.1, 7.1, 8.1, 9.1, 10.1];
-const SCALE_END = 11;
+const MAX_SCALE_DIFFICULTY = 11;
 const MIN_DEPARTURE_SCALE = 0.1;
 /** The weight of a multiplex's lower props, relative to a prop that is thrown alone. */
 const STACKED_PROP_WEIGHT = 0.4;
@@ -66,7 +66,10 @@ function getBaseDifficulty(load: number): number {
 
 /** 1 at the three-ball cascade, and less towards the top of the scale. */
 function getDepartureScale(difficulty: number): number {
-  return Math.max(MIN_DEPARTURE_SCALE, (SCALE_END - difficulty) / (SCALE_END - 2));
+  return Math.max(
+    MIN_DEPARTURE_SCALE,
+    (MAX_SCALE_DIFFICULTY - difficulty) / (MAX_SCALE_DIFFICULTY - 2),
+  );
 }
 
 export function addMovementDifficulty(plainDifficulty: number, movementSkillCount: number): number {
@@ -88,6 +91,6 @@ export function estimateDifficulty(
   }
   const stackedPropCount = pattern.balls / pattern.jugglers - load;
   const base = baseScale * getBaseDifficulty(load + STACKED_PROP_WEIGHT * stackedPropCount);
-  // With fewer than three props there is time to spare for any departure.
+  // A departure counts proportionally less when `load` is below 3.
   return base + departure * getDepartureScale(base) * Math.min(1, load / 3);
 }

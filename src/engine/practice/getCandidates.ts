@@ -36,7 +36,7 @@ const OTHER_MOVEMENT_PENALTY = 2;
 const LEVEL_GAP_PENALTY = 0.8;
 const EXTRA_BEAT_PENALTY = 0.5;
 /** Penalties for a skill that the candidate has and the goal does not need. */
-const FOREIGN_SKILL_PENALTIES: Record<SkillKind, number> = {
+const UNNEEDED_SKILL_PENALTIES: Record<SkillKind, number> = {
   throw: 2.5,
   sequence: 0.3,
   multiplex: 1,
@@ -97,7 +97,7 @@ function compareThrows(
     } else if (SPECIALIST_KINDS.includes(kind) && !goalKinds.has(kind)) {
       return [];
     } else {
-      score -= FOREIGN_SKILL_PENALTIES[kind];
+      score -= UNNEEDED_SKILL_PENALTIES[kind];
     }
   }
   const discipline = DISCIPLINE_KINDS.find(kind => goalKinds.has(kind));

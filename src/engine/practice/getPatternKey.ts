@@ -8,22 +8,22 @@ interface Symmetry {
   jugglerOffset: number;
 }
 
-function encodeThrow(thrown: Throw, jugglerCount: number, symmetry: Symmetry): string {
-  const fromJuggler = (thrown.fromJuggler + symmetry.jugglerOffset) % jugglerCount;
-  const toJuggler = (thrown.toJuggler + symmetry.jugglerOffset) % jugglerCount;
-  const hand = (thrown.fromHand === 'R') === symmetry.isMirrored ? 'L' : 'R';
-  const direction = thrown.fromHand === thrown.toHand ? '|' : 'x';
-  const manner = thrown.bounces > 0 ? `${thrown.bounceKind}${thrown.bounces}` : '';
-  return `${fromJuggler}${hand}${thrown.height}${direction}${toJuggler}${thrown.isHeld ? 'H' : manner}`;
+function encodeThrow(toss: Throw, jugglerCount: number, symmetry: Symmetry): string {
+  const fromJuggler = (toss.fromJuggler + symmetry.jugglerOffset) % jugglerCount;
+  const toJuggler = (toss.toJuggler + symmetry.jugglerOffset) % jugglerCount;
+  const hand = (toss.fromHand === 'R') === symmetry.isMirrored ? 'L' : 'R';
+  const direction = toss.fromHand === toss.toHand ? '|' : 'x';
+  const bounceCode = toss.bounces > 0 ? `${toss.bounceKind}${toss.bounces}` : '';
+  return `${fromJuggler}${hand}${toss.height}${direction}${toJuggler}${toss.isHeld ? 'H' : bounceCode}`;
 }
 
 function encodeBeats(pattern: ParsedPattern, symmetry: Symmetry): string {
   let encodedBeats = '';
   for (const beat of pattern.beats) {
     const encodedThrows: string[] = [];
-    for (const thrown of beat) {
-      if (thrown.height > 0) {
-        encodedThrows.push(encodeThrow(thrown, pattern.jugglers, symmetry));
+    for (const toss of beat) {
+      if (toss.height > 0) {
+        encodedThrows.push(encodeThrow(toss, pattern.jugglers, symmetry));
       }
     }
     encodedBeats += BEAT_PREFIX + encodedThrows.sort().join();

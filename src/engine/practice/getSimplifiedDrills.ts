@@ -81,9 +81,9 @@ function lowerAllThrows(pattern: ParsedPattern): ParsedPattern[] {
 }
 
 /** A throw lowered to a 2 becomes a hold, and a lowered multiplex barely leaves the hand. */
-function hasLostShape({ beats, notation }: ParsedPattern): boolean {
-  const maxLostHeight = notation.includes('[') ? 2 : 0;
-  return beats.flat().some(toss => toss.isHeld || toss.height <= maxLostHeight);
+function hasDegenerateThrow({ beats, notation }: ParsedPattern): boolean {
+  const maxDegenerateHeight = notation.includes('[') ? 2 : 0;
+  return beats.flat().some(toss => toss.isHeld || toss.height <= maxDegenerateHeight);
 }
 
 /** Lowering one throw by the period keeps its landing beat and removes a prop: `71` gives `51`. */
@@ -106,7 +106,7 @@ function getLoweredDrills(goal: Profile, goalName: string): Drill[] {
     ...lowerAllThrows(pattern).map(lowered => ({
       ...drill,
       pattern: lowered,
-      isCatalogOnly: hasLostShape(lowered),
+      isCatalogOnly: hasDegenerateThrow(lowered),
     })),
     ...lowerHighestThrow(goal)
       .filter(hasSeveralHeights)

@@ -4,7 +4,7 @@ import type { ParsedPattern, Throw } from '../notation/types';
 export type SkillKind =
   'throw' | 'sequence' | 'multiplex' | 'bounce' | 'rhythm' | 'passing' | 'oneHand';
 
-/** The things that a pattern makes a juggler practise. Each key is a skill, each value its kind. */
+/** The skills that a pattern requires, each mapped to its kind. */
 export type Skills = Map<string, SkillKind>;
 
 export const ONE_HAND = 'juggling in one hand';

@@ -72,7 +72,7 @@ function countProps(orbits: Orbit[]): number {
 }
 
 /** Higher for an orbit that has more of what makes the pattern hard: height and bounces. */
-function getImportance({ throws }: Orbit): number {
+function getOrbitDifficulty({ throws }: Orbit): number {
   return Math.max(0, ...throws.filter(isFlight).map(toss => toss.height + toss.bounces));
 }
 
@@ -86,10 +86,10 @@ export function removeProps(pattern: ParsedPattern): ParsedPattern[] {
   const isRepeated =
     pattern.period === 1 && pattern.swapsHandsOnRepeat && maxHeight <= MAX_GAP_PATTERN_PERIOD;
   const schedule = isRepeated ? sliceSchedule(pattern, 0, maxHeight) : pattern;
-  // Among equally important orbits the last goes first, so that the result starts with a throw.
+  // Among equally difficult orbits the last goes first, so that the result starts with a throw.
   const orbits = traceOrbits(schedule)
     .reverse()
-    .sort((left, right) => getImportance(left) - getImportance(right));
+    .sort((left, right) => getOrbitDifficulty(left) - getOrbitDifficulty(right));
   const removals: Orbit[][] = [];
   for (const orbit of orbits.slice(0, -1)) {
     const previousRemoval = removals.at(-1) ?? [];

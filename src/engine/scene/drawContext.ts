@@ -1,4 +1,4 @@
-// Depth order. A body is tall, so one depth cannot order it against things above or below its
+// Depth order. A body is tall, so one depth cannot order it against parts above or below its
 // centre. Bodies therefore divide the scene into bands by ground depth, and everything else is
 // ordered first by its band, then by its true depth.
 import type { Vector3 } from '../motion/poseTypes';
@@ -37,7 +37,7 @@ export function getBodyBand(context: DrawContext, jugglerIndex: number): number 
   ).length;
 }
 
-/** Returns the `Part.order` of something in `band` at `depth`. A body closes its band at depth 0. */
+/** Returns the `Part.order` of a part in `band` at `depth`. A body closes its band at depth 0. */
 export function getOrder(band: number, depth: number): number {
   'worklet';
   return (band + 1) * BAND_SIZE - depth;

@@ -27,7 +27,7 @@ const HAND_SAMPLES_PER_BEAT = 6;
 const BODY_SAMPLES_PER_BEAT = 4;
 const MAX_SAMPLE_COUNT = 3000;
 
-/** In body space: the head with room to lean, and the elbows. */
+/** In body space: the head with a margin for the lean, and the elbows. */
 const BODY_SPHERES: BoundingSphere[] = [
   { center: { x: -0.08, y: 0.03, z: 1.62 }, radius: 0.17 },
   { center: { x: 0.08, y: 0.03, z: 1.62 }, radius: 0.17 },
@@ -37,7 +37,7 @@ const BODY_SPHERES: BoundingSphere[] = [
 const FOOT_CLEARANCE = 0.06;
 /** Half the side of the square under a body that holds its feet and its shadow. */
 const STANDING_REACH = 0.23;
-/** The same with room for bent knees, and for the turn between two samples. */
+/** The same with a margin for bent knees, and for the turn between two samples. */
 const WALKING_REACH = 0.34;
 
 function getSampleTimes(timeline: Timeline, samplesPerBeat: number): number[] {
@@ -64,7 +64,11 @@ function getFootPoints(body: BodyPlacement, reach: number): Vector3[] {
   );
 }
 
-function addSphere(spheres: Map<string, BoundingSphere>, center: Vector3, radius: number): void {
+function addBoundingSphere(
+  spheres: Map<string, BoundingSphere>,
+  center: Vector3,
+  radius: number,
+): void {
   const x = Math.round(center.x / GRID_SIZE);
   const y = Math.round(center.y / GRID_SIZE);
   const z = Math.round(center.z / GRID_SIZE);
@@ -75,8 +79,8 @@ export function measureExtents(timeline: Timeline): Extents {
   const upper = new Map<string, BoundingSphere>();
   const floor = new Map<string, BoundingSphere>();
   const addPropPoint = (point: Vector3, clearance: number): void => {
-    addSphere(upper, point, clearance);
-    addSphere(floor, { x: point.x, y: point.y, z: 0 }, FOOT_CLEARANCE);
+    addBoundingSphere(upper, point, clearance);
+    addBoundingSphere(floor, { x: point.x, y: point.y, z: 0 }, FOOT_CLEARANCE);
   };
 
   for (const flight of timeline.flights) {
@@ -90,10 +94,10 @@ export function measureExtents(timeline: Timeline): Extents {
     for (const time of isMoving ? getSampleTimes(timeline, BODY_SAMPLES_PER_BEAT) : [0]) {
       const body = sampleBodyPlacement(timeline, jugglerIndex, time);
       for (const { center, radius } of BODY_SPHERES) {
-        addSphere(upper, toWorldSpace(body, center), radius);
+        addBoundingSphere(upper, toWorldSpace(body, center), radius);
       }
       for (const point of getFootPoints(body, isMoving ? WALKING_REACH : STANDING_REACH)) {
-        addSphere(floor, point, FOOT_CLEARANCE);
+        addBoundingSphere(floor, point, FOOT_CLEARANCE);
       }
     }
   });

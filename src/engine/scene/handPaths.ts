@@ -30,13 +30,13 @@ export function sampleHandPaths(timeline: Timeline): Vector3[][] {
 
 export function traceHandPaths(projection: Projection, handPaths: Vector3[][]): string {
   'worklet';
-  let data = '';
+  let pathData = '';
   for (const handPath of handPaths) {
-    data += 'M';
+    pathData += 'M';
     for (const position of handPath) {
       const { x, y } = projectPoint(projection, position);
-      data += formatPoint(x, y);
+      pathData += formatPoint(x, y);
     }
   }
-  return data;
+  return pathData;
 }

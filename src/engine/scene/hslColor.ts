@@ -46,7 +46,7 @@ export function formatColor(color: HslColor, opacity = 1): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
-export function adjustColor(color: HslColor, lightnessChange: number): HslColor {
+export function shiftLightness(color: HslColor, lightnessChange: number): HslColor {
   return { ...color, lightness: clampNumber(color.lightness + lightnessChange, 0, 1) };
 }
 

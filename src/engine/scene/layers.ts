@@ -7,7 +7,7 @@ export interface Layer {
   d: string;
 }
 
-/** Something that has one position in the depth order. */
+/** A shape with one position in the depth order. */
 export interface Part {
   /** Parts are painted in increasing order. */
   order: number;

@@ -1,7 +1,7 @@
 import { clampNumber } from '../motion/scalar';
 import type { Point } from './camera';
-import { adjustColor, formatColor, getHueDistance, parseColor } from './hslColor';
 import type { HslColor } from './hslColor';
+import { formatColor, getHueDistance, parseColor, shiftLightness } from './hslColor';
 
 /** The user's colours, each of the form `#RRGGBB`. */
 export interface SceneColors {
@@ -11,7 +11,7 @@ export interface SceneColors {
   floorColor: string;
 }
 
-/** The colours that one kind of thing is painted with, from the bottom one to the top one. */
+/** The colours that one kind of part is painted with, from the bottom one to the top one. */
 export type Material = readonly string[];
 
 type CelMaterial = readonly [shade: string, lit: string];
@@ -74,7 +74,7 @@ function separateColor(color: HslColor, backdrop: HslColor): HslColor {
   return { ...color, lightness: backdrop.lightness + direction * MIN_LIGHTNESS_DIFFERENCE };
 }
 
-/** Dresses the figure in tints and shades of one colour: pale skin, mid shirt, dark trousers. */
+/** Derives the figure's materials from one colour: pale skin, mid shirt, dark trousers. */
 function createFigureMaterials(color: HslColor, backdrop: HslColor): FigureMaterials {
   const maxShirtLightness = 0.8 - 0.08 * color.saturation;
   const shirt = separateColor(
@@ -120,7 +120,7 @@ export function createPalette(colors: SceneColors): Palette {
   const juggler = parseColor(colors.jugglerColor);
   const floor = parseColor(colors.floorColor);
   const isBackgroundLight = background.lightness > 0.6;
-  const backdrop = adjustColor(background, isBackgroundLight ? 0.04 : 0.18);
+  const backdrop = shiftLightness(background, isBackgroundLight ? 0.04 : 0.18);
   const contrastLightness = isBackgroundLight ? 0.42 : 0.72;
   const accentHue = prop.saturation < 0.2 ? 340 : prop.hue + 150;
   const accent = { hue: accentHue, saturation: 1, lightness: 0.62 };
@@ -129,10 +129,10 @@ export function createPalette(colors: SceneColors): Palette {
   return {
     ...figure,
     backdropCenter: formatColor(backdrop),
-    backdropEdge: formatColor(adjustColor(background, isBackgroundLight ? -0.05 : 0)),
+    backdropEdge: formatColor(shiftLightness(background, isBackgroundLight ? -0.05 : 0)),
     floor: formatColor(floor),
-    floorCenter: formatColor(adjustColor(floor, 0.07)),
-    floorRing: formatColor(adjustColor(floor, floor.lightness > 0.7 ? -0.4 : 0.35), 0.24),
+    floorCenter: formatColor(shiftLightness(floor, 0.07)),
+    floorRing: formatColor(shiftLightness(floor, floor.lightness > 0.7 ? -0.4 : 0.35), 0.24),
     handPath: formatColor({ ...accent, hue: accentHue - 40, lightness: contrastLightness }, 0.9),
     shadow: [formatColor({ ...floor, lightness: floor.lightness * 0.22 }, 0.36)],
     translucentBody: [formatColor({ ...juggler, lightness: contrastLightness }, 0.26)],

@@ -109,19 +109,21 @@ export function traceEllipseArc(ellipse: Ellipse, startAngle: number, endAngle: 
   const segmentCount = Math.max(1, Math.ceil(Math.abs(endAngle - startAngle) / (Math.PI / 2)));
   const step = (endAngle - startAngle) / segmentCount;
   const handle = (4 / 3) * Math.tan(step / 4);
-  const formatAt = (uFactor: number, vFactor: number): string =>
+  const formatEllipsePoint = (uFactor: number, vFactor: number): string =>
     formatPoint(center.x + u.x * uFactor + v.x * vFactor, center.y + u.y * uFactor + v.y * vFactor);
 
   let cosine = Math.cos(startAngle);
   let sine = Math.sin(startAngle);
-  let data = 'C' + formatAt(cosine - handle * sine, sine + handle * cosine);
+  let pathData = 'C' + formatEllipsePoint(cosine - handle * sine, sine + handle * cosine);
   for (let index = 1; index <= segmentCount; index++) {
     cosine = Math.cos(startAngle + index * step);
     sine = Math.sin(startAngle + index * step);
-    data += index > 1 ? 'S' : '';
-    data += formatAt(cosine + handle * sine, sine - handle * cosine) + formatAt(cosine, sine);
+    pathData += index > 1 ? 'S' : '';
+    pathData +=
+      formatEllipsePoint(cosine + handle * sine, sine - handle * cosine) +
+      formatEllipsePoint(cosine, sine);
   }
-  return data;
+  return pathData;
 }
 
 /** Traces an ellipse as two cubic curves, which stray from it by less than 2% of its radius. */
@@ -149,20 +151,20 @@ export function traceSpline(points: Point[]): string {
   if (lastIndex === 1) {
     return 'L' + formatPoint(points[1].x, points[1].y);
   }
-  let data = '';
+  let pathData = '';
   for (let index = 0; index < lastIndex; index++) {
     const previous = points[index > 0 ? index - 1 : 0];
     const start = points[index];
     const end = points[index + 1];
     const next = points[index + 1 < lastIndex ? index + 2 : lastIndex];
-    data +=
+    pathData +=
       index === 0
         ? 'C' + formatPoint(start.x + (end.x - previous.x) / 3, start.y + (end.y - previous.y) / 3)
         : 'S';
-    data += formatPoint(end.x - (next.x - start.x) / 6, end.y - (next.y - start.y) / 6);
-    data += formatPoint(end.x, end.y);
+    pathData += formatPoint(end.x - (next.x - start.x) / 6, end.y - (next.y - start.y) / 6);
+    pathData += formatPoint(end.x, end.y);
   }
-  return data;
+  return pathData;
 }
 
 /** Traces the region between two smooth edges. `leftEdge` is on the left when following them. */

@@ -81,7 +81,7 @@ export function projectVector(projection: Projection, start: ScreenPoint, vector
   };
 }
 
-/** Returns the depth of `point` measured horizontally, which orders things around upright bodies. */
+/** Returns the depth of `point` measured horizontally, which orders parts around upright bodies. */
 export function getGroundDepth(projection: Projection, point: Vector3): number {
   'worklet';
   return point.y * projection.right.x - point.x * projection.right.y;

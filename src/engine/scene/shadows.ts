@@ -43,19 +43,19 @@ export function createShadowPart(
   propPositions: Vector3[],
 ): Part {
   'worklet';
-  let d = '';
+  let pathData = '';
   if (projection.eye.z > 0) {
     skeletons.forEach(({ pelvis, leftFoot, rightFoot }) => {
-      d += traceShadow(projection, getWorldPoint(pelvis, 0, 0.02, 0), pelvis, 0.29, 0.18);
+      pathData += traceShadow(projection, getWorldPoint(pelvis, 0, 0.02, 0), pelvis, 0.29, 0.18);
       [leftFoot, rightFoot].forEach(foot => {
-        d += traceShadow(projection, getWorldPoint(foot, 0, 0.06, 0), foot, 0.065, 0.15);
+        pathData += traceShadow(projection, getWorldPoint(foot, 0, 0.06, 0), foot, 0.065, 0.15);
       });
     });
     propPositions.forEach(position => {
       const radius = (1.5 * DRAWN_PROP_RADIUS) / (1 + position.z / HALF_SIZE_HEIGHT);
-      d += traceShadow(projection, position, WORLD_AXES, radius, radius);
+      pathData += traceShadow(projection, position, WORLD_AXES, radius, radius);
     });
   }
   // The first part takes the bottom layer, so it needs no bounds to stay under the others.
-  return { order: -1, bounds: createBounds(), material: palette.shadow, paths: [d] };
+  return { order: -1, bounds: createBounds(), material: palette.shadow, paths: [pathData] };
 }

@@ -16,7 +16,7 @@ const LEADING_SETTING = /^\s*(?:[a-z]+\s?=|\S*jugglinglab\.org)/i;
 const SETTING = /\b([a-z][a-z_]{0,30})\s?=([^;\r\n]*?)(?=[;\r\n]|$|\s[a-z]{1,30}=)/gi;
 const READ_KEYS = ['pattern', 'title', 'hands', 'body'];
 /** These change what the pattern is, so ignoring them would animate a different trick. */
-const REFUSALS = {
+const MESSAGES_BY_UNSUPPORTED_KEY = {
   hss: 'That pattern uses a hand siteswap (hss=), which Throwlight cannot show.',
   jml: 'That pattern is written in JML (jml=), which Throwlight cannot show.',
 };
@@ -40,9 +40,11 @@ function parseSettings(text: string, hasMoreTricks: boolean): SharedTextResult {
     }
     settings.set(key.toLowerCase(), value.trim());
   }
-  const refusal = Object.entries(REFUSALS).find(([key]) => settings.has(key));
-  if (refusal) {
-    return createFailure(refusal[1]);
+  const unsupportedEntry = Object.entries(MESSAGES_BY_UNSUPPORTED_KEY).find(([key]) =>
+    settings.has(key),
+  );
+  if (unsupportedEntry) {
+    return createFailure(unsupportedEntry[1]);
   }
   const warnings: string[] = [];
   if (hasMoreTricks || matches.filter(([, key]) => /^pattern$/i.test(key)).length > 1) {

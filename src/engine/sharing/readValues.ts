@@ -29,7 +29,7 @@ export function listSiteswapReadings(value: string): string[] {
   return [notation.replace(TRAILING_PUNCTUATION, ''), value];
 }
 
-/** Removes prose after valid coordinates. Faulty coordinates stay whole for the Editor to mark. */
+/** Removes prose after valid coordinates. Invalid coordinates stay whole for the Editor to mark. */
 export function removeProseAfterCoordinates(value: string): string {
   const match = /^(.*\d ?\)[-.)>}^\d]*)[\s"”](?!.*\(-?\d)/.exec(value);
   const hasProse = match && !parseCoordinates(value).isValid && parseCoordinates(match[1]).isValid;

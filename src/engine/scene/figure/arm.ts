@@ -3,7 +3,6 @@ import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, getDotProduct, subtractVectors } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
 import {
-  SHADE_FRACTION,
   addBand,
   addLimb,
   addOpenJoint,
@@ -12,6 +11,7 @@ import {
   createCelShape,
   createSphere,
   extendBounds,
+  SHADE_FRACTION,
 } from '../celShape';
 import type { DrawContext } from '../drawContext';
 import { getBand, getOrder } from '../drawContext';
@@ -20,13 +20,13 @@ import { createCelPart } from '../layers';
 import type { Projection } from '../projection';
 import { projectPoint } from '../projection';
 import { interpolatePoint } from './basis';
-import type { Hand } from './hand';
+import type { ProjectedHand } from './hand';
 import { addHand, traceNearDigits } from './hand';
 import type { UpperArm } from './upperArm';
 
 export interface Arm {
   upperArm: UpperArm;
-  hand: Hand;
+  hand: ProjectedHand;
   /** A point of the juggler's spine. */
   spine: Vector3;
   /** The band that the juggler's body closes. */
@@ -77,7 +77,7 @@ function getUpperArmBand(context: DrawContext, { upperArm, spine }: Arm): number
   return getBand(context, addScaledVector(point, { x: right.y, y: -right.x, z: 0 }, bias));
 }
 
-function createGripPart({ palette }: DrawContext, hand: Hand, band: number): Part {
+function createGripPart({ palette }: DrawContext, hand: ProjectedHand, band: number): Part {
   'worklet';
   const { center } = hand;
   const hasContours = center.scale > CLOSE_UP_SCALE;

@@ -64,14 +64,14 @@ function traceStroke(head: ScreenBasis, eyeDirection: Vector3, stroke: Stroke, s
   if (visibility === 0) {
     return '';
   }
-  const format = ({ x, y, z }: Vector3): string => {
+  const formatVertex = ({ x, y, z }: Vector3): string => {
     const point = getScreenPoint(head, side * x, y, z);
     return formatPoint(point.x, point.y);
   };
-  const start = format(stroke.start);
-  const outer = format(addScaledVector(stroke.control, stroke.spread, side * visibility));
-  const inner = format(addScaledVector(stroke.control, stroke.spread, -side * visibility));
-  return `M${start}Q${outer}${format(stroke.end)}${inner}${start}z`;
+  const start = formatVertex(stroke.start);
+  const outer = formatVertex(addScaledVector(stroke.control, stroke.spread, side * visibility));
+  const inner = formatVertex(addScaledVector(stroke.control, stroke.spread, -side * visibility));
+  return `M${start}Q${outer}${formatVertex(stroke.end)}${inner}${start}z`;
 }
 
 function traceEye(head: ScreenBasis, eyeDirection: Vector3, gaze: Vector3, side: Side): string {

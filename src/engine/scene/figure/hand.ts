@@ -1,25 +1,25 @@
 // A hand's coordinates: the origin is the centre of a held prop, x points to the thumb's side,
 // y along the fingers and z out of the palm.
 import type { Vector3 } from '../../motion/poseTypes';
+import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, scaleVector, subtractVectors } from '../../motion/vector';
 import type { CelShape, Sphere } from '../celShape';
-import { SHADE_FRACTION, addBand, addCapsules, createSphere, traceLitCapsule } from '../celShape';
-import { clampNumber, getSmoothstep } from '../../motion/scalar';
+import { addBand, addCapsules, createSphere, SHADE_FRACTION, traceLitCapsule } from '../celShape';
 import { traceCapsule } from '../pathData';
 import type { Projection, ScreenPoint } from '../projection';
 import type { Basis } from './basis';
 import {
-  WORLD_UP,
   getCrossProduct,
   getDirection,
   getPerpendicularDirection,
   getScreenPoint,
   getWorldPoint,
   projectBasis,
+  WORLD_UP,
 } from './basis';
 import type { Side } from './gait';
 
-export interface Hand {
+export interface ProjectedHand {
   position: Vector3;
   wristPosition: Vector3;
   /** The projection of `position`. */
@@ -37,9 +37,9 @@ interface Joint {
   opening: Vector3;
 }
 
-type Coordinates = [x: number, y: number, z: number];
+type PointTuple = [x: number, y: number, z: number];
 
-function createJoint(radius: number, closed: Coordinates, open: Coordinates): Joint {
+function createJoint(radius: number, closed: PointTuple, open: PointTuple): Joint {
   const [x, y, z] = closed;
   return {
     radius,
@@ -111,7 +111,11 @@ function getOpenness(hand: Vector3, propPositions: Vector3[]): number {
   return getSmoothstep(Math.sqrt(minSquaredDistance), CLOSED_DISTANCE, OPEN_DISTANCE);
 }
 
-export function createHand(projection: Projection, basis: Basis, propPositions: Vector3[]): Hand {
+export function createHand(
+  projection: Projection,
+  basis: Basis,
+  propPositions: Vector3[],
+): ProjectedHand {
   'worklet';
   const screenBasis = projectBasis(projection, basis);
   const openness = getOpenness(basis.origin, propPositions);
@@ -134,7 +138,7 @@ export function createHand(projection: Projection, basis: Basis, propPositions: 
 }
 
 /** Adds the palm and the digits, without the wrist. */
-export function addHand(shape: CelShape, { wrist, digits }: Hand): void {
+export function addHand(shape: CelShape, { wrist, digits }: ProjectedHand): void {
   'worklet';
   const [firstKnuckle] = digits[1];
   const [lastKnuckle] = digits[digits.length - 1];
@@ -149,7 +153,7 @@ export function addHand(shape: CelShape, { wrist, digits }: Hand): void {
  * Traces the digits that are in front of the palm and of a held prop. With `hasContours` the
  * result is the shade of their tips and then the lit tone; without, only the lit tone.
  */
-export function traceNearDigits({ digits, center }: Hand, hasContours: boolean): string[] {
+export function traceNearDigits({ digits, center }: ProjectedHand, hasContours: boolean): string[] {
   'worklet';
   let shade = '';
   let lit = '';

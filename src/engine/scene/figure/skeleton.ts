@@ -1,8 +1,8 @@
 import { HIP_HEIGHT } from '../../motion/dimensions';
 import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
+import { clampNumber } from '../../motion/scalar';
 import type { Timeline } from '../../motion/timelineTypes';
 import { addScaledVector, addVectors, scaleVector, subtractVectors } from '../../motion/vector';
-import { clampNumber } from '../../motion/scalar';
 import type { Basis } from './basis';
 import {
   createTurnedBasis,
@@ -14,7 +14,7 @@ import {
 } from './basis';
 import { sampleFoot } from './gait';
 
-/** The parts of a figure that `JugglerPose` leaves open. */
+/** The parts of a figure that `JugglerPose` does not specify. */
 export interface Skeleton {
   pelvis: Basis;
   /** Its origin is midway between the shoulders. */

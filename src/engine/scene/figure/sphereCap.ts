@@ -1,8 +1,8 @@
 import type { Vector3 } from '../../motion/poseTypes';
+import { clampNumber } from '../../motion/scalar';
 import type { Point } from '../camera';
 import type { Ellipse } from '../pathData';
 import { formatPoint, getEllipsePoint, traceEllipseArc } from '../pathData';
-import { clampNumber } from '../../motion/scalar';
 
 function getHalfAngle(cosine: number): number {
   'worklet';
@@ -37,15 +37,15 @@ export function traceSphereCap(
 
   const rimStart = getEllipsePoint(rim, -rimAngle);
   const silhouetteStart = getEllipsePoint(silhouette, silhouetteAngle);
-  let data = '';
+  let pathData = '';
   if (rimAngle > 0) {
-    data += `M${formatPoint(rimStart.x, rimStart.y)}${traceEllipseArc(rim, -rimAngle, rimAngle)}`;
+    pathData += `M${formatPoint(rimStart.x, rimStart.y)}${traceEllipseArc(rim, -rimAngle, rimAngle)}`;
   }
   if (silhouetteAngle > 0) {
     // A whole silhouette does not meet the rim, so it is a subpath of its own.
-    data +=
+    pathData +=
       silhouetteAngle === Math.PI ? `M${formatPoint(silhouetteStart.x, silhouetteStart.y)}` : '';
-    data += traceEllipseArc(silhouette, silhouetteAngle, -silhouetteAngle);
+    pathData += traceEllipseArc(silhouette, silhouetteAngle, -silhouetteAngle);
   }
-  return data === '' ? '' : `${data}z`;
+  return pathData === '' ? '' : `${pathData}z`;
 }

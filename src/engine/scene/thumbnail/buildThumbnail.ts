@@ -64,7 +64,7 @@ export function buildThumbnail(timeline: Timeline): ThumbnailPaths {
   const { arcs, carries, props, jugglerPositions, extremePoints, floorContacts } =
     collectThumbnailGeometry(timeline);
   const markedJugglers = jugglerPositions.length > 1 ? jugglerPositions : [];
-  const project = createThumbnailProjection(
+  const projectPosition = createThumbnailProjection(
     jugglerPositions,
     extremePoints.concat(
       carries.flat(),
@@ -78,11 +78,11 @@ export function buildThumbnail(timeline: Timeline): ThumbnailPaths {
     MAX_PROP_RADIUS,
   );
   const traceProp = (position: Vector3): string => {
-    const { x, y } = project(position);
+    const { x, y } = projectPosition(position);
     return traceCircle(x, y, propRadius);
   };
   const floorY = floorContacts.reduce(
-    (lowestY, contact) => Math.max(lowestY, project(contact).y + FLOOR_GAP),
+    (lowestY, contact) => Math.max(lowestY, projectPosition(contact).y + FLOOR_GAP),
     0,
   );
 
@@ -90,13 +90,19 @@ export function buildThumbnail(timeline: Timeline): ThumbnailPaths {
     flights: mergeByHeight(
       arcs.map(({ height, points }) => ({
         height,
-        path: traceParabola(project(points[0]), project(points[1]), project(points[2])),
+        path: traceParabola(
+          projectPosition(points[0]),
+          projectPosition(points[1]),
+          projectPosition(points[2]),
+        ),
       })),
     ),
     props: mergeByHeight(
       props.map(({ height, position }) => ({ height, path: traceProp(position) })),
     ),
-    carries: Array.from(new Set(carries.map(carry => traceCurve(carry.map(project))))).join(''),
+    carries: Array.from(new Set(carries.map(carry => traceCurve(carry.map(projectPosition))))).join(
+      '',
+    ),
     floor:
       floorContacts.length === 0
         ? ''
@@ -104,6 +110,6 @@ export function buildThumbnail(timeline: Timeline): ThumbnailPaths {
             { x: FLOOR_INSET, y: floorY },
             { x: THUMBNAIL_SIZE - FLOOR_INSET, y: floorY },
           ]),
-    jugglers: markedJugglers.map(position => traceJugglerMark(project(position))).join(''),
+    jugglers: markedJugglers.map(position => traceJugglerMark(projectPosition(position))).join(''),
   };
 }
