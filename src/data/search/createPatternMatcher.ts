@@ -14,7 +14,7 @@ export function createPatternMatcher(pattern: ParsedPattern): (siteswap: string)
   const presentDigits = DIGIT_HEIGHTS.filter(height => heights.has(height)).map(String);
   const absentDigits = DIGIT_HEIGHTS.filter(height => !heights.has(height)).join('');
   // Digits after `p`, `^` or `{` are a juggler, a repeat count or part of a larger height.
-  const absentHeight = new RegExp(`[${absentDigits}](?<![p^{]\\d+)`);
+  const absentHeight = new RegExp(`[${absentDigits}](?<!(?:p|[{^] ?)\\d+)`);
   const isSolo = pattern.jugglers === 1;
   const patternKey = getPatternKey(pattern);
   const resultsBySiteswap = new Map<string, boolean>();

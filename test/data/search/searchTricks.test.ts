@@ -78,6 +78,8 @@ test.each([
   ['a repetition', '441441', '441'],
   ['a list of throws', '4, 4, 1', '441'],
   ['a repeat count', '55500', '(5^3)(0^2)'],
+  ['a repeat count after a space', '333', '(3^ 2)'],
+  ['a height in braces with a space', 'b9', '{ 11}9'],
   ['a height in braces', 'b1', '{11}1'],
   ['a juggler number', '<3p|3p>', '<3p2|3p1>'],
   ['a fragment across the end of the period', '1975', '97531'],
