@@ -26,3 +26,12 @@ aside {
 h1 {
   color: #ffd24a;
 }
+button {
+  padding: 10px 18px;
+  border: 1px solid #5b2bb8;
+  border-radius: 20px;
+  background: #241244;
+  color: #fff;
+  font: inherit;
+  cursor: pointer;
+}

@@ -13,27 +13,30 @@ const EXTENSIONS = [
   '.json',
 ];
 
+const WORKLET_LIBRARIES =
+  /node_modules[/\\](react-native-(reanimated|worklets|gesture-handler)|@gorhom)[/\\].*\.js$/;
+const APP_SOURCES = /^(?!.*node_modules).*\.tsx?$/;
+
+function createWorkletsPlugin(include: RegExp[]) {
+  return babel({ plugins: ['react-native-worklets/plugin'], include, exclude: [] });
+}
+
 export default defineConfig(({ mode }) => {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   // Some React Native packages publish JSX in .js files.
   const moduleTypes = { '.js': 'jsx' } as const;
-  const createWorkletsPlugin = () =>
-    babel({
-      plugins: ['react-native-worklets/plugin'],
-      exclude: /node_modules[/\\](?!react-native-(reanimated|worklets|gesture-handler)|@gorhom)|\0/,
-    });
 
   return {
     root: import.meta.dirname,
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin([APP_SOURCES, WORKLET_LIBRARIES])],
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],
       rolldownOptions: {
         moduleTypes,
-        plugins: [createWorkletsPlugin()],
+        plugins: [createWorkletsPlugin([WORKLET_LIBRARIES])],
         resolve: { extensions: EXTENSIONS },
         transform: { define },
       },
