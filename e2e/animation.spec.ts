@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, tapButton, test } from './support/app';
-import { expectDrawn, getCanvas, readFrame, recordFrames } from './support/canvas';
-import { openPattern } from './support/openPattern';
+import { expectDrawn, getCanvas, readProps, recordFrames } from './support/canvas';
+import { openPattern } from './support/editor';
 import { dragSpeedSlider } from './support/slider';
 import { dragFinger, pinchFingers } from './support/touch';
 
@@ -9,11 +9,7 @@ const CANVAS_CENTER = { x: 195, y: 380 };
 /** 2.2·√3, the tempo of a pattern whose highest throw is a 3. */
 const CASCADE_BEATS_PER_SECOND = 3.81;
 /** The clock treats a longer frame as a stall. */
-const MAX_FRAME_MS = 100;
-
-async function readProps(page: Page) {
-  return (await readFrame(getCanvas(page))).props;
-}
+const MAX_FRAME_MILLISECONDS = 100;
 
 async function countDistinctFrames(page: Page): Promise<number> {
   const frames = await recordFrames(getCanvas(page), 10);
@@ -24,17 +20,17 @@ async function countDistinctFrames(page: Page): Promise<number> {
 async function measureBeatsPerSecond(page: Page): Promise<number> {
   const frames = await recordFrames(getCanvas(page), 300);
   const changeTimes: number[] = [];
-  let elapsedMs = 0;
+  let elapsedMilliseconds = 0;
   let previousSide = 0;
   frames.forEach(({ props, timestamp }, frameIndex) => {
-    elapsedMs += Math.min(
+    elapsedMilliseconds += Math.min(
       timestamp - (frames[frameIndex - 1]?.timestamp ?? timestamp),
-      MAX_FRAME_MS,
+      MAX_FRAME_MILLISECONDS,
     );
     const lowestProp = props.reduce((lowest, prop) => (prop.y > lowest.y ? prop : lowest));
     const side = Math.sign(lowestProp.x - CANVAS_CENTER.x);
     if (side === -previousSide) {
-      changeTimes.push(elapsedMs);
+      changeTimes.push(elapsedMilliseconds);
     }
     previousSide = side;
   });
@@ -99,20 +95,20 @@ test('acceptance check 12: Share opens the share sheet with the name and the sit
   );
 });
 
-test('a step lights the next throw', async ({ page }) => {
+test('a step highlights the next throw', async ({ page }) => {
   await openPattern(page, '531');
   const tokens = page.getByRole('img', { name: 'Siteswap 531' }).getByText(/^\d$/);
-  const getLitIndex = () =>
+  const getHighlightedIndex = () =>
     tokens.evaluateAll(elements =>
       elements.findIndex(element => getComputedStyle(element).color === 'rgb(36, 16, 79)'),
     );
   await tapButton(page, 'Pause');
   await expect.poll(() => countDistinctFrames(page)).toBe(1);
-  const pausedIndex = await getLitIndex();
+  const pausedIndex = await getHighlightedIndex();
 
   await tapButton(page, 'Step forward');
 
-  await expect.poll(getLitIndex).toBe((pausedIndex + 1) % 3);
+  await expect.poll(getHighlightedIndex).toBe((pausedIndex + 1) % 3);
 });
 
 test('a sheet opens again after its backdrop closed it', async ({ page }) => {

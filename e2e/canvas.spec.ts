@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expect, tapButton, test } from './support/app';
-import { expectDrawn, getCanvas, readFrame, type DrawnCircle } from './support/canvas';
-import { openPattern } from './support/openPattern';
+import {
+  expectDrawn,
+  getCanvas,
+  readFrame,
+  readProps,
+  toggleViewAid,
+  type DrawnCircle,
+} from './support/canvas';
+import { openPattern } from './support/editor';
 import { doubleTapPoint, dragFinger, pinchFingers } from './support/touch';
 
 const VIEWPORT = { x: 0, y: 0, width: 390, height: 844 };
@@ -15,10 +22,6 @@ async function openHeldBalls(page: Page): Promise<DrawnCircle[]> {
   return readProps(page);
 }
 
-async function readProps(page: Page): Promise<DrawnCircle[]> {
-  return (await readFrame(getCanvas(page))).props;
-}
-
 async function readPropSpacing(page: Page): Promise<number> {
   const [left, right] = await readProps(page);
   return right.x - left.x;
@@ -26,11 +29,6 @@ async function readPropSpacing(page: Page): Promise<number> {
 
 async function readSceneBox(page: Page) {
   return (await getCanvas(page).getByTestId('canvas-scene').boundingBox())!;
-}
-
-async function toggleViewAid(page: Page, name: string): Promise<void> {
-  await tapButton(page, 'View');
-  await page.getByRole('switch', { name }).tap();
 }
 
 test('a pinch zooms toward the point between the fingers', async ({ page }) => {

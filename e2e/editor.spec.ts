@@ -1,18 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, launchApp, tapButton, test } from './support/app';
-import { expectDrawn, getCanvas, getPreview, readFrame, recordFrames } from './support/canvas';
-import { doubleTapPoint, type Point } from './support/touch';
+import type { Point } from '../src/engine/scene/camera';
+import { expect, getButton, getField, launchApp, tapButton, test } from './support/app';
+import {
+  expectDrawn,
+  getCanvas,
+  getPreview,
+  readFrame,
+  recordFrames,
+  toggleViewAid,
+} from './support/canvas';
+import { doubleTapPoint, getCenter } from './support/touch';
 
 const SHARED_MESSAGE = 'Trick: Half box\nSiteswap: 441\nHands: reverse';
 const FRAME_BATCH_SIZE = 30;
-
-function getField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function typeText(page: Page, fieldName: string, text: string): Promise<void> {
   await getField(page, fieldName).tap();
@@ -26,8 +26,7 @@ async function writeClipboard(page: Page, text: string): Promise<void> {
 }
 
 async function followOneBall(page: Page): Promise<void> {
-  await tapButton(page, 'View');
-  await page.getByRole('switch', { name: 'Follow one ball' }).tap();
+  await toggleViewAid(page, 'Follow one ball');
   await tapButton(page, 'Close');
 }
 
@@ -187,9 +186,7 @@ for (const fieldName of ['Siteswap', 'Name']) {
 
 test('a double tap on Save leads to one saved trick, shown in its list', async ({ page }) => {
   await typeText(page, 'Siteswap', '5 3 1');
-  const { x, y, width, height } = (await getButton(page, 'Save').boundingBox())!;
-
-  await doubleTapPoint(page, { x: x + width / 2, y: y + height / 2 });
+  await doubleTapPoint(page, await getCenter(getButton(page, 'Save')));
   await tapButton(page, 'New list');
   await getField(page, 'List name').fill('Warmups');
   await tapButton(page, 'Create');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, tapButton, test } from './support/app';
-import { createFirstList, getTrickRow, saveDraftToList, typeNewTrick } from './support/lists';
+import { expect, getField, launchApp, tapButton, test } from './support/app';
+import { typeNewTrick } from './support/editor';
+import { createFirstList, getTrickRow, saveDraftToList } from './support/lists';
 
 async function starPreview(page: Page, siteswap: string): Promise<void> {
   await typeNewTrick(page, siteswap);
@@ -36,7 +37,7 @@ test('a starred preview that is then named and saved is one favourite', async ({
   await createFirstList(page, 'Warmups');
   await starPreview(page, '7531');
   await tapButton(page, 'Back');
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Big tower');
+  await getField(page, 'Name').fill('Big tower');
   await saveDraftToList(page, 'Warmups');
   await restartIntoFavourites(page);
   await expect(getTrickRow(page, '.+')).toHaveText([/Big tower/]);

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, tapButton, tapTab, test } from './support/app';
+import { expect, getField, launchApp, tapButton, tapTab, test } from './support/app';
 
 const FIELD_LABELS = ['Balls', 'Highest throw', 'Period', 'Jugglers', 'Leave out', 'Limit'];
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getResults = (page: Page, pattern = '.+') =>
   page.getByRole('button', { name: new RegExp(`^${pattern}, \\d+ props? · \\w+ state$`) });
 

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import { expect, launchApp, tapButton, test } from './support/app';
 import { expectDrawn, getCanvas } from './support/canvas';
 
-async function searchFor(page: Page, query: string): Promise<void> {
+async function typeQuery(page: Page, query: string): Promise<void> {
   await page.getByRole('searchbox', { name: 'Search tricks' }).pressSequentially(query);
 }
 
@@ -28,13 +28,13 @@ for (const [query, expectedName] of [
   ['(4,2x)*', /^Box,/],
 ] as const) {
   test(`the first result for ${query} matches ${expectedName}`, async ({ page }) => {
-    await searchFor(page, query);
+    await typeQuery(page, query);
     await expect(getTrickRows(page).first()).toHaveAccessibleName(expectedName);
   });
 }
 
 test('"Animate it" juggles a siteswap that the library lacks', async ({ page }) => {
-  await searchFor(page, '97522');
+  await typeQuery(page, '97522');
   await tapButton(page, 'Animate it: 97522');
   await expectDrawn(getCanvas(page), { propCount: 5, jugglerCount: 1 });
 });

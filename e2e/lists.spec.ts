@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
-import { expect, launchApp, tapButton, tapTab, test } from './support/app';
-import { createFirstList, getTrickRow, saveDraftToList, typeNewTrick } from './support/lists';
-import { dragFinger, type Point } from './support/touch';
+import type { Point } from '../src/engine/scene/camera';
+import { expect, getField, launchApp, tapButton, tapTab, test } from './support/app';
+import { typeNewTrick } from './support/editor';
+import { createFirstList, getTrickRow, saveDraftToList } from './support/lists';
+import { dragFinger, getCenter } from './support/touch';
 
 async function openListWithTricks(page: Page, trickNames: string[]): Promise<void> {
   await createFirstList(page, 'Warmups');
@@ -23,12 +25,8 @@ function getDisplayedNames(page: Page): Promise<string[]> {
   );
 }
 
-async function getHandleCenter(page: Page, rowIndex: number): Promise<Point> {
-  const { x, y, width, height } = (await page
-    .getByTestId('drag-handle')
-    .nth(rowIndex)
-    .boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
+function getHandleCenter(page: Page, rowIndex: number): Promise<Point> {
+  return getCenter(page.getByTestId('drag-handle').nth(rowIndex));
 }
 
 test('acceptance check 1: empty start', async ({ page }) => {
@@ -47,8 +45,8 @@ test('acceptance check 9: lists and tricks', async ({ page }) => {
 
   await tapButton(page, 'Options for 441');
   await tapButton(page, 'Rename');
-  await page.getByLabel('Trick name').fill('My zipper');
-  await page.getByLabel('Trick name').press('Enter');
+  await getField(page, 'Trick name').fill('My zipper');
+  await getField(page, 'Trick name').press('Enter');
   await expect(getTrickRow(page, 'My zipper')).toBeVisible();
 
   await tapButton(page, 'List options');

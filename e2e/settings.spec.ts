@@ -1,6 +1,6 @@
 import { expect, launchApp, tapButton, test } from './support/app';
 import { getCanvas, readFloorColor } from './support/canvas';
-import { openPattern } from './support/openPattern';
+import { openPattern } from './support/editor';
 import { dragSpeedSlider } from './support/slider';
 
 test.beforeEach(async ({ page }) => {

@@ -1,12 +1,13 @@
-import { expect, launchApp, tapButton, tapTab, test } from './support/app';
-import { createFirstList, getTrickRow, typeNewTrick } from './support/lists';
+import { expect, getField, launchApp, tapButton, tapTab, test } from './support/app';
+import { typeNewTrick } from './support/editor';
+import { createFirstList, getTrickRow } from './support/lists';
 import { doubleTapPoint } from './support/touch';
 
 test('a list created in the save sheet and its trick survive a restart', async ({ page }) => {
   await typeNewTrick(page, '531', 'My tower');
   await tapButton(page, 'Save');
   await tapButton(page, 'New list');
-  await page.getByLabel('List name').fill('Übungen');
+  await getField(page, 'List name').fill('Übungen');
   await tapButton(page, 'Create');
   await expect(getTrickRow(page, 'My tower')).toBeVisible();
 

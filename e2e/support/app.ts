@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Locator, type Page } from '@playwright/test';
 
 export { expect };
 
@@ -20,8 +20,16 @@ export async function launchApp(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible({ timeout: 60_000 });
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
+  await getButton(page, name).tap();
 }
 
 export async function tapTab(page: Page, name: string): Promise<void> {

@@ -1,16 +1,16 @@
 // Reads what the canvas draws from its SVG paths. Positions are CSS pixels in the page.
 import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
-import { createPalette, type SceneColors } from '../../src/engine/scene/palette';
+import type { Point } from '../../src/engine/scene/camera';
+import { createPalette } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
-import { expect } from './app';
-import type { Point } from './touch';
+import { expect, tapButton } from './app';
 
 export interface DrawnCircle extends Point {
   radius: number;
 }
 
-export interface DrawnFrame {
+interface DrawnFrame {
   /** The page's clock when the frame was read, in milliseconds. */
   timestamp: number;
   /** From left to right. The order changes as props cross. */
@@ -46,12 +46,8 @@ function sortFromLeft(circles: DrawnCircle[]): DrawnCircle[] {
   return circles.sort((first, second) => first.x - second.x);
 }
 
-/** Reads `frameCount` consecutive animation frames. `colors` are those of the user's settings. */
-export async function recordFrames(
-  canvas: Locator,
-  frameCount: number,
-  colors: SceneColors = DEFAULT_SETTINGS,
-): Promise<DrawnFrame[]> {
+/** Reads `frameCount` consecutive frames. It assumes the default prop and juggler colours. */
+export async function recordFrames(canvas: Locator, frameCount: number): Promise<DrawnFrame[]> {
   await expect(canvas.getByTestId('canvas-layer').first()).toBeAttached();
   const snapshots = await canvas.evaluate(async (element, count) => {
     const frames = [];
@@ -67,7 +63,7 @@ export async function recordFrames(
     return frames;
   }, frameCount);
 
-  const palette = createPalette(colors);
+  const palette = createPalette(DEFAULT_SETTINGS);
   return snapshots.map(({ timestamp, origin, layers }) => {
     const getPathData = (...fills: string[]): string =>
       layers.map(({ fill, d }) => (fills.includes(fill ?? '') ? d : '')).join('');
@@ -84,8 +80,8 @@ export async function recordFrames(
   });
 }
 
-export async function readFrame(canvas: Locator, colors?: SceneColors): Promise<DrawnFrame> {
-  const [frame] = await recordFrames(canvas, 1, colors);
+export async function readFrame(canvas: Locator): Promise<DrawnFrame> {
+  const [frame] = await recordFrames(canvas, 1);
   return frame;
 }
 
@@ -93,11 +89,10 @@ export async function readFrame(canvas: Locator, colors?: SceneColors): Promise<
 export async function expectDrawn(
   canvas: Locator,
   expected: { propCount: number; jugglerCount: number },
-  colors?: SceneColors,
 ): Promise<void> {
   await expect
     .poll(async () => {
-      const { props, heads } = await readFrame(canvas, colors);
+      const { props, heads } = await readFrame(canvas);
       return { propCount: props.length, jugglerCount: heads.length };
     })
     .toEqual(expected);
@@ -106,4 +101,14 @@ export async function expectDrawn(
 /** Returns the colour of the floor's gradient at its middle stop, as `#RRGGBB`. */
 export async function readFloorColor(canvas: Locator): Promise<string | null> {
   return canvas.getByTestId('canvas-floor').locator('stop').nth(1).getAttribute('stop-color');
+}
+
+export async function readProps(page: Page): Promise<DrawnCircle[]> {
+  return (await readFrame(getCanvas(page))).props;
+}
+
+/** Opens the View sheet and taps the switch `name`. The sheet stays open. */
+export async function toggleViewAid(page: Page, name: string): Promise<void> {
+  await tapButton(page, 'View');
+  await page.getByRole('switch', { name }).tap();
 }

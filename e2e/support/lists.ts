@@ -1,17 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, tapButton, tapTab } from './app';
+import { expect, getField, tapButton, tapTab } from './app';
 
 export async function createFirstList(page: Page, listName: string): Promise<void> {
   await tapTab(page, 'My Lists');
   await tapButton(page, 'Create your first list');
-  await page.getByLabel('List name').fill(listName);
+  await getField(page, 'List name').fill(listName);
   await tapButton(page, 'Create');
-}
-
-export async function typeNewTrick(page: Page, siteswap: string, name = ''): Promise<void> {
-  await tapButton(page, 'New trick');
-  await page.getByRole('textbox', { name: 'Siteswap' }).fill(siteswap);
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
 }
 
 /** Taps Save in the Editor and chooses an existing list, whose screen then opens. */

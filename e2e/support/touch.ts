@@ -1,14 +1,10 @@
-import type { Page } from '@playwright/test';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Locator, Page } from '@playwright/test';
+import type { Point } from '../../src/engine/scene/camera';
 
 const MOVE_COUNT = 12;
 
 /** Moves one finger per element of `strokes` along a straight line, with real touch events. */
-async function moveFingers(page: Page, strokes: [Point, Point][], holdMs = 0): Promise<void> {
+async function moveFingers(page: Page, strokes: [Point, Point][]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (fraction: number) =>
     strokes.map(([from, to], id) => ({
@@ -21,7 +17,7 @@ async function moveFingers(page: Page, strokes: [Point, Point][], holdMs = 0): P
     type: 'touchStart',
     touchPoints: getTouchPoints(0),
   });
-  await page.waitForTimeout(holdMs);
+
   for (let moveIndex = 1; moveIndex <= MOVE_COUNT; moveIndex++) {
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchMove',
@@ -32,8 +28,8 @@ async function moveFingers(page: Page, strokes: [Point, Point][], holdMs = 0): P
   await session.detach();
 }
 
-export async function dragFinger(page: Page, from: Point, to: Point, holdMs = 0): Promise<void> {
-  await moveFingers(page, [[from, to]], holdMs);
+export async function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
+  await moveFingers(page, [[from, to]]);
 }
 
 export async function pinchFingers(
@@ -58,4 +54,9 @@ export async function doubleTapPoint(page: Page, { x, y }: Point): Promise<void>
   // The events are queued together, so that a slow machine cannot exceed the double-tap interval.
   await Promise.all([...sendTap(), ...sendTap()]);
   await session.detach();
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { SaveSheet } from '../../src/components/SaveSheet/SaveSheet';
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { ServicesContext } from '../../src/hooks/useServices';
@@ -7,7 +7,7 @@ import { setStoredData } from '../../src/store/storedData';
 import type { StoredData } from '../../src/types/storedData';
 import { createFakeServices } from '../support/fakeServices';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { pressButton } from '../support/uiHelpers';
+import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
 /** The sheet stays visible after a selection, as it does while it slides out. */
 async function renderSheet(data: StoredData) {
@@ -23,16 +23,13 @@ async function renderSheet(data: StoredData) {
 
 test('"New list" is the only row on first use', async () => {
   await renderSheet(EMPTY_STORED_DATA);
-  expect(screen.getAllByRole('button')).toEqual([
-    screen.getByRole('button', { name: 'Close' }),
-    screen.getByRole('button', { name: 'New list' }),
-  ]);
+  expect(screen.getAllByRole('button')).toEqual([getButton('Close'), getButton('New list')]);
 });
 
 test('a new list is selected as soon as it is created', async () => {
   const onSelectList = await renderSheet(EMPTY_STORED_DATA);
   await pressButton('New list');
-  await fireEvent.changeText(screen.getByLabelText('List name'), 'Show');
+  await typeText('List name', 'Show');
   await pressButton('Create');
   expect(onSelectList.mock.calls.map(([listId]) => getList(listId)?.name)).toEqual(['Show']);
 });

@@ -6,10 +6,17 @@ test('consumes the Android back button and asks to close', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
-  await render(<Sheet isOpen title="View" onClose={onClose} />);
+  await render(
+    <Sheet isOpen title="View" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
   const [, handleBackPress] = addEventListener.mock.calls[0];
 
-  const isConsumed = await act(async () => handleBackPress());
+  const isConsumed = await act(async () =>
+    handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
 
-  expect([isConsumed, onClose.mock.calls.length]).toEqual([true, 1]);
+  expect(isConsumed).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -127,8 +127,10 @@ test.each<[string, (pattern: ParsedPattern) => boolean]>([
   ['multiplex', ({ notation }) => notation.includes('[')],
   ['bounce', ({ beats }) => beats.flat().some(toss => toss.bounces > 0)],
   ['passing', ({ jugglers }) => jugglers > 1],
-])('every trick of %s belongs there', (categoryId, belongs) => {
+])('every trick of %s matches its category', (categoryId, matchesCategory) => {
   expect(
-    getIdsWhere(trick => trick.categoryId === categoryId && !belongs(getPattern(trick.siteswap))),
+    getIdsWhere(
+      trick => trick.categoryId === categoryId && !matchesCategory(getPattern(trick.siteswap)),
+    ),
   ).toEqual([]);
 });

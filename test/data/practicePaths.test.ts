@@ -62,20 +62,23 @@ test('no goal has the same step twice', () => {
 test('no trick is its own prerequisite, through catalog tricks or derived drills', () => {
   const finishedKeys = new Set<string>();
   const cycles: string[][] = [];
-  function visit(trick: TrickContent, ancestorKeys: string[]): void {
+  function visitTrick(trick: TrickContent, ancestorKeys: string[]): void {
     const key = `${trick.siteswap} ${trick.handPreset} ${trick.customHands}`;
     if (ancestorKeys.includes(key)) {
       cycles.push([...ancestorKeys, key]);
     } else if (!finishedKeys.has(key)) {
-      getTrickSteps(trick)?.forEach(step => visit(step.trick, [...ancestorKeys, key]));
+      getTrickSteps(trick)?.forEach(step => visitTrick(step.trick, [...ancestorKeys, key]));
       finishedKeys.add(key);
     }
   }
-  tricks.forEach(trick => visit(trick, []));
+  tricks.forEach(trick => visitTrick(trick, []));
   expect(cycles).toEqual([]);
 });
 
-test('the cascade starts with one ball, which has no prerequisites', () => {
+test('the cascade starts with one ball', () => {
   expect(stepsById.get('cascade')?.[0].trick.siteswap).toBe('300');
+});
+
+test('the one-ball drill has no prerequisites', () => {
   expect(stepsById.get('one-ball')).toEqual([]);
 });

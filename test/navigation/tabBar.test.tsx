@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
+import { openMyLists } from '../support/uiHelpers';
 
 test('selects My Lists when its tab is pressed', async () => {
   await renderApp();
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'My Lists' }));
+  await openMyLists();
 
   expect(screen.getByRole('tab', { name: 'My Lists' })).toBeSelected();
 });

@@ -1,19 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createList } from '../../src/store/listStore';
+import { screen } from '@testing-library/react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
-import { saveTrickToList } from '../../src/store/trickActions';
+import type { FakeSharer } from '../support/fakeServices';
 import { renderRoute } from '../support/renderRoute';
-
-function createReference(siteswap, name = 'Tower') {
-  return { unsavedTrick: { name, siteswap, handPreset: 'normal', source: 'user' } };
-}
-
-function pressButton(name) {
-  return fireEvent.press(screen.getByRole('button', { name }));
-}
+import { addList, createReference } from '../support/storeHelpers';
+import { getButton, moveSpeedSlider, pressButton } from '../support/uiHelpers';
 
 beforeEach(() => {
-  jest.useFakeTimers();
   resetSettings();
 });
 
@@ -47,11 +39,7 @@ test('starts at the default speed', async () => {
 test('does not store a change of speed', async () => {
   await renderRoute('Animation', createReference('3'));
 
-  await fireEvent(
-    screen.getByTestId('speed-slider', { includeHiddenElements: true }),
-    'valueChange',
-    0.5,
-  );
+  await moveSpeedSlider(0.5);
 
   expect(screen.getByText('0.5×')).toBeOnTheScreen();
   expect(useSettingsStore.getState().settings.defaultSpeed).toBe(1);
@@ -60,7 +48,8 @@ test('does not store a change of speed', async () => {
 test('holds the wake lock while playing', async () => {
   const { wakeLock } = await renderRoute('Animation', createReference('3'));
 
-  expect([wakeLock.acquire.mock.calls.length, wakeLock.release.mock.calls.length]).toEqual([1, 0]);
+  expect(wakeLock.acquire).toHaveBeenCalledTimes(1);
+  expect(wakeLock.release).not.toHaveBeenCalled();
 });
 
 test.each(['Pause', 'Step forward', 'Practice steps'])(
@@ -77,15 +66,15 @@ test.each(['Pause', 'Step forward', 'Practice steps'])(
 test('offers Edit copy for a catalog trick', async () => {
   await renderRoute('Animation', { trickId: 'cascade' });
 
-  expect(screen.getByRole('button', { name: 'Edit copy' })).toBeOnTheScreen();
+  expect(getButton('Edit copy')).toBeOnTheScreen();
 });
 
 test('offers Edit for a trick in a list', async () => {
-  const trickId = saveTrickToList(createReference('441'), createList('Warmups'));
+  const [trickId] = addList('Warmups', ['441']).trickIds;
 
   await renderRoute('Animation', { trickId });
 
-  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  expect(getButton('Edit')).toBeOnTheScreen();
 });
 
 test('shows the props that start in each hand', async () => {
@@ -98,8 +87,8 @@ test('shows the props that start in each hand', async () => {
 });
 
 describe('Share', () => {
-  async function shareWithOutcome(outcome) {
-    const { sharer } = await renderRoute('Animation', createReference('531'));
+  async function shareWithOutcome(outcome: FakeSharer['outcome']) {
+    const { sharer } = await renderRoute('Animation', createReference('531', { name: 'Tower' }));
     sharer.outcome = outcome;
     await pressButton('Share');
     return sharer;

@@ -2,19 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EMPTY_DRAFT } from '../../src/constants/storedDefaults';
 import { updateDraft, useDraftStore } from '../../src/store/draftStore';
 import { putFavourite } from '../../src/store/favouriteStore';
-import { createList, selectLists, useListStore } from '../../src/store/listStore';
+import { createList } from '../../src/store/listStore';
 import { saveTrickToList } from '../../src/store/trickActions';
 import { getTrickById } from '../../src/store/trickLookup';
 import { useTrickStore } from '../../src/store/trickStore';
 import type { EditorDraft } from '../../src/types/storedData';
 import { renderApp } from '../support/renderApp';
+import { addList, createReference } from '../support/storeHelpers';
+import { getButton, openMyLists, pressButton, typeText } from '../support/uiHelpers';
 
 const getDraft = () => useDraftStore.getState().draft;
 const getStoredTricks = () => Array.from(useTrickStore.getState().tricksById.values());
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-const pressButton = (name: string | RegExp) => fireEvent.press(getButton(name));
-const typeText = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function openEditor(draftFields: Partial<EditorDraft> = {}) {
   const services = await renderApp();
@@ -35,13 +33,10 @@ async function saveToWarmups() {
 async function editStoredTrick(draftFields: Partial<EditorDraft> = {}) {
   await renderApp();
   await act(() => {
-    createList('Warmups');
-    const [list] = selectLists(useListStore.getState());
-    const tower = { name: 'Tower', siteswap: '531', handPreset: 'normal', source: 'user' } as const;
-    saveTrickToList({ unsavedTrick: tower }, list.id);
+    saveTrickToList(createReference('531', { name: 'Tower' }), addList('Warmups').listId);
     updateDraft(draftFields);
   });
-  await fireEvent.press(screen.getByRole('tab', { name: 'My Lists' }));
+  await openMyLists();
   await pressButton(/^Warmups, /);
   await pressButton(/^Tower, /);
   await pressButton('Edit');
@@ -64,13 +59,21 @@ describe('saving', () => {
     expect(getStoredTricks()).toMatchObject([{ name: '531', siteswap: '531', source: 'user' }]);
   });
 
-  test('clears the draft, plays the haptic and shows the list', async () => {
-    const { haptics } = await openEditor({ siteswap: '441', name: 'Half box' });
-
+  test('clears the draft', async () => {
+    await openEditor({ siteswap: '441', name: 'Half box' });
     await saveToWarmups();
-
     expect(getDraft()).toEqual(EMPTY_DRAFT);
+  });
+
+  test('plays the save haptic', async () => {
+    const { haptics } = await openEditor({ siteswap: '441' });
+    await saveToWarmups();
     expect(haptics.playEvent).toHaveBeenCalledWith('save');
+  });
+
+  test('opens the list', async () => {
+    await openEditor({ siteswap: '441' });
+    await saveToWarmups();
     expect(screen.getByRole('heading', { name: 'Warmups' })).toBeOnTheScreen();
   });
 

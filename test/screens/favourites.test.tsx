@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { deleteTrick } from '../../src/store/trickActions';
+import { renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { pressButton, renderAppWithData } from '../support/uiHelpers';
+import { getButton, pressButton } from '../support/uiHelpers';
 
 async function openFavourites() {
   const services = await renderAppWithData(SAMPLE_DATA);
@@ -11,7 +12,7 @@ async function openFavourites() {
 
 test("a listed trick's row names its list", async () => {
   await openFavourites();
-  expect(screen.getByRole('button', { name: /^Tower, / })).toHaveTextContent(/In Warmups/);
+  expect(getButton(/^Tower, /)).toHaveTextContent(/In Warmups/);
 });
 
 test('Undo restores a star with its original date', async () => {

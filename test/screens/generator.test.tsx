@@ -3,6 +3,7 @@ import { useGeneratorStore } from '../../src/store/generatorStore';
 import { useTrickStore } from '../../src/store/trickStore';
 import { createFakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
+import { getButton, openMyLists, pressButton, typeText } from '../support/uiHelpers';
 
 /** The step functions that are scheduled and neither finished nor stopped. */
 const mockScheduledSteps = new Set<() => boolean>();
@@ -13,9 +14,6 @@ jest.mock('../../src/store/scheduleSteps', () => ({
     return () => mockScheduledSteps.delete(runStep);
   },
 }));
-
-// The list renders further rows from a timer, which would otherwise fire between assertions.
-jest.useFakeTimers();
 
 async function runSteps(maxStepCount = Infinity) {
   await act(() => {
@@ -28,24 +26,25 @@ async function runSteps(maxStepCount = Infinity) {
   });
 }
 
-const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
-const pressButton = (name: string | RegExp) => fireEvent.press(getButton(name));
 const getResultCount = () => useGeneratorStore.getState().results.length;
 
 async function fillFields(textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await typeText(label, text);
   }
 }
 
 async function openGenerator(services = createFakeServices()) {
   await renderApp(services);
-  await fireEvent.press(screen.getByRole('tab', { name: 'My Lists' }));
+  await openMyLists();
   await pressButton(/Generator/);
   return services;
 }
 
-async function generate(textsByLabel: Record<string, string> = {}, maxStepCount = Infinity) {
+async function generatePatterns(
+  textsByLabel: Record<string, string> = {},
+  maxStepCount = Infinity,
+) {
   await fillFields(textsByLabel);
   await pressButton('Generate');
   await runSteps(maxStepCount);
@@ -59,7 +58,7 @@ describe('a running search', () => {
   test('shows results and progress before it ends', async () => {
     await openGenerator();
 
-    await generate(LONG_SEARCH, 1);
+    await generatePatterns(LONG_SEARCH, 1);
 
     expect(screen.getByText(`${getResultCount()} found`)).toBeVisible();
     expect(getButton(/^64555555,/)).toBeVisible();
@@ -68,7 +67,7 @@ describe('a running search', () => {
 
   test('stops on Cancel and keeps its results', async () => {
     await openGenerator();
-    await generate(LONG_SEARCH, 1);
+    await generatePatterns(LONG_SEARCH, 1);
     const resultCount = getResultCount();
 
     await pressButton('Cancel');
@@ -80,7 +79,7 @@ describe('a running search', () => {
 
   test('says so when it is cancelled before its first result', async () => {
     await openGenerator();
-    await generate(LONG_SEARCH, 0);
+    await generatePatterns(LONG_SEARCH, 0);
 
     await pressButton('Cancel');
 
@@ -89,7 +88,7 @@ describe('a running search', () => {
 
   test('stops when the screen is left', async () => {
     await openGenerator();
-    await generate(LONG_SEARCH, 1);
+    await generatePatterns(LONG_SEARCH, 1);
 
     await pressButton('Back');
 
@@ -98,7 +97,7 @@ describe('a running search', () => {
 
   test('is replaced by a new search', async () => {
     await openGenerator();
-    await generate(LONG_SEARCH, 1);
+    await generatePatterns(LONG_SEARCH, 1);
 
     await fillFields({ 'Highest throw': '7', Period: '5' });
     await fireEvent(screen.getByLabelText('Period'), 'submitEditing');
@@ -112,7 +111,7 @@ describe('a finished search', () => {
   test('says that it stopped when there are more patterns than the limit', async () => {
     await openGenerator();
 
-    await generate({ Limit: '5' });
+    await generatePatterns({ Limit: '5' });
 
     expect(screen.getByText('Stopped at 5')).toBeVisible();
   });
@@ -120,14 +119,14 @@ describe('a finished search', () => {
   test('says that it found all when there are exactly as many as the limit', async () => {
     await openGenerator();
 
-    await generate({ Limit: '6' });
+    await generatePatterns({ Limit: '6' });
 
     expect(screen.getByText('All 6 found')).toBeVisible();
   });
 
   test('without results names the cause, and its fix searches again', async () => {
     await openGenerator();
-    await generate({ Balls: '7' });
+    await generatePatterns({ Balls: '7' });
     expect(screen.getByText('No patterns match these settings.')).toBeOnTheScreen();
     expect(screen.getByText('7 balls need a highest throw of at least 7.')).toBeOnTheScreen();
 
@@ -140,7 +139,7 @@ describe('a finished search', () => {
 
   test('without results loses its message when a setting changes', async () => {
     await openGenerator();
-    await generate({ Balls: '7' });
+    await generatePatterns({ Balls: '7' });
 
     await fillFields({ Balls: '4' });
 
@@ -149,7 +148,7 @@ describe('a finished search', () => {
 
   test('stores a starred result as a generated trick with a name of at most 60 characters', async () => {
     await openGenerator();
-    await generate({ Balls: '12', Period: '12', Jugglers: '4', Limit: '1' });
+    await generatePatterns({ Balls: '12', Period: '12', Jugglers: '4', Limit: '1' });
     const [{ siteswap }] = useGeneratorStore.getState().results;
     expect(siteswap.length).toBeGreaterThan(60);
 

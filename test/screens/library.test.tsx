@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { catalog } from '../../src/data/catalogQueries';
+import { renderApp, renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { pressButton, renderAppWithData } from '../support/uiHelpers';
-import { renderApp } from '../support/renderApp';
+import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
-async function searchFor(query: string): Promise<void> {
-  await fireEvent.changeText(screen.getByLabelText('Search tricks'), query);
+async function typeQuery(query: string): Promise<void> {
+  await typeText('Search tricks', query);
 }
 
 function getRowLabels(): string[] {
@@ -18,7 +18,7 @@ test('each category shows its trick count', async () => {
   await renderApp();
   for (const { id, name } of catalog.categories) {
     const trickCount = catalog.tricks.filter(trick => trick.categoryId === id).length;
-    expect(screen.getByRole('button', { name: `${name}, ${trickCount} tricks` })).toBeOnTheScreen();
+    expect(getButton(`${name}, ${trickCount} tricks`)).toBeOnTheScreen();
   }
 });
 
@@ -30,40 +30,38 @@ test('a category lists its easiest trick first', async () => {
 
 test('search lists the user’s trick before the catalog’s, with its list', async () => {
   await renderAppWithData(SAMPLE_DATA);
-  await searchFor('315');
+  await typeQuery('315');
   expect(getRowLabels().slice(0, 2)).toEqual(['Tower, 3 props · Warmups', '531, 3 props']);
 });
 
 test('search leaves out a stored trick that is in no list', async () => {
   await renderAppWithData(SAMPLE_DATA);
-  await searchFor('7531');
+  await typeQuery('7531');
   expect(getRowLabels().filter(label => label === '7531, 4 props')).toHaveLength(1);
 });
 
 test('a query with no match says so', async () => {
   await renderApp();
-  await searchFor('qwerty');
+  await typeQuery('qwerty');
   expect(screen.getByText('No tricks match')).toBeOnTheScreen();
 });
 
 test('an invalid siteswap is not offered for animation', async () => {
   await renderApp();
-  await searchFor('532');
+  await typeQuery('532');
   expect(screen.queryByText('Animate it')).not.toBeOnTheScreen();
 });
 
 test('clearing the search shows the categories again', async () => {
   await renderApp();
-  await searchFor('mills');
+  await typeQuery('mills');
   await pressButton('Clear search');
   expect(screen.getByRole('heading', { name: 'Categories' })).toBeOnTheScreen();
 });
 
 test('the practice card ignores stored ticks that are no longer steps', async () => {
   await renderAppWithData(SAMPLE_DATA);
-  expect(
-    screen.getByRole('button', { name: /^Keep practising: Tower.* 0\/5 done$/ }),
-  ).toBeOnTheScreen();
+  expect(getButton(/^Keep practising: Tower.* 0\/5 done$/)).toBeOnTheScreen();
 });
 
 test('the practice card skips a goal that the catalog lacks', async () => {
@@ -74,5 +72,5 @@ test('the practice card skips a goal that the catalog lacks', async () => {
   };
   const progressByTrickId = new Map([...SAMPLE_DATA.progressByTrickId, ['absent', progress]]);
   await renderAppWithData({ ...SAMPLE_DATA, progressByTrickId });
-  expect(screen.getByRole('button', { name: /^Keep practising: Tower/ })).toBeOnTheScreen();
+  expect(getButton(/^Keep practising: Tower/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useRowDrag } from '../../src/screens/List/ReorderableList/useRowDrag';
 import { createFakeServices } from '../support/fakeServices';
-import { findFaults, listFirstArguments } from '../support/worklets';
+import { findWorkletViolations, listFirstArguments } from '../support/worklets';
 
 jest.mock('react-native-reanimated', () =>
   require('../support/spyOnHooks').spyOnHooks('react-native-reanimated', ['useFrameCallback']),
@@ -22,7 +22,7 @@ test("the drag's only plain functions are the two that it hands to scheduleOnRN"
   );
   const roots = listFirstArguments(usePanGesture, useFrameCallback);
   const libraryValues = new Set<unknown>([clamp, scrollTo, scheduleOnRN, result.current.listRef]);
-  expect(findFaults(roots, 'drag', libraryValues)).toEqual([
+  expect(findWorkletViolations(roots, 'drag', libraryValues)).toEqual([
     expect.stringMatching(/> showMove is not a worklet$/),
     expect.stringMatching(/> dropRow is not a worklet$/),
   ]);

@@ -2,9 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { getRowHeight } from '../../src/screens/List/List.style';
+import { renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
 import { getTrickNames } from '../support/storeHelpers';
-import { openMyLists, pressButton, renderAppWithData } from '../support/uiHelpers';
+import {
+  advanceMilliseconds,
+  getButton,
+  openMyLists,
+  pressButton,
+  typeText,
+} from '../support/uiHelpers';
 
 const WIDE_NAME = "Ann's wide one";
 
@@ -20,18 +27,26 @@ describe('My Lists', () => {
     await renderAppWithData(SAMPLE_DATA);
     await openMyLists();
     await pressButton('New list');
-    await fireEvent.changeText(screen.getByLabelText('List name'), ' übungen 🤹');
+    await typeText('List name', ' übungen 🤹');
     await pressButton('Create');
     expect(screen.getByText('A list with this name exists.')).toBeOnTheScreen();
     expect(screen.getByLabelText('List name')).toHaveDisplayValue(' übungen 🤹');
   });
 
-  test('says how many tricks a deletion takes, and Cancel keeps them', async () => {
-    const { storageRepo } = await renderAppWithData(SAMPLE_DATA);
+  test('the deletion dialog states the number of tricks', async () => {
+    await renderAppWithData(SAMPLE_DATA);
     await openMyLists();
     await pressButton('Options for Warmups');
     await pressButton('Delete list');
     expect(screen.getByText(/“Warmups” and its 2 tricks will be deleted/)).toBeOnTheScreen();
+  });
+
+  test('cancelling a deletion keeps the list and its tricks', async () => {
+    const { storageRepo } = await renderAppWithData(SAMPLE_DATA);
+    await openMyLists();
+    await pressButton('Options for Warmups');
+    await pressButton('Delete list');
+
     await pressButton('Cancel');
     expect(storageRepo.data).toEqual(SAMPLE_DATA);
   });
@@ -42,7 +57,7 @@ describe('a list', () => {
     await openWarmups();
     await pressButton('List options');
     await pressButton('Rename list');
-    await fireEvent.changeText(screen.getByLabelText('List name'), 'Drills');
+    await typeText('List name', 'Drills');
     await pressButton('Rename');
     expect(screen.getByRole('heading', { name: 'Drills' })).toBeOnTheScreen();
   });
@@ -75,7 +90,7 @@ describe('a list', () => {
 
   test("a screen reader's Move up action reorders a trick", async () => {
     await openWarmups();
-    await fireEvent(screen.getByRole('button', { name: /^Ann's/ }), 'accessibilityAction', {
+    await fireEvent(getButton(/^Ann's/), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveUp' },
     });
     expect(getTrickNames('list-warmups')).toEqual([WIDE_NAME, 'Tower']);
@@ -103,7 +118,10 @@ describe('dragging', () => {
   ] as const)('%s', async (_name, startRow, endRow, ending, expectedNames) => {
     await openWarmups();
     const rowHeight = getRowHeight(Dimensions.get('window').fontScale);
-    await fireEvent(screen.getByRole('button', { name: /^Tower, / }), 'layout', {
+    const [scrollView] = screen.container.queryAll(
+      ({ props }) => props.getItemLayout !== undefined,
+    );
+    await fireEvent(scrollView, 'layout', {
       nativeEvent: { layout: { width: 390, height: 700 } },
     });
     const gesture = createGestureController('row-drag');
@@ -111,6 +129,9 @@ describe('dragging', () => {
     await act(async () => gesture.activate());
     await act(async () => gesture.update({ y: endRow * rowHeight }));
     await act(async () => gesture[ending]());
+    // The gesture's callbacks reach the stores in a later task.
+    await advanceMilliseconds(50);
+
     expect(getTrickNames('list-warmups')).toEqual(expectedNames);
   });
 });

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteTrick } from '../../src/store/trickActions';
 import { putTricks } from '../../src/store/trickStore';
+import { renderApp, renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
-import { pressButton, renderAppWithData } from '../support/uiHelpers';
-import { renderApp } from '../support/renderApp';
+import { getButton, pressButton } from '../support/uiHelpers';
 
 function getStep(stepNumber: number) {
   return screen.getByRole('checkbox', { name: new RegExp(`^Step ${stepNumber}:`) });
@@ -15,16 +15,21 @@ async function openCascadeSteps() {
   return services;
 }
 
-async function tickAllSteps(): Promise<void> {
+async function checkAllSteps(): Promise<void> {
   for (const checkbox of screen.getAllByRole('checkbox')) {
     await fireEvent.press(checkbox);
   }
 }
 
-test('a tick updates the count and plays a haptic', async () => {
-  const { haptics } = await openCascadeSteps();
+test('a tick updates the count', async () => {
+  await openCascadeSteps();
   await fireEvent.press(getStep(1));
   expect(screen.getByText('1/6')).toBeOnTheScreen();
+});
+
+test('a tick plays one haptic', async () => {
+  const { haptics } = await openCascadeSteps();
+  await fireEvent.press(getStep(1));
   expect(haptics.playEvent.mock.calls).toEqual([['tick']]);
 });
 
@@ -46,14 +51,14 @@ test('"Mark as done" ticks the first step that is not done', async () => {
 
 test('a finished goal offers goals that build on it', async () => {
   await openCascadeSteps();
-  await tickAllSteps();
+  await checkAllSteps();
   expect(screen.getByText('All steps done')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Over the top,/ })).toBeOnTheScreen();
+  expect(getButton(/^Over the top,/)).toBeOnTheScreen();
 });
 
 test('ticks are stored per goal', async () => {
   await openCascadeSteps();
-  await tickAllSteps();
+  await checkAllSteps();
   await pressButton(/^Two-throw exchange,/);
   await pressButton('Practice steps');
   expect(getStep(1)).not.toBeChecked();

@@ -1,19 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
 import { renderRoute } from '../support/renderRoute';
+import { moveSpeedSlider, pressButton, typeText } from '../support/uiHelpers';
 
 const getSettings = () => useSettingsStore.getState().settings;
 
-async function typeFloorColor(...texts) {
-  await fireEvent.press(screen.getByRole('button', { name: /^Floor colour/ }));
+async function typeFloorColor(...texts: string[]) {
+  await pressButton(/^Floor colour/);
   for (const text of texts) {
-    await fireEvent.changeText(screen.getByLabelText('Hex code'), text);
+    await typeText('Hex code', text);
   }
   await fireEvent(screen.getByLabelText('Hex code'), 'blur');
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   resetSettings();
   updateSettings({ floorColor: '#112233' });
   await renderRoute('Settings');
@@ -38,11 +38,7 @@ test('explains an invalid hex code', async () => {
 });
 
 test('rounds the single-precision value of the native slider', async () => {
-  await fireEvent(
-    screen.getByTestId('speed-slider', { includeHiddenElements: true }),
-    'valueChange',
-    Math.fround(0.3),
-  );
+  await moveSpeedSlider(Math.fround(0.3));
 
   expect(getSettings().defaultSpeed).toBe(0.3);
 });
@@ -61,8 +57,8 @@ test.each([
 ])(
   'answering the reset question with %s gives the floor colour %s',
   async (answer, expectedColor) => {
-    await fireEvent.press(screen.getByRole('button', { name: 'Reset to defaults' }));
-    await fireEvent.press(screen.getByRole('button', { name: answer }));
+    await pressButton('Reset to defaults');
+    await pressButton(answer);
 
     expect(getSettings().floorColor).toBe(expectedColor);
   },

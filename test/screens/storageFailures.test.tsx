@@ -1,21 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { NewerSchemaError } from '../../src/db/StorageRepo';
 import { updateDraft } from '../../src/store/draftStore';
 import { createList } from '../../src/store/listStore';
 import { createFakeServices } from '../support/fakeServices';
 import { renderApp } from '../support/renderApp';
-import { openMyLists, pressButton } from '../support/uiHelpers';
+import { getButton, openMyLists, pressButton, setAppState } from '../support/uiHelpers';
 
 const NOTICE_TITLE = 'Changes are not being saved';
 
-async function moveAppToBackground(): Promise<void> {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener('background')));
-}
-
 beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
   jest.spyOn(console, 'warn').mockImplementation();
 });
 
@@ -32,7 +25,7 @@ describe('a failed write', () => {
     const { haptics, storageRepo } = await renderAfterFailedWrite();
     expect(screen.getByText('Your last change could not be saved.')).toBeOnTheScreen();
     expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Warmups, 0 tricks' })).toBeOnTheScreen();
+    expect(getButton('Warmups, 0 tricks')).toBeOnTheScreen();
     expect(haptics.playEvent).toHaveBeenCalledWith('error');
     expect(storageRepo.data.listsById.size).toBe(0);
   });
@@ -40,7 +33,7 @@ describe('a failed write', () => {
   test.each([
     ["the toast's Retry", () => pressButton('Retry')],
     ["the notice's Retry", () => pressButton('Retry saving')],
-    ['going to the background', moveAppToBackground],
+    ['going to the background', () => setAppState('background')],
   ])('is written by %s, which removes the notice', async (_name, retryWrite) => {
     const { storageRepo } = await renderAfterFailedWrite();
     await retryWrite();
@@ -52,7 +45,7 @@ describe('a failed write', () => {
 test('going to the background writes a debounced draft at once', async () => {
   const { storageRepo } = await renderApp();
   await act(async () => updateDraft({ siteswap: '53' }));
-  await moveAppToBackground();
+  await setAppState('background');
   expect(storageRepo.data.draft.siteswap).toBe('53');
 });
 
@@ -68,6 +61,6 @@ test.each([
   await openMyLists();
   await act(async () => createList('Warmups'));
   expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Warmups, 0 tricks' })).toBeOnTheScreen();
+  expect(getButton('Warmups, 0 tricks')).toBeOnTheScreen();
   expect(services.storageRepo.writeCount).toBe(0);
 });

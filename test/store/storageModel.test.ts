@@ -1,5 +1,5 @@
 // Runs random actions, write failures and restarts against the stores on a real SQLite file, and
-// against a model of nested arrays that has no ids, sort indices or cascades to get wrong.
+// against a model of nested arrays that has no ids, sort indices or cascading deletes.
 import fc from 'fast-check';
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { updateDraft } from '../../src/store/draftStore';
@@ -13,6 +13,7 @@ import { useStorageStatusStore } from '../../src/store/storageStatusStore';
 import { getStoredData, setStoredData } from '../../src/store/storedData';
 import * as trickActions from '../../src/store/trickActions';
 import { getListTricks } from '../../src/store/trickStore';
+import { createRunOptions } from '../support/createRunOptions';
 import { SqliteFile } from '../support/SqliteFile';
 import { createReference } from '../support/storeHelpers';
 
@@ -232,5 +233,5 @@ test('after any actions and failures, a restart finds the state of the last succ
         file.remove();
       }
     }),
-    { seed: 4, numRuns: 60 },
+    createRunOptions(60),
   ));

@@ -5,7 +5,7 @@ import {
   getTrickNameError,
 } from '../../src/store/textRules';
 
-function getErrorBeside(name: string, existingName: string): string | undefined {
+function getDuplicateError(name: string, existingName: string): string | undefined {
   return getListNameErrorAmong(name, [{ id: 'id', name: existingName, order: 0, createdAt: '' }]);
 }
 
@@ -21,14 +21,14 @@ describe('list names', () => {
     ['Ｓｈｏｗ', 'show'],
     ['Sh\u200bow', 'Show'],
   ])('%s duplicates %s', (name, existingName) => {
-    expect(getErrorBeside(name, existingName)).toBe('A list with this name exists.');
+    expect(getDuplicateError(name, existingName)).toBe('A list with this name exists.');
   });
 
   test.each([
     ['Café', 'Cafe'],
     ['Warm ups', 'Warmups'],
   ])('%s differs from %s', (name, existingName) => {
-    expect(getErrorBeside(name, existingName)).toBeUndefined();
+    expect(getDuplicateError(name, existingName)).toBeUndefined();
   });
 
   test.each(['', '   ', '\n', '\u200b', '\u0000'])('%j is empty', name => {

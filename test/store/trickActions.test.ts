@@ -31,7 +31,7 @@ function getFavouriteIds(): string[] {
   return [...getStoredData().favouritesByTrickId.keys()];
 }
 
-function starAndPractise(reference: TrickReference): string {
+function addFavouriteAndProgress(reference: TrickReference): string {
   const trickId = requireDefined(ensureTrickId(reference));
   toggleFavourite(reference);
   setStepDone(trickId, 'step', true);
@@ -79,7 +79,7 @@ describe('starring an unsaved trick', () => {
 
 describe('saveTrickToList', () => {
   test('keeps the star and progress of an unsaved trick that was named meanwhile', () => {
-    const trickId = starAndPractise(createReference('531'));
+    const trickId = addFavouriteAndProgress(createReference('531'));
     const { listId } = addList('Warmups');
     saveTrickToList(createReference('531', { name: 'Tower' }), listId);
     expect([...getStoredData().tricksById.values()]).toMatchObject([
@@ -90,14 +90,14 @@ describe('saveTrickToList', () => {
   });
 
   test('moves an unlisted trick that is referenced by id', () => {
-    const trickId = starAndPractise(createReference('531'));
+    const trickId = addFavouriteAndProgress(createReference('531'));
     const { listId } = addList('Warmups');
     expect(saveTrickToList({ trickId }, listId)).toBe(trickId);
     expect(getTrickNames(listId)).toEqual(['531']);
   });
 
   test('the unsaved reference still finds its record after the save', () => {
-    const trickId = starAndPractise(createReference('531'));
+    const trickId = addFavouriteAndProgress(createReference('531'));
     saveTrickToList(createReference('531'), addList('Warmups').listId);
     expect(getIdentifiedTrick(createReference('531'))?.id).toBe(trickId);
   });
@@ -165,7 +165,7 @@ describe('saveEditedTrick', () => {
   test('takes over the star and progress of its preview', () => {
     const { listId, trickIds } = addList('Warmups', ['441']);
     setStepDone(trickIds[0], 'earlier step', true);
-    starAndPractise(editedReference);
+    addFavouriteAndProgress(editedReference);
     saveEditedTrick(trickIds[0], editedContent, listId);
     expect([...getStoredData().tricksById.keys()]).toEqual(trickIds);
     expect(getFavouriteIds()).toEqual(trickIds);
@@ -213,10 +213,12 @@ describe('arranging', () => {
 });
 
 describe('deleting', () => {
-  test("a list takes its tricks' stars and progress with it, and no others", () => {
+  test('a list deletes the favourites and progress of its own tricks only', () => {
     const warmups = addList('Warmups', ['441']);
     const show = addList('Show', ['531']);
-    [...warmups.trickIds, ...show.trickIds].forEach(trickId => starAndPractise({ trickId }));
+    [...warmups.trickIds, ...show.trickIds].forEach(trickId =>
+      addFavouriteAndProgress({ trickId }),
+    );
     deleteList(warmups.listId);
     const { listsById, tricksById, progressByTrickId } = getStoredData();
     expect([...listsById.keys()]).toEqual([show.listId]);

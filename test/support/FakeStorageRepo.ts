@@ -51,12 +51,12 @@ export class FakeStorageRepo implements StorageRepo {
       favouritesByTrickId: applyRecordChanges(
         favouritesByTrickId,
         favourites,
-        star => star.trickId,
+        favourite => favourite.trickId,
       ),
       progressByTrickId: applyRecordChanges(
         progressByTrickId,
         progress,
-        goal => goal.targetTrickId,
+        record => record.targetTrickId,
       ),
     });
   }

@@ -1,30 +1,24 @@
-import { buildTimeline } from '../../src/engine/motion/buildTimeline';
+import { analyzeTrick, type AnimatedTrick } from '../../src/engine/analyzeTrick';
 import type { Vector3 } from '../../src/engine/motion/poseTypes';
 import { sampleHandPosition } from '../../src/engine/motion/samplePose';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
 import { addScaledVector, scaleVector, subtractVectors } from '../../src/engine/motion/vector';
-import type { Hand, ParsedPattern } from '../../src/engine/notation/types';
+import type { Hand } from '../../src/engine/notation/types';
 import type { HandPreset, TrickPattern } from '../../src/types/trick';
-import { getPattern } from './notationHelpers';
 
 export type PositionSampler = (timeSeconds: number) => Vector3;
-
-export interface BuiltTrick {
-  pattern: ParsedPattern;
-  timeline: Timeline;
-  warnings: string[];
-}
 
 const DIFFERENCE_STEP_SECONDS = 1e-7;
 
 /** Throws when the siteswap or the coordinates of `trick` are invalid. */
-export function buildTrick(trick: TrickPattern): BuiltTrick {
-  const pattern = getPattern(trick.siteswap);
-  const result = buildTimeline(pattern, trick);
-  if (!result.isValid) {
-    throw new Error(`customHands "${trick.customHands}" is invalid: ${result.error.message}`);
+export function buildTrick(trick: TrickPattern): AnimatedTrick {
+  const analysis = analyzeTrick(trick);
+  if (!analysis.isValid) {
+    throw new Error(
+      `Expected trick ${JSON.stringify(trick)} to be valid: ${analysis.error.message}`,
+    );
   }
-  return { pattern, timeline: result.timeline, warnings: result.warnings };
+  return analysis;
 }
 
 export function buildPresetTimeline(siteswap: string, handPreset: HandPreset = 'normal'): Timeline {

@@ -1,6 +1,7 @@
 // Checks the invariants of docs/motion.md by sampling a timeline. Each function returns a
 // description of every violation, so a test expects an empty array.
 
+import type { AnimatedTrick } from '../../src/engine/analyzeTrick';
 import { FOREARM_LENGTH, PROP_RADIUS, UPPER_ARM_LENGTH } from '../../src/engine/motion/dimensions';
 import type { Vector3 } from '../../src/engine/motion/poseTypes';
 import { sampleFlightPosition } from '../../src/engine/motion/sampleFlight';
@@ -9,19 +10,12 @@ import {
   samplePose,
   samplePropPosition,
 } from '../../src/engine/motion/samplePose';
+import { HANDS } from '../../src/engine/motion/schedule';
 import type { Flight, Timeline } from '../../src/engine/motion/timelineTypes';
 import { getDistance, getLength, getMeanVector } from '../../src/engine/motion/vector';
-import type { Hand } from '../../src/engine/notation/types';
 import type { TrickPattern } from '../../src/types/trick';
-import {
-  buildTrick,
-  listLoopTimes,
-  measureVelocity,
-  type BuiltTrick,
-  type PositionSampler,
-} from './motionHelpers';
+import { buildTrick, listLoopTimes, measureVelocity, type PositionSampler } from './motionHelpers';
 
-const HANDS: Hand[] = ['L', 'R'];
 const POSITION_TOLERANCE = 1e-6;
 const SAMPLES_PER_BEAT = 12;
 const MAX_REPORTED_VIOLATION_COUNT = 5;
@@ -49,14 +43,19 @@ function createPropSamplers(timeline: Timeline): PositionSampler[] {
 }
 
 /** Invariants 1 and 5: checked at every half beat, every knot and both ends of the loop. */
-export function findDiscontinuities(timeline: Timeline): string[] {
+function findDiscontinuities(timeline: Timeline): string[] {
   const violations: string[] = [];
   const eventTimes = [...listLoopTimes(timeline, 2), timeline.loopDuration];
   timeline.jugglers.forEach(({ handPaths }, jugglerIndex) => {
     for (const hand of HANDS) {
       const knotTimes = handPaths[hand].segments.map(({ startTime }) => startTime);
       for (const time of new Set([...eventTimes, ...knotTimes])) {
-        if (!isSmoothAt(at => sampleHandPosition(timeline, jugglerIndex, hand, at), time)) {
+        if (
+          !isSmoothAt(
+            sampleTime => sampleHandPosition(timeline, jugglerIndex, hand, sampleTime),
+            time,
+          )
+        ) {
           violations.push(
             `Hand ${jugglerIndex}${hand} is not C1 at ${describeTime(timeline, time)}`,
           );
@@ -90,7 +89,7 @@ function findFlyingProp(
 }
 
 /** Invariant 2: at each event the hand has the mean position and velocity of the event's props. */
-export function findHandMismatches(timeline: Timeline): string[] {
+function findHandMismatches(timeline: Timeline): string[] {
   const propSamplers = createPropSamplers(timeline);
   const events = new Map<
     string,
@@ -109,7 +108,7 @@ export function findHandMismatches(timeline: Timeline): string[] {
         Math.round(2 * time * timeline.beatsPerSecond) % (2 * timeline.loopBeatCount);
       const name = `Hand ${jugglerIndex}${hand} at beat ${halfBeat / 2}`;
       const event = events.get(name) ?? {
-        sampleHand: at => sampleHandPosition(timeline, jugglerIndex, hand, at),
+        sampleHand: sampleTime => sampleHandPosition(timeline, jugglerIndex, hand, sampleTime),
         time,
         states: [],
       };
@@ -130,7 +129,7 @@ export function findHandMismatches(timeline: Timeline): string[] {
 }
 
 /** The timeline has the pattern's props, and one flight for each written throw that leaves a hand. */
-export function findScheduleMismatches({ pattern, timeline }: BuiltTrick): string[] {
+function findScheduleMismatches({ pattern, timeline }: AnimatedTrick): string[] {
   const expectedFlights: string[] = [];
   for (let beat = 0; beat < timeline.loopBeatCount; beat++) {
     const isSwapped = pattern.swapsHandsOnRepeat && Math.floor(beat / pattern.period) % 2 === 1;
@@ -160,7 +159,7 @@ export function findScheduleMismatches({ pattern, timeline }: BuiltTrick): strin
 }
 
 /** Invariant 4: no prop is below the floor, and each arc after the first starts on it. */
-export function findFloorViolations(timeline: Timeline): string[] {
+function findFloorViolations(timeline: Timeline): string[] {
   const violations: string[] = [];
   const propSamplers = createPropSamplers(timeline);
   for (const time of listLoopTimes(timeline, SAMPLES_PER_BEAT)) {
@@ -182,7 +181,7 @@ export function findFloorViolations(timeline: Timeline): string[] {
 }
 
 /** Invariant 3: arm segments keep their lengths. With `canStretch` they only have to be finite. */
-export function findArmViolations(timeline: Timeline, canStretch: boolean): string[] {
+function findArmViolations(timeline: Timeline, canStretch: boolean): string[] {
   const tolerance = canStretch ? Infinity : POSITION_TOLERANCE;
   return listLoopTimes(timeline, SAMPLES_PER_BEAT).flatMap(time =>
     samplePose(timeline, time)

@@ -1,8 +1,6 @@
 import { analyzeSiteswap } from '../../src/engine/notation/analyzeSiteswap';
 import type { ParsedPattern, SiteswapError } from '../../src/engine/notation/types';
 
-export const PROPERTY_OPTIONS = { seed: 531, numRuns: 300 };
-
 export function getPattern(text: string): ParsedPattern {
   const analysis = analyzeSiteswap(text);
   if (!analysis.isValid) {

@@ -1,8 +1,6 @@
 import fc from 'fast-check';
 
-export const SEED = 97531;
-
-export interface Family {
+interface Family {
   rhythm: 'async' | 'sync' | 'mixed';
   maxJugglerCount: number;
   maxPropsPerTurn: number;
@@ -47,13 +45,13 @@ function createSteps(
   family: Family,
   jugglerIndex: number,
   period: number,
-  draw: DrawInteger,
+  drawInteger: DrawInteger,
 ): Turn[][] {
   const steps: Turn[][] = [];
   for (let beat = 0; beat < period; beat++) {
     const isPair =
       beat % 2 === 0 &&
-      (family.rhythm === 'sync' || (family.rhythm === 'mixed' && draw(0, 1) === 1));
+      (family.rhythm === 'sync' || (family.rhythm === 'mixed' && drawInteger(0, 1) === 1));
     const hands = isPair ? [false, true] : [beat % 2 === 0];
     steps.push(hands.map(isRightHand => ({ beat, jugglerIndex, isRightHand, throwTexts: [] })));
     beat += isPair ? 1 : 0;
@@ -66,7 +64,7 @@ function formatThrow(
   target: Turn,
   height: number,
   family: Family,
-  draw: DrawInteger,
+  drawInteger: DrawInteger,
 ): string {
   if (height === 0) {
     return '0';
@@ -75,7 +73,7 @@ function formatThrow(
     family.rhythm === 'async' ? height % 2 === 1 : source.isRightHand !== target.isRightHand;
   const cross = changesHand === (height % 2 === 1) ? '' : 'x';
   const pass = source.jugglerIndex === target.jugglerIndex ? '' : `p${target.jugglerIndex + 1}`;
-  const modifier = family.modifiers[draw(0, family.modifiers.length - 1)];
+  const modifier = family.modifiers[drawInteger(0, family.modifiers.length - 1)];
   const isModifierAllowed = modifier !== 'H' || (!changesHand && pass === '');
   return `{${height}}${cross}${pass}${isModifierAllowed ? modifier : ''}`;
 }
@@ -92,24 +90,25 @@ function formatSteps(steps: Turn[][]): string {
 }
 
 /** A permutation of the throws' turns is a valid pattern, whichever permutation it is. */
-function createSiteswap(family: Family, draw: DrawInteger): string {
-  const jugglerCount = draw(1, family.maxJugglerCount);
+function createSiteswap(family: Family, drawInteger: DrawInteger): string {
+  const jugglerCount = drawInteger(1, family.maxJugglerCount);
   const maxPeriod = Math.min(6, Math.floor(MAX_TURN_COUNT / jugglerCount));
-  const period = family.rhythm === 'async' ? draw(1, maxPeriod) : 2 * draw(1, maxPeriod / 2);
+  const period =
+    family.rhythm === 'async' ? drawInteger(1, maxPeriod) : 2 * drawInteger(1, maxPeriod / 2);
   const jugglers = Array.from({ length: jugglerCount }, (_, jugglerIndex) =>
-    createSteps(family, jugglerIndex, period, draw),
+    createSteps(family, jugglerIndex, period, drawInteger),
   );
   const sources = jugglers
     .flat(2)
-    .flatMap(turn => Array<Turn>(draw(1, family.maxPropsPerTurn)).fill(turn));
+    .flatMap(turn => Array<Turn>(drawInteger(1, family.maxPropsPerTurn)).fill(turn));
   const targets = [...sources];
   for (const source of sources) {
-    const [target] = targets.splice(draw(0, targets.length - 1), 1);
+    const [target] = targets.splice(drawInteger(0, targets.length - 1), 1);
     const beatDifference = (target.beat - source.beat + period) % period;
     const minPeriodCount = beatDifference === 0 && target !== source ? 1 : 0;
-    const periodCount = draw(minPeriodCount, Math.ceil(4 / period));
+    const periodCount = drawInteger(minPeriodCount, Math.ceil(4 / period));
     source.throwTexts.push(
-      formatThrow(source, target, beatDifference + periodCount * period, family, draw),
+      formatThrow(source, target, beatDifference + periodCount * period, family, drawInteger),
     );
   }
   const sequences = jugglers.map(formatSteps);
@@ -121,6 +120,10 @@ export function createSiteswapArbitrary(family: Family): fc.Arbitrary<string> {
     .gen()
     .map(generate => createSiteswap(family, (min, max) => generate(fc.integer, { min, max })));
 }
+
+export const anySiteswapArbitrary = fc.oneof(
+  ...Object.values(FAMILIES).map(createSiteswapArbitrary),
+);
 
 function createPointArbitrary(...ranges: [number, number][]): fc.Arbitrary<string> {
   return fc

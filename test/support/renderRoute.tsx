@@ -4,10 +4,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '../../src/components/ui/ToastHost/ToastHost';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
+import type { RootStackParamList } from '../../src/navigation/routes';
 import { createFakeServices } from './fakeServices';
 
 /** Renders the navigator with one route open, on the stores as they are. */
-export async function renderRoute(name, params?, services = createFakeServices()) {
+export async function renderRoute<Name extends keyof RootStackParamList>(
+  name: Name,
+  params?: RootStackParamList[Name],
+  services = createFakeServices(),
+) {
   await render(
     <GestureHandlerRootView>
       <ServicesContext value={services}>

@@ -1,5 +1,6 @@
 import type { PatternList, StoredData } from '../../src/types/storedData';
 import type { StoredTrick } from '../../src/types/trick';
+import { indexBy } from '../../src/utils/maps';
 
 const LISTS: PatternList[] = [
   { id: 'list-warmups', name: 'Warmups', order: 0, createdAt: '2027-01-01T10:00:00.000Z' },
@@ -51,11 +52,11 @@ const FAVOURITES = [
   { trickId: 'id-absent-from-catalog', addedAt: '2027-01-09T10:00:00.000Z' },
 ];
 
-/** The content of version1.sql. It uses every field of the model. */
+/** The content of test/db/fixtures/version1.sql. It uses every field of the model. */
 export const SAMPLE_DATA: StoredData = {
-  listsById: new Map(LISTS.map(list => [list.id, list])),
-  tricksById: new Map(TRICKS.map(trick => [trick.id, trick])),
-  favouritesByTrickId: new Map(FAVOURITES.map(favourite => [favourite.trickId, favourite])),
+  listsById: indexBy(LISTS, list => list.id),
+  tricksById: indexBy(TRICKS, trick => trick.id),
+  favouritesByTrickId: indexBy(FAVOURITES, favourite => favourite.trickId),
   progressByTrickId: new Map([
     [
       'trick-tower',

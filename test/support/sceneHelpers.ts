@@ -109,7 +109,7 @@ export function flattenPath(pathData: string): Point[][] {
 }
 
 /** Applies the nonzero fill rule. */
-export function isPointFilled(pathData: string, { x, y }: Point): boolean {
+function isPointFilled(pathData: string, { x, y }: Point): boolean {
   let winding = 0;
   for (const polygon of flattenPath(pathData)) {
     polygon.forEach((start, index) => {

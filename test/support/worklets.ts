@@ -13,14 +13,20 @@ export function listFirstArguments(...hooks: unknown[]): unknown[] {
   return hooks.flatMap(hook => (hook as jest.Mock).mock.calls.map(([argument]) => argument));
 }
 
-/** Walks closures and the data in them. `visited` holds the values that are not walked. */
-export function findFaults(value: unknown, path: string, visited: Set<unknown>): string[] {
+/** Describes each plain function that `value` reaches. The values in `visited` are skipped. */
+export function findWorkletViolations(
+  value: unknown,
+  path: string,
+  visited: Set<unknown>,
+): string[] {
   if (visited.has(value) || isSharedValue(value) || Object(value) !== value) {
     return [];
   }
   visited.add(value);
   if (typeof value !== 'function') {
-    return Object.values(value as object).flatMap(child => findFaults(child, path, visited));
+    return Object.values(value as object).flatMap(child =>
+      findWorkletViolations(child, path, visited),
+    );
   }
   const { name, __closure: closure, __initData: initData } = value as Worklet;
   const ownPath = `${path} > ${name}`;
@@ -30,7 +36,7 @@ export function findFaults(value: unknown, path: string, visited: Set<unknown>):
   return (closure ?? []).flatMap(child =>
     child === undefined
       ? [`${ownPath} captures a value before its definition`]
-      : findFaults(child, ownPath, visited),
+      : findWorkletViolations(child, ownPath, visited),
   );
 }
 

@@ -3,9 +3,10 @@ import { PatternPreview } from '../../../src/components/canvas/PatternPreview';
 import type { Layer } from '../../../src/engine/scene/layers';
 import { renderFrame } from '../../../src/engine/scene/renderFrame';
 import { resetSettings, updateSettings } from '../../../src/store/settingsStore';
-import { VIEWPORT } from '../../support/sceneHelpers';
 import { buildPresetTimeline } from '../../support/motionHelpers';
-import { advanceMilliseconds, renderCanvas, renderScreen } from './renderCanvas';
+import { VIEWPORT } from '../../support/sceneHelpers';
+import { advanceMilliseconds } from '../../support/uiHelpers';
+import { renderCanvas, renderScreen } from './renderCanvas';
 
 jest.mock('../../../src/engine/scene/renderFrame', () => {
   const actual = jest.requireActual('../../../src/engine/scene/renderFrame');
@@ -20,8 +21,6 @@ function getSceneSize() {
   const { bbWidth, bbHeight } = screen.getByTestId('canvas-scene').props;
   return { width: bbWidth, height: bbHeight };
 }
-
-jest.useFakeTimers();
 
 beforeEach(() => {
   resetSettings();

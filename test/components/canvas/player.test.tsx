@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { advanceMilliseconds, measureClockRate, renderCanvas } from './renderCanvas';
+import { advanceMilliseconds, setAppState } from '../../support/uiHelpers';
+import { measureClockRate, renderCanvas } from './renderCanvas';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -9,16 +9,7 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(() => false),
 }));
 
-async function setAppState(state: AppStateStatus): Promise<void> {
-  Object.assign(AppState, { currentState: state });
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([type, listener]) => type === 'change' && listener(state)));
-}
-
-jest.useFakeTimers();
-
 beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
   jest.mocked(useReducedMotion).mockReturnValue(false);
 });
 

@@ -1,13 +1,14 @@
-import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PatternCanvas } from '../../../src/components/canvas/PatternCanvas';
 import { usePlayer, type Player } from '../../../src/components/canvas/usePlayer';
 import { DEFAULT_SETTINGS } from '../../../src/constants/storedDefaults';
-import { INSETS, VIEWPORT } from '../../support/sceneHelpers';
 import { buildPresetTimeline } from '../../support/motionHelpers';
+import { INSETS, VIEWPORT } from '../../support/sceneHelpers';
+import { advanceMilliseconds } from '../../support/uiHelpers';
 
 type Routes = { Canvas: undefined; Other: undefined };
 
@@ -17,11 +18,7 @@ function OtherScreen(): null {
   return null;
 }
 
-export async function advanceMilliseconds(milliseconds: number): Promise<void> {
-  await act(async () => jest.advanceTimersByTime(milliseconds));
-}
-
-/** Renders `Screen`, which holds one canvas, at a phone's size. It needs Jest's fake timers. */
+/** Renders `Screen`, which holds one canvas, at a phone's size. */
 export async function renderScreen(Screen: () => ReactElement) {
   const navigation = createNavigationContainerRef<Routes>();
   const onCommit = jest.fn();

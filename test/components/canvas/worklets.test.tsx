@@ -1,14 +1,14 @@
-import { createContext } from 'node:vm';
 import { act } from '@testing-library/react-native';
+import { createContext } from 'node:vm';
 import * as gestureHandler from 'react-native-gesture-handler';
 import * as reanimated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { renderFrame } from '../../../src/engine/scene/renderFrame';
-import { setUpScene } from '../../support/sceneHelpers';
 import { buildCustomTimeline } from '../../support/motionHelpers';
+import { setUpScene } from '../../support/sceneHelpers';
 import {
   copyToRuntime,
-  findFaults,
+  findWorkletViolations,
   listFirstArguments,
   type Worklet,
 } from '../../support/worklets';
@@ -30,7 +30,6 @@ jest.mock('react-native-gesture-handler', () =>
 );
 
 test('every frame and gesture callback reaches only worklets', async () => {
-  jest.useFakeTimers();
   const { player } = await renderCanvas('3');
   const { setViewAid, startCameraMove, commitCamera } = player.store.getState();
   await act(async () => setViewAid('showsHandPaths', true));
@@ -56,7 +55,7 @@ test('every frame and gesture callback reaches only worklets', async () => {
     Easing,
   ]);
 
-  expect(findFaults(roots, 'canvas', visited)).toEqual([]);
+  expect(findWorkletViolations(roots, 'canvas', visited)).toEqual([]);
   expect(visited).toContain(renderFrame);
   expect([...visited].map(value => (value as Worklet)?.name)).toEqual(
     expect.arrayContaining([
@@ -75,7 +74,7 @@ test('the closure walk finds a plain function', () => {
     'worklet';
     return getPlainValue();
   }
-  expect(findFaults(callPlainFunction, 'root', new Set())).toEqual([
+  expect(findWorkletViolations(callPlainFunction, 'root', new Set())).toEqual([
     'root > callPlainFunction > getPlainValue is not a worklet',
   ]);
 });

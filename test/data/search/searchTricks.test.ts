@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { tricksByDifficulty } from '../../../src/data/catalogQueries';
 import { createSearchEntry, type SearchableTrick } from '../../../src/data/search/searchEntry';
 import { searchTricks } from '../../../src/data/search/searchTricks';
-import { PROPERTY_OPTIONS } from '../../support/notationHelpers';
+import { createRunOptions } from '../../support/createRunOptions';
 
 const catalogEntries = tricksByDifficulty.map(createSearchEntry);
 
@@ -51,7 +51,7 @@ describe('in the catalog', () => {
       fc.property(fc.string({ unit: 'grapheme' }), query => {
         expect(() => searchTricks(catalogEntries, query)).not.toThrow();
       }),
-      PROPERTY_OPTIONS,
+      createRunOptions(300),
     );
   });
 });

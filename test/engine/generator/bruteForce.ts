@@ -13,7 +13,7 @@ export interface Settings {
 }
 
 /** A hand is a juggler index in an asynchronous pattern, and `2 * juggler + side` otherwise. */
-export interface Toss {
+interface Toss {
   beat: number;
   fromHand: number;
   toHand: number;
@@ -82,7 +82,7 @@ function isConnected(tosses: Toss[], settings: Settings): boolean {
 
 export function meetsSettings(tosses: Toss[], settings: Settings): boolean {
   const { balls, period, maxThrow, multiplex, excludedHeights } = settings;
-  let hasBracket = false;
+  let hasMultiplex = false;
   for (const { beat, hand } of listTurns(settings)) {
     const thrown = tosses.filter(toss => toss.beat === beat && toss.fromHand === hand);
     const caught = tosses.filter(
@@ -100,20 +100,20 @@ export function meetsSettings(tosses: Toss[], settings: Settings): boolean {
     ) {
       return false;
     }
-    hasBracket ||= thrown.length === 2;
+    hasMultiplex ||= thrown.length === 2;
   }
   return (
-    hasBracket === multiplex &&
+    hasMultiplex === multiplex &&
     tosses.reduce((sum, toss) => sum + toss.height, 0) === balls * period &&
     isConnected(tosses, settings) &&
     (!settings.groundOnly || passesThroughGroundState(tosses, settings))
   );
 }
 
-function listOrders(count: number): number[][] {
+function listPermutations(count: number): number[][] {
   return count === 0
     ? [[]]
-    : listOrders(count - 1).flatMap(order =>
+    : listPermutations(count - 1).flatMap(order =>
         createRange(count).map(index => [
           ...order.slice(0, index),
           count - 1,
@@ -126,7 +126,7 @@ function listOrders(count: number): number[][] {
 export function getIdentity(tosses: Toss[], settings: Settings): string {
   const sideCount = getSideCount(settings);
   const texts = listBeats(settings).flatMap(shift =>
-    listOrders(settings.jugglers).flatMap(order =>
+    listPermutations(settings.jugglers).flatMap(order =>
       createRange(sideCount).map(mirror => {
         const mapHand = (hand: number) =>
           order[Math.floor(hand / sideCount)] * sideCount + ((hand + mirror) % sideCount);

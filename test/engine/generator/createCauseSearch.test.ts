@@ -1,6 +1,6 @@
 import { createCauseSearch } from '../../../src/engine/generator/createCauseSearch';
 import type { GeneratorPrefs } from '../../../src/engine/generator/types';
-import { createPrefs, listSiteswaps } from './runSearch';
+import { createPrefs, listSiteswaps } from '../../support/generatorHelpers';
 
 function findCause(prefs: Partial<GeneratorPrefs>) {
   expect(listSiteswaps(prefs)).toEqual([]);
@@ -12,7 +12,7 @@ function findCause(prefs: Partial<GeneratorPrefs>) {
   return step.cause;
 }
 
-test('names the lowest highest throw that carries the balls', () => {
+test('names the lowest highest throw that allows the ball count', () => {
   expect(findCause({ balls: 7 })).toEqual({
     message: '7 balls need a highest throw of at least 7.',
     fixLabel: 'Raise it to 7',
@@ -24,12 +24,12 @@ test('rounds the needed height up to an even one for a synchronous pattern', () 
   expect(findCause({ balls: 7, sync: true })?.fix).toEqual({ maxThrow: 8 });
 });
 
-test('shares the balls among the jugglers', () => {
+test('divides the ball count among the jugglers', () => {
   expect(findCause({ balls: 12, jugglers: 2 })?.fix).toEqual({ maxThrow: 6 });
 });
 
-test('does not blame the ball count for a height that the period needs', () => {
-  // With period 1 a bracket has twins or a held 2, so 7 props need [52].
+test('does not name the ball count as the cause of a height that the period needs', () => {
+  // With period 1 a multiplex has two equal throws or a held 2, so 7 props need [52].
   expect(findCause({ balls: 7, maxThrow: 4, period: 1, multiplex: true })).toMatchObject({
     message: 'These settings need a highest throw of at least 5.',
   });
@@ -54,7 +54,7 @@ test('turns off the ground state when only excited patterns fit', () => {
   });
 });
 
-test('lengthens a period that is too short for one ball to visit everyone', () => {
+test('lengthens a period that is too short for one ball to reach every juggler', () => {
   expect(findCause({ balls: 1, jugglers: 4, period: 2 })?.fix).toEqual({ period: 4 });
 });
 
@@ -66,6 +66,6 @@ test('reports a highest throw that is too low even when a second change is neede
   expect(findCause({ balls: 7, excluded: '7 8 9 a b c d e f' })?.fix).toEqual({ maxThrow: 7 });
 });
 
-test('gives no cause when no single change helps', () => {
+test('gives no cause when no single change gives a result', () => {
   expect(findCause({ balls: 1, multiplex: true, excluded: '0', jugglers: 2 })).toBeUndefined();
 });

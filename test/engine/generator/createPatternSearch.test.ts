@@ -1,5 +1,5 @@
 import { createPatternSearch } from '../../../src/engine/generator/createPatternSearch';
-import { collectSteps, createPrefs, listSiteswaps } from './runSearch';
+import { collectSteps, createPrefs, listSiteswaps } from '../../support/generatorHelpers';
 
 describe('totals', () => {
   test.each([
@@ -75,7 +75,7 @@ describe('written form', () => {
     ]);
   });
 
-  test('a held 2 may wait for a 1 across the ground state', () => {
+  test('a ground-state pattern may multiplex a held 2 with a 1', () => {
     expect(
       listSiteswaps({ balls: 2, maxThrow: 2, period: 2, multiplex: true, groundOnly: true }),
     ).toEqual(['1[21]']);
@@ -89,7 +89,7 @@ describe('steps', () => {
     expect(collectSteps(LARGE_SEARCH).flatMap(step => step.siteswaps)).toHaveLength(100);
   });
 
-  test('a limit cuts the same list short', () => {
+  test('a limit gives a prefix of the full list', () => {
     const prefs = { balls: 5, maxThrow: 7, period: 5 };
     expect(listSiteswaps({ ...prefs, limit: 7 })).toEqual(listSiteswaps(prefs).slice(0, 7));
   });
@@ -101,12 +101,12 @@ describe('steps', () => {
   });
 
   test('progress rises from step to step and ends at 1', () => {
-    const shares = collectSteps({ balls: 5, maxThrow: 9, period: 7, limit: Infinity }).map(
+    const progressValues = collectSteps({ balls: 5, maxThrow: 9, period: 7, limit: Infinity }).map(
       step => step.progress,
     );
-    expect(new Set(shares).size).toBeGreaterThan(20);
-    expect(shares).toEqual([...shares].sort((left, right) => left - right));
-    expect(shares.at(-1)).toBe(1);
+    expect(new Set(progressValues).size).toBeGreaterThan(20);
+    expect(progressValues).toEqual([...progressValues].sort((left, right) => left - right));
+    expect(progressValues.at(-1)).toBe(1);
   });
 
   test('progress stays below 1 when the limit stops the search', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { analyzeSiteswap } from '../../../src/engine/notation/analyzeSiteswap';
+import { listSiteswaps } from '../../support/generatorHelpers';
 import {
   enumeratePatterns,
   getIdentity,
@@ -9,7 +10,6 @@ import {
   readTosses,
   type Settings,
 } from './bruteForce';
-import { listSiteswaps } from './runSearch';
 
 type Flags = Pick<Settings, 'sync' | 'multiplex' | 'groundOnly'>;
 type Maxima = Pick<Settings, 'balls' | 'maxThrow' | 'period'>;
@@ -35,7 +35,7 @@ function sampleSettings(flags: Flags, jugglers: number, maxima: Maxima, count: n
   }));
 }
 
-function searchWith(settings: Settings, limit: number): string[] {
+function runSearch(settings: Settings, limit: number): string[] {
   return listSiteswaps({ ...settings, excluded: settings.excludedHeights.join(' '), limit });
 }
 
@@ -50,7 +50,7 @@ describe.each(FLAG_COMBINATIONS)('agreement with the brute force for %j', flags 
     for (const settings of sampleSettings(flags, jugglers, maxima, 25)) {
       const expected = enumeratePatterns(settings, 100000);
       if (expected !== undefined) {
-        const identities = searchWith(settings, Infinity)
+        const identities = runSearch(settings, Infinity)
           .map(siteswap => getIdentity(readTosses(siteswap, settings), settings))
           .sort();
         expect({ settings, identities }).toEqual({ settings, identities: expected });
@@ -66,7 +66,7 @@ describe("across the form's whole range", () => {
     [1, 2, 3, 4].flatMap(jugglers =>
       sampleSettings(flags, jugglers, { balls: 12, maxThrow: 15, period: 12 }, 4),
     ),
-  ).map(settings => ({ settings, siteswaps: searchWith(settings, 15) }));
+  ).map(settings => ({ settings, siteswaps: runSearch(settings, 15) }));
   const results = searches.flatMap(({ settings, siteswaps }) =>
     siteswaps.map(siteswap => ({ settings, siteswap, tosses: readTosses(siteswap, settings) })),
   );

@@ -5,14 +5,14 @@ import { samplePropPosition } from '../../../src/engine/motion/samplePose';
 import type { Flight } from '../../../src/engine/motion/timelineTypes';
 import type { BounceKind } from '../../../src/engine/notation/types';
 import type { TrickPattern } from '../../../src/types/trick';
+import { createRunOptions } from '../../support/createRunOptions';
 import { buildPresetTimeline, buildTrick } from '../../support/motionHelpers';
-import { SITESWAPS_BY_FAMILY } from './namedTricks';
 import {
   coordinatesArbitrary,
   createSiteswapArbitrary,
   FAMILIES,
-  SEED,
 } from '../../support/randomTricks';
+import { SITESWAPS_BY_FAMILY } from './namedTricks';
 
 const CONTACT_HEIGHT = 0.035;
 const SIMULATION_STEP_SECONDS = 0.01;
@@ -104,7 +104,7 @@ test.each(['bounce', 'mixed'])(
         (siteswap, customHands) =>
           expectSimulationToAgree({ siteswap, handPreset: 'custom', customHands }),
       ),
-      { seed: SEED, numRuns: 40 },
+      createRunOptions(40),
     );
   },
 );

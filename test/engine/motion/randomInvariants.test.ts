@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { createRunOptions } from '../../support/createRunOptions';
 import { findMotionViolations } from '../../support/motionInvariants';
 import {
   coordinatesArbitrary,
   createSiteswapArbitrary,
   FAMILIES,
-  SEED,
 } from '../../support/randomTricks';
 
 describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
@@ -17,7 +17,7 @@ describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
         fc.property(siteswapArbitrary, siteswap => {
           expect(findMotionViolations({ siteswap, handPreset })).toEqual([]);
         }),
-        { seed: SEED, numRuns: 40 },
+        createRunOptions(40),
       );
     },
   );
@@ -27,7 +27,7 @@ describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
       fc.property(siteswapArbitrary, coordinatesArbitrary, (siteswap, customHands) => {
         expect(findMotionViolations({ siteswap, handPreset: 'custom', customHands })).toEqual([]);
       }),
-      { seed: SEED, numRuns: 25 },
+      createRunOptions(25),
     );
   });
 });

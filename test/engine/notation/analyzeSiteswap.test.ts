@@ -1,6 +1,6 @@
 import { analyzeSiteswap } from '../../../src/engine/notation/analyzeSiteswap';
-import { INVALID_CASES, VALID_CASES } from './notationCases';
 import { getError, getMarkedParts, getPattern } from '../../support/notationHelpers';
+import { INVALID_CASES, VALID_CASES } from './notationCases';
 
 test.each(VALID_CASES)(
   'accepts %s with %i jugglers, period %i and %i props',
@@ -127,7 +127,7 @@ describe('errors', () => {
     ['<3p 3|3p>', ['3p']],
     ['<3p|3p>3', ['3']],
     ['<3|3><3|3|3>', ['<3|3|3>']],
-  ])('marks the faulty characters of %j', (text, expectedParts) => {
+  ])('marks the invalid characters of %j', (text, expectedParts) => {
     expect(getMarkedParts(text, getError(text))).toEqual(expectedParts);
   });
 
@@ -145,7 +145,7 @@ describe.each([
   ['8 jugglers', (count: number) => `<${Array(count).fill('3').join('|')}>`, 8],
   ['9 times', (count: number) => `5${'B'.repeat(count)}`, 9],
 ])('the limit of %s', (messagePart, createText, limit) => {
-  test('admits the limit itself', () => {
+  test('accepts the limit itself', () => {
     expect(analyzeSiteswap(createText(limit)).isValid).toBe(true);
   });
 

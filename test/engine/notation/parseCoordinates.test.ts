@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import type { Coordinates } from '../../../src/engine/notation/coordinateTypes';
 import { parseCoordinates } from '../../../src/engine/notation/parseCoordinates';
 import type { SiteswapError } from '../../../src/engine/notation/types';
-import { getMarkedParts, hasRangesInside, PROPERTY_OPTIONS } from '../../support/notationHelpers';
+import { createRunOptions } from '../../support/createRunOptions';
+import { getMarkedParts, hasRangesInside } from '../../support/notationHelpers';
 
 function getCoordinates(text: string): Coordinates {
   const analysis = parseCoordinates(text);
@@ -64,7 +65,7 @@ describe('body', () => {
     expect(getCoordinates('body=(0)..-.').body?.[0].slice(1)).toEqual([[null], [null]]);
   });
 
-  test('a raised body leaves room for a lower hand', () => {
+  test('a raised body allows a lower hand point', () => {
     expect(parseCoordinates('hands=(10,-150)(32).;body=(0,0,0,200).').isValid).toBe(true);
   });
 });
@@ -143,6 +144,6 @@ test('arbitrary text never throws, and errors mark characters of that text', () 
       const analysis = parseCoordinates(text);
       return analysis.isValid || hasRangesInside(text, analysis.error);
     }),
-    { ...PROPERTY_OPTIONS, numRuns: 3000 },
+    createRunOptions(3000),
   );
 });

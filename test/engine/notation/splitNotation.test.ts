@@ -1,8 +1,8 @@
-import { analyzeSiteswap } from '../../../src/engine/notation/analyzeSiteswap';
 import { splitNotation } from '../../../src/engine/notation/splitNotation';
+import { getPattern } from '../../support/notationHelpers';
 
-function splitText(text) {
-  return splitNotation(analyzeSiteswap(text).pattern).map(span => [span.text, span.height]);
+function splitText(text: string) {
+  return splitNotation(getPattern(text)).map(span => [span.text, span.height]);
 }
 
 test('keeps the modifiers of a throw in its span', () => {

@@ -27,7 +27,7 @@ test.each([
   expect(getPatternKey(getPattern(left))).not.toBe(getPatternKey(getPattern(right)));
 });
 
-test('the aligned key tells rotations apart', () => {
+test('the aligned key distinguishes rotations', () => {
   expect(getAlignedPatternKey(getPattern('441'))).not.toBe(getAlignedPatternKey(getPattern('144')));
 });
 

@@ -121,7 +121,7 @@ test('an invalid siteswap has no result', () => {
 });
 
 test('a pattern with no props has no steps', () => {
-  expect(getSteps('0')).toEqual([]);
+  expect(getTrickSteps({ name: '0', siteswap: '0', handPreset: 'normal' })).toEqual([]);
 });
 
 test.each(['(97531^200)', '{99}', '<3p|3p|3p|3p|3p|3p|3p|3p>', '9BBBBBBBBB'])(

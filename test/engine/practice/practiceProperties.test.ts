@@ -4,14 +4,15 @@ import { getPatternKey } from '../../../src/engine/practice/getPatternKey';
 import { getTrickKey } from '../../../src/engine/practice/getTrickKey';
 import type { PracticeStep } from '../../../src/engine/practice/types';
 import type { TrickContent } from '../../../src/types/trick';
+import { createRunOptions } from '../../support/createRunOptions';
+import { getPattern } from '../../support/notationHelpers';
 import {
+  anySiteswapArbitrary,
   coordinatesArbitrary,
   createSiteswapArbitrary,
   FAMILIES,
 } from '../../support/randomTricks';
-import { getPattern } from '../../support/notationHelpers';
 
-const OPTIONS = { seed: 441, numRuns: 200 };
 const MAX_CHAIN_LENGTH = 200;
 
 const movementArbitrary = fc.oneof(
@@ -20,13 +21,13 @@ const movementArbitrary = fc.oneof(
   fc.record({ handPreset: fc.constant('custom' as const), customHands: coordinatesArbitrary }),
 );
 const goalArbitrary: fc.Arbitrary<TrickContent> = fc
-  .tuple(fc.oneof(...Object.values(FAMILIES).map(createSiteswapArbitrary)), movementArbitrary)
+  .tuple(anySiteswapArbitrary, movementArbitrary)
   .map(([siteswap, movement]) => ({ name: 'Goal', siteswap, ...movement }));
 
-function checkGoals(check: (goal: TrickContent, steps: PracticeStep[]) => void): void {
+function assertForRandomGoals(check: (goal: TrickContent, steps: PracticeStep[]) => void): void {
   fc.assert(
     fc.property(goalArbitrary, goal => check(goal, getTrickSteps(goal) ?? [])),
-    OPTIONS,
+    createRunOptions(200),
   );
 }
 
@@ -35,7 +36,7 @@ function getKey(trick: TrickContent): string {
 }
 
 test('a goal in which a juggler throws three props or more has 2 to 15 steps', () => {
-  checkGoals((goal, steps) => {
+  assertForRandomGoals((goal, steps) => {
     const { balls, jugglers, beats } = getPattern(goal.siteswap);
     fc.pre(balls >= 3 * jugglers && beats.flat().some(toss => toss.height > 2));
     expect(steps.length).toBeGreaterThanOrEqual(2);
@@ -44,7 +45,7 @@ test('a goal in which a juggler throws three props or more has 2 to 15 steps', (
 });
 
 test('no step has more props than its goal, apart from the basic passing patterns', () => {
-  checkGoals((goal, steps) => {
+  assertForRandomGoals((goal, steps) => {
     const maxPropCount = getPattern(goal.siteswap).balls;
     const soloPatterns = steps
       .map(step => getPattern(step.trick.siteswap))
@@ -54,14 +55,14 @@ test('no step has more props than its goal, apart from the basic passing pattern
 });
 
 test('a goal without bounces or partners has no step with them', () => {
-  checkGoals((goal, steps) => {
+  assertForRandomGoals((goal, steps) => {
     fc.pre(!/[B<]/.test(goal.siteswap));
     expect(steps.filter(step => /[B<]/.test(step.trick.siteswap))).toEqual([]);
   });
 });
 
 test('step ids are unique', () => {
-  checkGoals((_, steps) => {
+  assertForRandomGoals((_, steps) => {
     expect(new Set(steps.map(step => step.id)).size).toBe(steps.length);
   });
 });
@@ -79,7 +80,7 @@ test('following the last step repeatedly ends at a first drill and repeats no tr
       // The left-hand drills share a key with the right-hand ones that they follow.
       expect(keys.filter((key, index) => keys.indexOf(key) < index - 1)).toEqual([]);
     }),
-    { ...OPTIONS, numRuns: 60 },
+    createRunOptions(60),
   );
 });
 
@@ -91,6 +92,6 @@ test('every rotation of a vanilla pattern has the same key', () => {
       const rotated = [...heights.slice(startIndex), ...heights.slice(0, startIndex)].join('');
       expect(getPatternKey(getPattern(rotated))).toBe(getPatternKey(getPattern(heights.join(''))));
     }),
-    OPTIONS,
+    createRunOptions(200),
   );
 });

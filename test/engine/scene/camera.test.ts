@@ -12,31 +12,31 @@ import { VIEWPORT } from '../../support/sceneHelpers';
 const FRONT: Camera = { yaw: 0, pitch: 0, zoom: 1, panX: 0, panY: 0 };
 const LENS = { target: { x: 0, y: 0, z: 1 }, distance: 5, origin: { x: 195, y: 400 }, scale: 200 };
 
-function project(camera: Camera, x: number, y: number, z: number) {
+function projectCoordinates(camera: Camera, x: number, y: number, z: number) {
   return projectPoint(createProjection(LENS, camera), { x, y, z });
 }
 
-function pinchAt(camera: Camera, focus: { x: number; y: number }, scaleChange: number): Camera {
+function applyPinch(camera: Camera, focus: { x: number; y: number }, scaleChange: number): Camera {
   return pinchCamera(camera, { scaleChange, previousFocus: focus, focus }, LENS.origin, VIEWPORT);
 }
 
 describe('projection', () => {
   test("draws a juggler's right hand on the left when seen from the front", () => {
-    expect(project(FRONT, 0.5, 0, 1.25)).toMatchObject({ x: 95, y: 350 });
+    expect(projectCoordinates(FRONT, 0.5, 0, 1.25)).toMatchObject({ x: 95, y: 350 });
   });
 
   test('draws a point at half the distance twice as large', () => {
-    expect(project(FRONT, 0, 2.5, 1).scale).toBeCloseTo(400);
+    expect(projectCoordinates(FRONT, 0, 2.5, 1).scale).toBeCloseTo(400);
   });
 
   test('draws near points lower when seen from above', () => {
-    expect(project({ ...FRONT, pitch: 30 }, 0, 1, 1).y).toBeGreaterThan(400);
+    expect(projectCoordinates({ ...FRONT, pitch: 30 }, 0, 1, 1).y).toBeGreaterThan(400);
   });
 });
 
 describe('orbit', () => {
   test('moves the near side of the scene with the finger', () => {
-    const nearPoint = project(orbitCamera(FRONT, { x: 40, y: 40 }), 0, 1, 1);
+    const nearPoint = projectCoordinates(orbitCamera(FRONT, { x: 40, y: 40 }), 0, 1, 1);
     expect(nearPoint.x).toBeGreaterThan(195);
     expect(nearPoint.y).toBeGreaterThan(400);
   });
@@ -52,7 +52,7 @@ describe('orbit', () => {
     expect(orbitCamera(FRONT, { x: -800, y: 0 }).yaw).toBe(400);
   });
 
-  test('resets by the shorter way round', () => {
+  test('resets through the smaller angle', () => {
     expect(getNearestEquivalentCamera(FRONT, { ...FRONT, yaw: 700 }).yaw).toBe(720);
   });
 });
@@ -62,12 +62,17 @@ describe('pinch', () => {
     [100, 4],
     [0.01, 0.5],
   ])('limits a scale change of %d to a zoom of %d', (scaleChange, zoom) => {
-    expect(pinchAt(FRONT, LENS.origin, scaleChange).zoom).toBe(zoom);
+    expect(applyPinch(FRONT, LENS.origin, scaleChange).zoom).toBe(zoom);
   });
 
   test('keeps the point under the fingers there, also past the zoom limit', () => {
     const focus = { x: 95, y: 350 };
-    const point = project(pinchAt(pinchAt(FRONT, focus, 3), focus, 3), 0.5, 0, 1.25);
+    const point = projectCoordinates(
+      applyPinch(applyPinch(FRONT, focus, 3), focus, 3),
+      0.5,
+      0,
+      1.25,
+    );
     expect(point.x).toBeCloseTo(95);
     expect(point.y).toBeCloseTo(350);
   });
@@ -79,7 +84,7 @@ describe('pinch', () => {
   });
 
   test('centres the picture again on the way back to zoom 1', () => {
-    const camera = pinchAt(pinchAt(FRONT, { x: 0, y: 0 }, 4), { x: 390, y: 800 }, 0.25);
+    const camera = applyPinch(applyPinch(FRONT, { x: 0, y: 0 }, 4), { x: 390, y: 800 }, 0.25);
     expect(Math.hypot(camera.panX, camera.panY)).toBe(0);
   });
 });

@@ -72,8 +72,11 @@ test('keeps the right foot on the right of the body through a pirouette', () => 
   }
 });
 
-test('raises the head to a high prop and lowers it to a low one', () => {
+test('raises the head to a high prop', () => {
   expect(getHeadDirection({ x: 0, y: 0.3, z: 3 }).z).toBeGreaterThan(0.4);
+});
+
+test('lowers the head to a low prop', () => {
   expect(getHeadDirection({ x: 0, y: 0.3, z: 0.2 }).z).toBeLessThan(-0.1);
 });
 

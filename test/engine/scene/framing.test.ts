@@ -4,24 +4,20 @@ import type { Camera } from '../../../src/engine/scene/camera';
 import { traceFloor } from '../../../src/engine/scene/floor';
 import { getLayerCount, renderFrame } from '../../../src/engine/scene/renderFrame';
 import { HAND_PRESETS } from '../../../src/types/trick';
+import { createRunOptions } from '../../support/createRunOptions';
 import { buildPresetTimeline, buildTrick, listLoopTimes } from '../../support/motionHelpers';
+import { anySiteswapArbitrary, coordinatesArbitrary } from '../../support/randomTricks';
 import {
-  FAMILIES,
-  SEED,
-  coordinatesArbitrary,
-  createSiteswapArbitrary,
-} from '../../support/randomTricks';
-import {
-  INSETS,
-  VIEWPORT,
   flattenPath,
+  INSETS,
   measurePaths,
   setUpScene,
+  VIEWPORT,
 } from '../../support/sceneHelpers';
 
 const timelineArbitrary = fc
   .record({
-    siteswap: fc.oneof(...Object.values(FAMILIES).map(createSiteswapArbitrary)),
+    siteswap: anySiteswapArbitrary,
     handPreset: fc.constantFrom(...HAND_PRESETS),
     customHands: coordinatesArbitrary,
   })
@@ -60,7 +56,7 @@ describe('any pattern from any camera', () => {
           }
         },
       ),
-      { seed: SEED, numRuns: 150 },
+      createRunOptions(150),
     );
   });
 
@@ -77,7 +73,7 @@ describe('any pattern from any camera', () => {
           Math.min(VIEWPORT.height, drawn.bottom),
         );
       }),
-      { seed: SEED, numRuns: 150 },
+      createRunOptions(150),
     );
   });
 });
@@ -92,7 +88,7 @@ describe('the home camera', () => {
         expect(drawn.top).toBeGreaterThan(INSETS.top);
         expect(drawn.bottom).toBeLessThan(VIEWPORT.height - INSETS.bottom);
       }),
-      { seed: SEED, numRuns: 100 },
+      createRunOptions(100),
     );
   });
 

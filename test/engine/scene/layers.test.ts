@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { mergeParts, type Part } from '../../../src/engine/scene/layers';
-import { SEED } from '../../support/randomTricks';
+import { createRunOptions } from '../../support/createRunOptions';
 
 const SKIN = ['skin shade', 'skin lit'];
 const SHIRT = ['shirt shade', 'shirt lit'];
@@ -42,7 +42,7 @@ test('gives overlapping parts of one solid the same layers', () => {
   expect(mergePaths(parts.map(part => ({ ...part, solid })))).toEqual(['<a0><b0>', '<a1><b1>']);
 });
 
-test('gives up a contour, not the depth order, when one layer is missing', () => {
+test('drops a contour and keeps the depth order when the layer limit is one too low', () => {
   const parts = [
     createPart('a', 1, 0, SKIN),
     createPart('b', 2, 0, SHIRT),
@@ -64,7 +64,7 @@ test('keeps the painting order of all overlapping parts', () => {
         }
       }
     }),
-    { seed: SEED, numRuns: 40 },
+    createRunOptions(40),
   );
 });
 
@@ -79,6 +79,6 @@ test('keeps every path, in its colour and over its own shade, however few the la
         expect(indices).toEqual([...indices].sort((first, second) => first - second));
       }
     }),
-    { seed: SEED, numRuns: 100 },
+    createRunOptions(100),
   );
 });

@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS } from '../../../src/constants/storedDefaults';
 import { getFloorStops } from '../../../src/engine/scene/floor';
 import { formatColor, parseColor } from '../../../src/engine/scene/hslColor';
 import { createPalette } from '../../../src/engine/scene/palette';
-import { SEED } from '../../support/randomTricks';
+import { createRunOptions } from '../../support/createRunOptions';
 
 const colorArbitrary = fc.oneof(
   fc.constantFrom('#000000', '#FFFFFF', '#FF0000', '#808080'),
@@ -23,7 +23,7 @@ test('parses a colour into hue, saturation and lightness', () => {
 test('formats every parsed colour as it was', () => {
   fc.assert(
     fc.property(colorArbitrary, color => formatColor(parseColor(color)) === color),
-    { seed: SEED },
+    createRunOptions(100),
   );
 });
 
@@ -33,7 +33,7 @@ test('derives only valid colours', () => {
       const texts = JSON.stringify(createPalette(colors)).match(/#[^"]*/g)!;
       expect(texts.filter(text => !/^#([0-9A-F]{6}|[0-9A-F]{8})$/.test(text))).toEqual([]);
     }),
-    { seed: SEED },
+    createRunOptions(100),
   );
 });
 
@@ -41,7 +41,7 @@ test('lights the props in exactly the chosen colour', () => {
   expect(createPalette({ ...DEFAULT_SETTINGS, propColor: '#12AB34' }).prop.ball[1]).toBe('#12AB34');
 });
 
-test('dresses the juggler in a strong colour as it was chosen', () => {
+test('uses a saturated juggler colour unchanged for the shirt', () => {
   expect(createPalette({ ...DEFAULT_SETTINGS, jugglerColor: '#FF0000' }).shirt[1]).toBe('#FF0000');
 });
 
@@ -53,7 +53,7 @@ test('keeps a red floor red at every stop of its gradient', () => {
 });
 
 test.each(['#FFFFFF', '#000000', '#808080', '#FF0000'])(
-  'sets a %s juggler off from a background of the same colour',
+  'gives a %s juggler contrast against a background of the same colour',
   color => {
     const palette = createPalette({ ...DEFAULT_SETTINGS, bgColor: color, jugglerColor: color });
     const backdropLightness = parseColor(palette.backdropCenter).lightness;

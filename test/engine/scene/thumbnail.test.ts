@@ -1,13 +1,16 @@
-import fc from 'fast-check';
-import { analyzeTrick } from '../../../src/engine/analyzeTrick';
-import { buildThumbnail } from '../../../src/engine/scene/thumbnail/buildThumbnail';
 import { loadCatalog } from '../../../src/data/loadCatalog';
+import {
+  buildThumbnail,
+  type HeightPath,
+} from '../../../src/engine/scene/thumbnail/buildThumbnail';
+import type { Movement } from '../../../src/types/trick';
+import { buildTrick } from '../../support/motionHelpers';
 
-function getThumbnail(siteswap, movement = { handPreset: 'normal' }) {
-  return buildThumbnail(analyzeTrick({ siteswap, ...movement }).timeline);
+function getThumbnail(siteswap: string, movement: Movement = { handPreset: 'normal' }) {
+  return buildThumbnail(buildTrick({ siteswap, ...movement }).timeline);
 }
 
-function countSubpaths(heightPaths) {
+function countSubpaths(heightPaths: HeightPath[]): number {
   return (
     heightPaths
       .map(({ path }) => path)
@@ -33,18 +36,17 @@ test('distinguishes 55500 from 50505 by the positions of the props', () => {
 });
 
 test('draws a floor only under a bounce', () => {
-  expect([getThumbnail('3').floor !== '', getThumbnail('3B').floor !== '']).toEqual([false, true]);
+  expect(getThumbnail('3').floor).toBe('');
+  expect(getThumbnail('3B').floor).not.toBe('');
 });
 
 test('marks jugglers only in a passing pattern', () => {
-  expect([getThumbnail('3').jugglers !== '', getThumbnail('<3p|3p>').jugglers !== '']).toEqual([
-    false,
-    true,
-  ]);
+  expect(getThumbnail('3').jugglers).toBe('');
+  expect(getThumbnail('<3p|3p>').jugglers).not.toBe('');
 });
 
 test('follows custom hand coordinates', () => {
-  const crossedArms = { handPreset: 'custom', customHands: '(-20)(10).' };
+  const crossedArms = { handPreset: 'custom', customHands: '(-20)(10).' } as const;
 
   expect(getThumbnail('3', crossedArms).flights).not.toEqual(getThumbnail('3').flights);
 });
@@ -59,8 +61,8 @@ test('draws nothing for a pattern without props', () => {
   });
 });
 
-test('starts every subpath of a catalog trick inside the square of 1,000 units', () => {
-  const property = fc.property(fc.constantFrom(...loadCatalog().tricks), trick => {
+test('starts every subpath of every catalog trick inside the square of 1,000 units', () => {
+  for (const trick of loadCatalog().tricks) {
     const pathData = JSON.stringify(getThumbnail(trick.siteswap, trick));
     const coordinates = [...pathData.matchAll(/M(\S+) (-?\w+?)[ a]/g)].flatMap(match => [
       Number(match[1]),
@@ -69,7 +71,5 @@ test('starts every subpath of a catalog trick inside the square of 1,000 units',
 
     expect(Math.min(...coordinates)).toBeGreaterThanOrEqual(0);
     expect(Math.max(...coordinates)).toBeLessThanOrEqual(1000);
-  });
-
-  fc.assert(property, { seed: 1 });
+  }
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { formatSharedText } from '../../../src/engine/sharing/formatSharedText';
 import { containsSharedText, parseSharedText } from '../../../src/engine/sharing/parseSharedText';
 import type { TrickContent } from '../../../src/types/trick';
-import { PROPERTY_OPTIONS } from '../../support/notationHelpers';
+import { createRunOptions } from '../../support/createRunOptions';
 
 const TRICK: TrickContent = { name: 'Two-count', siteswap: '<3p 3|3p 3>', handPreset: 'reverse' };
 const MESSAGE = 'Trick: Two-count\nSiteswap: <3p 3|3p 3>\nHands: reverse';
@@ -56,9 +56,9 @@ describe.each<[string, (message: string) => string]>([
   ['with line breaks removed', message => message.replace(/\n/g, '')],
   ['with a literal \\n', message => message.replace(/\n/g, '\\n')],
   ['with wrapped lines', message => message.replace(/ (?=3\||\(10)/g, '\n')],
-])('a message delivered %s', (_, deliver) => {
+])('a message delivered %s', (_, transformMessage) => {
   test.each([TRICK, CUSTOM_TRICK])('is read back with $handPreset hands', trick => {
-    expectTrick(deliver(formatSharedText(trick)), trick);
+    expectTrick(transformMessage(formatSharedText(trick)), trick);
   });
 });
 
@@ -96,7 +96,7 @@ describe('labelled text', () => {
     expectTrick(`Trick: Mine\nSiteswap: 3\n${MESSAGE}`, trick, [expect.stringContaining('first')]);
   });
 
-  test('keeps faulty coordinates whole', () => {
+  test('keeps invalid coordinates whole', () => {
     const trick = { ...CUSTOM_TRICK, customHands: '(10)(32). ?(10)(32).' };
     expectTrick(formatSharedText(trick), trick);
   });
@@ -214,7 +214,7 @@ test('name, siteswap, preset and coordinates survive share then paste, whatever 
       const trick = { ...fields, ...movementFields };
       expectTrick(formatSharedText(trick), trick);
     }),
-    { ...PROPERTY_OPTIONS, numRuns: 2000 },
+    createRunOptions(2000),
   );
 });
 
@@ -224,6 +224,6 @@ test('arbitrary text gives a trick or a message', () => {
       const result = parseSharedText(text);
       expect(result.isValid ? result.trick.siteswap : result.error.message).not.toBe('');
     }),
-    { ...PROPERTY_OPTIONS, numRuns: 2000 },
+    createRunOptions(2000),
   );
 });

@@ -1,5 +1,5 @@
-import { createPatternSearch } from '../../../src/engine/generator/createPatternSearch';
-import type { GeneratorPrefs, SearchStep } from '../../../src/engine/generator/types';
+import { createPatternSearch } from '../../src/engine/generator/createPatternSearch';
+import type { GeneratorPrefs, SearchStep } from '../../src/engine/generator/types';
 
 export function createPrefs(prefs: Partial<GeneratorPrefs> = {}): GeneratorPrefs {
   return { sync: false, multiplex: false, groundOnly: false, ...prefs };
