@@ -2,13 +2,13 @@
 // copy, moved toward the light, in the lit tone. The shade that stays visible is a crescent on one
 // side and a thin contour on the other, which separates the solid from whatever lies behind it.
 import type { Point } from './camera';
-import type { Ellipse } from './pathData';
 import {
   traceCapsule,
   traceCircle,
   traceEllipse,
   traceTangentBand,
   traceTubeSides,
+  type Ellipse,
 } from './pathData';
 import type { ScreenPoint } from './projection';
 

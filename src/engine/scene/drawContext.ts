@@ -3,8 +3,7 @@
 // ordered first by its band, then by its true depth.
 import type { Vector3 } from '../motion/poseTypes';
 import type { Palette } from './palette';
-import type { Projection } from './projection';
-import { getGroundDepth } from './projection';
+import { getGroundDepth, type Projection } from './projection';
 
 export interface DrawContext {
   projection: Projection;

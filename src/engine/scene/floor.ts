@@ -2,8 +2,7 @@ import { getSmoothstep, interpolateNumber } from '../motion/scalar';
 import type { BoundingSphere } from './extents';
 import type { Palette } from './palette';
 import { formatPoint, traceEllipseArc } from './pathData';
-import type { Projection } from './projection';
-import { projectPoint } from './projection';
+import { projectPoint, type Projection } from './projection';
 
 export interface GradientStop {
   offset: number;

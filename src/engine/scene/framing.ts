@@ -1,11 +1,8 @@
 import { clampNumber } from '../motion/scalar';
 import type { Camera, Region, Size } from './camera';
-import type { Bounds } from './celShape';
-import { createBounds, extendBounds } from './celShape';
-import type { BoundingSphere, Extents } from './extents';
-import { getEnclosingSphere } from './extents';
-import type { Lens, Projection } from './projection';
-import { createProjection, projectPoint } from './projection';
+import { createBounds, extendBounds, type Bounds } from './celShape';
+import { getEnclosingSphere, type BoundingSphere, type Extents } from './extents';
+import { createProjection, projectPoint, type Lens, type Projection } from './projection';
 import { MIN_PROP_DIAMETER_PIXELS } from './props';
 
 /** Pixels at each edge of the viewport that other controls cover. */

@@ -2,8 +2,7 @@ import type { Vector3 } from '../motion/poseTypes';
 import { sampleHandPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import { formatPoint } from './pathData';
-import type { Projection } from './projection';
-import { projectPoint } from './projection';
+import { projectPoint, type Projection } from './projection';
 
 const SAMPLES_PER_BEAT = 32;
 const MIN_SAMPLES_PER_BEAT = 12;

@@ -1,7 +1,6 @@
 import { clampNumber } from '../motion/scalar';
 import type { Point } from './camera';
-import type { HslColor } from './hslColor';
-import { formatColor, getHueDistance, parseColor, shiftLightness } from './hslColor';
+import { formatColor, getHueDistance, parseColor, shiftLightness, type HslColor } from './hslColor';
 
 /** The user's colours, each of the form `#RRGGBB`. */
 export interface SceneColors {

@@ -1,12 +1,10 @@
 import { PROP_RADIUS } from '../motion/dimensions';
 import type { Vector3 } from '../motion/poseTypes';
 import { addSphere, createCelShape, createSphere } from './celShape';
-import type { DrawContext } from './drawContext';
-import { getBand, getOrder } from './drawContext';
+import { getBand, getOrder, type DrawContext } from './drawContext';
 import type { Part } from './layers';
 import { traceCircle } from './pathData';
-import type { ScreenPoint } from './projection';
-import { projectPoint } from './projection';
+import { projectPoint, type ScreenPoint } from './projection';
 
 /** A little over life size, which is easier to follow and still fits a multiplex hand. */
 export const DRAWN_PROP_RADIUS = PROP_RADIUS * 1.12;

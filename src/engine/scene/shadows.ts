@@ -1,13 +1,11 @@
 import type { Vector3 } from '../motion/poseTypes';
 import { createBounds } from './celShape';
 import type { DrawContext } from './drawContext';
-import type { Basis } from './figure/basis';
-import { getWorldPoint } from './figure/basis';
+import { getWorldPoint, type Basis } from './figure/basis';
 import type { Skeleton } from './figure/skeleton';
 import type { Part } from './layers';
 import { traceEllipse } from './pathData';
-import type { Projection } from './projection';
-import { projectPoint, projectVector } from './projection';
+import { projectPoint, projectVector, type Projection } from './projection';
 import { DRAWN_PROP_RADIUS } from './props';
 
 const WORLD_AXES = { right: { x: 1, y: 0, z: 0 }, forward: { x: 0, y: 1, z: 0 } };

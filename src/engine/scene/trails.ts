@@ -2,13 +2,11 @@ import { findPropPhase, samplePropPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Point } from './camera';
 import { createBounds, extendBounds } from './celShape';
-import type { DrawContext } from './drawContext';
-import { getBand, getOrder } from './drawContext';
+import { getBand, getOrder, type DrawContext } from './drawContext';
 import type { Part } from './layers';
 import { traceRibbon } from './pathData';
 import { projectPoint } from './projection';
-import type { Prop } from './props';
-import { getDrawnRadius } from './props';
+import { getDrawnRadius, type Prop } from './props';
 
 const TRAIL_SECONDS = 0.15;
 const TRAIL_SAMPLE_COUNT = 4;

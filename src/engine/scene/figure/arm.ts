@@ -1,7 +1,6 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, getDotProduct, subtractVectors } from '../../motion/vector';
-import type { CelShape, Sphere } from '../celShape';
 import {
   addBand,
   addLimb,
@@ -12,16 +11,14 @@ import {
   createSphere,
   extendBounds,
   SHADE_FRACTION,
+  type CelShape,
+  type Sphere,
 } from '../celShape';
-import type { DrawContext } from '../drawContext';
-import { getBand, getOrder } from '../drawContext';
-import type { Part } from '../layers';
-import { createCelPart } from '../layers';
-import type { Projection } from '../projection';
-import { projectPoint } from '../projection';
+import { getBand, getOrder, type DrawContext } from '../drawContext';
+import { createCelPart, type Part } from '../layers';
+import { projectPoint, type Projection } from '../projection';
 import { interpolatePoint } from './basis';
-import type { ProjectedHand } from './hand';
-import { addHand, traceNearDigits } from './hand';
+import { addHand, traceNearDigits, type ProjectedHand } from './hand';
 import type { UpperArm } from './upperArm';
 
 export interface Arm {

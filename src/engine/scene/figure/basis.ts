@@ -7,8 +7,7 @@ import {
   subtractVectors,
 } from '../../motion/vector';
 import type { Point } from '../camera';
-import type { Projection, ScreenPoint } from '../projection';
-import { projectPoint, projectVector } from '../projection';
+import { projectPoint, projectVector, type Projection, type ScreenPoint } from '../projection';
 
 /** A local coordinate system: x along `right`, y along `forward` and z along `up`. */
 export interface Basis {

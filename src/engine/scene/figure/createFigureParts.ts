@@ -1,20 +1,16 @@
 import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
 import { createBounds, includeBounds } from '../celShape';
-import type { DrawContext } from '../drawContext';
-import { getBodyBand, getOrder } from '../drawContext';
-import type { Part } from '../layers';
-import { createCelPart } from '../layers';
+import { getBodyBand, getOrder, type DrawContext } from '../drawContext';
+import { createCelPart, type Part } from '../layers';
 import type { Material } from '../palette';
-import type { Arm } from './arm';
-import { createArmParts } from './arm';
+import { createArmParts, type Arm } from './arm';
 import type { Side } from './gait';
 import { createHand, createHandBasis } from './hand';
 import { createHeadPart, isHeadOverTorso } from './head';
 import { createLegShapes } from './legs';
 import type { Skeleton } from './skeleton';
 import { createTorsoShape } from './torso';
-import type { UpperArm } from './upperArm';
-import { createUpperArm } from './upperArm';
+import { createUpperArm, type UpperArm } from './upperArm';
 
 /** A step in `Part.order` between the parts of one body: less than any depth. */
 const STACKING_STEP = 0.01;

@@ -2,8 +2,7 @@ import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, getDotProduct } from '../../motion/vector';
 import { formatPoint, traceEllipse } from '../pathData';
-import type { ScreenBasis } from './basis';
-import { getScreenPoint, getScreenVector } from './basis';
+import { getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
 import type { Side } from './gait';
 
 /** A curved line that is pointed at both ends, on the right half of the head or across its middle. */

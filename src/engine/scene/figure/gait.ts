@@ -4,8 +4,7 @@
 import { sampleBodyPlacement } from '../../motion/samplePose';
 import { clampNumber, getSmoothstep, interpolateNumber } from '../../motion/scalar';
 import type { Timeline } from '../../motion/timelineTypes';
-import type { Basis } from './basis';
-import { createTurnedBasis } from './basis';
+import { createTurnedBasis, type Basis } from './basis';
 
 /** −1 for the juggler's left and 1 for the right. */
 export type Side = -1 | 1;

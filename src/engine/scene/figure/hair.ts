@@ -1,10 +1,15 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep } from '../../motion/scalar';
 import { getDotProduct } from '../../motion/vector';
-import type { CelShape } from '../celShape';
-import { addLimb, addSphere, createCelShape, createSphere, extendBounds } from '../celShape';
-import type { ScreenBasis } from './basis';
-import { getDirection, getScreenPoint, getScreenVector } from './basis';
+import {
+  addLimb,
+  addSphere,
+  createCelShape,
+  createSphere,
+  extendBounds,
+  type CelShape,
+} from '../celShape';
+import { getDirection, getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
 import { traceSphereCap } from './sphereCap';
 
 /** Caps of spheres in the head's coordinates: the back of the head, and the top. */

@@ -3,11 +3,17 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, scaleVector, subtractVectors } from '../../motion/vector';
-import type { CelShape, Sphere } from '../celShape';
-import { addBand, addCapsules, createSphere, SHADE_FRACTION, traceLitCapsule } from '../celShape';
+import {
+  addBand,
+  addCapsules,
+  createSphere,
+  SHADE_FRACTION,
+  traceLitCapsule,
+  type CelShape,
+  type Sphere,
+} from '../celShape';
 import { traceCapsule } from '../pathData';
 import type { Projection, ScreenPoint } from '../projection';
-import type { Basis } from './basis';
 import {
   getCrossProduct,
   getDirection,
@@ -16,6 +22,7 @@ import {
   getWorldPoint,
   projectBasis,
   WORLD_UP,
+  type Basis,
 } from './basis';
 import type { Side } from './gait';
 

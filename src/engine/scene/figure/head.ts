@@ -1,7 +1,6 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep } from '../../motion/scalar';
 import { getDotProduct } from '../../motion/vector';
-import type { CelShape, Sphere } from '../celShape';
 import {
   addLimb,
   addSphere,
@@ -9,12 +8,13 @@ import {
   createSphere,
   extendBoundsByEllipse,
   includeBounds,
+  type CelShape,
+  type Sphere,
 } from '../celShape';
 import type { DrawContext } from '../drawContext';
 import type { Part } from '../layers';
 import { traceEllipse, traceTubeSides } from '../pathData';
 import type { Projection } from '../projection';
-import type { ScreenBasis } from './basis';
 import {
   getLocalDirection,
   getScreenPoint,
@@ -22,6 +22,7 @@ import {
   getWorldPoint,
   projectBasis,
   scaleBasis,
+  type ScreenBasis,
 } from './basis';
 import { traceFace } from './face';
 import { createHairShape } from './hair';

@@ -1,7 +1,6 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep, interpolateNumber } from '../../motion/scalar';
 import { addScaledVector, getLength, subtractVectors } from '../../motion/vector';
-import type { CelShape, Section, Sphere } from '../celShape';
 import {
   addCapsules,
   addTube,
@@ -9,10 +8,11 @@ import {
   createSection,
   createSphere,
   SHADE_FRACTION,
+  type CelShape,
+  type Section,
+  type Sphere,
 } from '../celShape';
-import type { Projection } from '../projection';
-import { projectPoint } from '../projection';
-import type { Basis } from './basis';
+import { projectPoint, type Projection } from '../projection';
 import {
   getDirection,
   getLocalDirection,
@@ -21,6 +21,7 @@ import {
   getWorldPoint,
   interpolatePoint,
   projectBasis,
+  type Basis,
 } from './basis';
 import type { Side } from './gait';
 import type { Skeleton } from './skeleton';

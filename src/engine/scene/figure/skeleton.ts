@@ -3,7 +3,6 @@ import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
 import { clampNumber } from '../../motion/scalar';
 import type { Timeline } from '../../motion/timelineTypes';
 import { addScaledVector, addVectors, scaleVector, subtractVectors } from '../../motion/vector';
-import type { Basis } from './basis';
 import {
   createTurnedBasis,
   getCrossProduct,
@@ -11,6 +10,7 @@ import {
   getLocalDirection,
   getPerpendicularDirection,
   getWorldPoint,
+  type Basis,
 } from './basis';
 import { sampleFoot } from './gait';
 

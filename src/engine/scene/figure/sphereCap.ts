@@ -1,8 +1,7 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { clampNumber } from '../../motion/scalar';
 import type { Point } from '../camera';
-import type { Ellipse } from '../pathData';
-import { formatPoint, getEllipsePoint, traceEllipseArc } from '../pathData';
+import { formatPoint, getEllipsePoint, traceEllipseArc, type Ellipse } from '../pathData';
 
 function getHalfAngle(cosine: number): number {
   'worklet';

@@ -1,4 +1,3 @@
-import type { CelShape, Section } from '../celShape';
 import {
   addLimb,
   addSphere,
@@ -7,10 +6,11 @@ import {
   createSection,
   createSphere,
   includeBounds,
+  type CelShape,
+  type Section,
 } from '../celShape';
 import type { Projection } from '../projection';
-import type { ScreenBasis } from './basis';
-import { getScreenPoint, projectBasis } from './basis';
+import { getScreenPoint, projectBasis, type ScreenBasis } from './basis';
 import type { Skeleton } from './skeleton';
 import type { UpperArm } from './upperArm';
 

@@ -1,21 +1,27 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getDotProduct, subtractVectors } from '../../motion/vector';
-import type { CelShape, Section, Sphere } from '../celShape';
 import {
-  SHADE_FRACTION,
   addSection,
   addTubeSides,
   createCelShape,
   createSection,
   createSphere,
   extendBounds,
+  SHADE_FRACTION,
   traceLitCircle,
+  type CelShape,
+  type Section,
+  type Sphere,
 } from '../celShape';
 import { traceTubeSides } from '../pathData';
-import type { Projection, ScreenPoint } from '../projection';
-import { projectPoint, projectVector } from '../projection';
-import type { Basis } from './basis';
-import { getCrossProduct, getDirection, getWorldPoint, interpolatePoint } from './basis';
+import { projectPoint, projectVector, type Projection, type ScreenPoint } from '../projection';
+import {
+  getCrossProduct,
+  getDirection,
+  getWorldPoint,
+  interpolatePoint,
+  type Basis,
+} from './basis';
 import type { Side } from './gait';
 
 export interface UpperArm {
