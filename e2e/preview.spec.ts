@@ -1,6 +1,6 @@
 import { expect, test } from './support/app';
 import { getCanvas, readFrame } from './support/canvas';
-import { openPattern } from './support/openPattern';
+import { openPattern } from './support/editor';
 
 test.use({ isMobile: false });
 
