@@ -8,7 +8,7 @@ export type TabParamList = {
   MyLists: undefined;
 };
 
-/** Without parameters the Editor shows the stored draft. */
+/** Without parameters the Editor shows the draft of a new trick. */
 export type EditorParams = { editedTrickId: string } | { copiedTrick: TrickContent } | undefined;
 
 export type RootStackParamList = {

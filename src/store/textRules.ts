@@ -1,4 +1,5 @@
 import type { PatternList } from '../types/storedData';
+import type { TrickContent } from '../types/trick';
 
 const MAX_LIST_NAME_LENGTH = 40;
 const MAX_TRICK_NAME_LENGTH = 60;
@@ -26,6 +27,10 @@ export function cleanName(name: string): string {
 /** Returns the stored name of a trick. An empty `name` becomes the siteswap. */
 export function getStoredTrickName(name: string, siteswap: string): string {
   return truncateText(cleanName(name) || siteswap, MAX_TRICK_NAME_LENGTH).trimEnd();
+}
+
+export function hasDefaultName({ name, siteswap }: TrickContent): boolean {
+  return name === getStoredTrickName('', siteswap);
 }
 
 /**

@@ -171,8 +171,13 @@ export function saveEditedTrick(
 /** Does nothing when `getTrickNameError` rejects `name`. */
 export function renameTrick(trickId: string, name: string): void {
   const trick = getStoredTrick(trickId);
-  if (trick && !getTrickNameError(name)) {
-    updateTrick(trick, { name: getStoredTrickName(name, trick.siteswap) });
+  if (!trick || getTrickNameError(name)) {
+    return;
+  }
+  const storedName = getStoredTrickName(name, trick.siteswap);
+  updateTrick(trick, { name: storedName });
+  if (useDraftStore.getState().draft.editedTrickId === trickId) {
+    updateDraft({ name: storedName });
   }
 }
 

@@ -1,7 +1,7 @@
 import { getCatalogTrick } from '../data/catalogQueries';
 import type { CatalogTrick } from '../types/catalog';
 import type { Movement, StoredTrick, TrickReference, UnsavedTrick } from '../types/trick';
-import { getStoredTrickName } from './textRules';
+import { getStoredTrickName, hasDefaultName } from './textRules';
 import { useTrickStore, type TrickState } from './trickStore';
 
 export type IdentifiedTrick = CatalogTrick | StoredTrick;
@@ -14,6 +14,12 @@ export function hasSameMovement(left: Movement, right: Movement): boolean {
   );
 }
 
+/** False for a record that only holds a star or progress: it has no list and no text of the user's. */
+export function isUserOwnedTrick(trick: StoredTrick): boolean {
+  const hasOwnText = !hasDefaultName(trick) || trick.description !== undefined;
+  return trick.listId !== undefined || (trick.source === 'user' && hasOwnText);
+}
+
 function getOldestTrick(tricks: StoredTrick[]): StoredTrick | undefined {
   return tricks.reduce<StoredTrick | undefined>(
     (oldest, trick) => (oldest && oldest.createdAt <= trick.createdAt ? oldest : trick),
@@ -23,7 +29,7 @@ function getOldestTrick(tricks: StoredTrick[]): StoredTrick | undefined {
 
 /**
  * Returns the record that holds an unsaved trick's star and progress. It has the same pattern,
- * and either the same name or no list. A listed trick with another name is a different trick.
+ * and either the same name or nothing of the user's own that saving could overwrite.
  */
 function selectStoredCounterpart(
   state: TrickState,
@@ -38,7 +44,7 @@ function selectStoredCounterpart(
   const name = getStoredTrickName(unsavedTrick.name, unsavedTrick.siteswap);
   return (
     getOldestTrick(candidates.filter(trick => trick.name === name)) ??
-    getOldestTrick(candidates.filter(trick => trick.listId === undefined))
+    getOldestTrick(candidates.filter(trick => !isUserOwnedTrick(trick)))
   );
 }
 

@@ -46,7 +46,7 @@ function TrickAnimation({
         title="This pattern can’t be juggled"
         message={analysis.error.message}
       >
-        <Button label={editAction.label} icon={Pencil} onPress={editAction.openEditor} />
+        <Button label={editAction.label} icon={Pencil} onPress={editAction.onPress} />
       </EmptyState>
     </MessageScreen>
   );

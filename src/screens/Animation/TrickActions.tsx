@@ -12,13 +12,12 @@ import { SpringPressable } from '../../components/ui/SpringPressable/SpringPress
 import { colors, sizes } from '../../constants/theme';
 import { formatSharedText } from '../../engine/sharing/formatSharedText';
 import { useServices } from '../../hooks/useServices';
-import { getList } from '../../store/listStore';
-import { saveTrickToList } from '../../store/trickActions';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
 import { useEditAction } from './useEditAction';
+import { useSaveAction } from './useSaveAction';
 
 interface ActionButtonProps {
   icon: LucideIcon;
@@ -47,20 +46,8 @@ export function TrickActions({
   const navigation = useNavigation();
   const { sharer, haptics } = useServices();
   const editAction = useEditAction(trick);
+  const saveAction = useSaveAction(reference, trick);
   const [isChoosingList, setIsChoosingList] = useState(false);
-
-  function saveToList(listId: string): void {
-    const savedTrickId = saveTrickToList(reference, listId);
-    haptics.playEvent('save');
-    showToast({
-      tone: 'success',
-      message: `Saved to ${getList(listId)?.name}.`,
-      action: {
-        label: 'Open',
-        onPress: () => navigation.navigate('List', { listId, savedTrickId }),
-      },
-    });
-  }
 
   async function shareTrick(): Promise<void> {
     try {
@@ -82,13 +69,12 @@ export function TrickActions({
         label="Practice steps"
         onPress={() => navigation.navigate('Practice', reference)}
       />
-      <ActionButton icon={Pencil} label={editAction.label} onPress={editAction.openEditor} />
+      <ActionButton icon={Pencil} label={editAction.label} onPress={editAction.onPress} />
       <ActionButton icon={ListPlus} label="Save to list" onPress={() => setIsChoosingList(true)} />
       <ActionButton icon={Share2} label="Share" onPress={shareTrick} />
       <SaveSheet
         isVisible={isChoosingList}
-        currentListId={'listId' in trick ? trick.listId : undefined}
-        onSelectList={saveToList}
+        {...saveAction}
         onClose={() => setIsChoosingList(false)}
       />
     </View>

@@ -1,29 +1,26 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { Trick } from '../../store/trickLookup';
+import { useNavigation } from '@react-navigation/native';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { isUserOwnedTrick, type Trick } from '../../store/trickLookup';
+import { useIsEditorPreview } from './useIsEditorPreview';
 
 interface EditAction {
   label: 'Edit' | 'Edit copy';
-  openEditor: () => void;
+  onPress: () => void;
 }
 
-/** Edits a trick of the user's lists in place, returns a preview to its Editor, and copies any other. */
+/** Returns a preview to its Editor, edits the user's own trick in place, and copies any other. */
 export function useEditAction(trick: Trick): EditAction {
   const navigation = useNavigation();
-  const { key } = useRoute();
-  const isEditorPreview = useNavigationState(
-    ({ routes }) => routes[routes.findIndex(route => route.key === key) - 1]?.name === 'Editor',
-  );
+  const openEditor = useOpenEditor();
+  const isEditorPreview = useIsEditorPreview();
 
   if (isEditorPreview) {
-    return { label: 'Edit', openEditor: () => navigation.goBack() };
+    return { label: 'Edit', onPress: () => navigation.goBack() };
   }
-  if ('listId' in trick && trick.listId !== undefined) {
-    return {
-      label: 'Edit',
-      openEditor: () => navigation.navigate('Editor', { editedTrickId: trick.id }),
-    };
+  if ('id' in trick && trick.source !== 'bundled' && isUserOwnedTrick(trick)) {
+    return { label: 'Edit', onPress: () => openEditor({ editedTrickId: trick.id }) };
   }
   const { name, siteswap, description, handPreset, customHands } = trick;
   const copiedTrick = { name, siteswap, description, handPreset, customHands };
-  return { label: 'Edit copy', openEditor: () => navigation.navigate('Editor', { copiedTrick }) };
+  return { label: 'Edit copy', onPress: () => openEditor({ copiedTrick }) };
 }

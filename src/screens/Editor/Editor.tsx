@@ -1,22 +1,20 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
 import { Button } from '../../components/ui/Button/Button';
-import { Dialog } from '../../components/ui/Dialog/Dialog';
 import { StackHeader } from '../../components/ui/Header/Header';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { RootScreenProps } from '../../navigation/routes';
-import { getDraftContent } from './draftContent';
 import { styles } from './Editor.style';
 import { EditorForm } from './EditorForm';
 import { getPreviewHeight } from './getPreviewHeight';
 import { PreviewPanel } from './PreviewPanel/PreviewPanel';
+import { ReplaceDraftDialog } from './ReplaceDraftDialog';
 import { useEditor } from './useEditor';
 import { useOpenedTrick } from './useOpenedTrick';
 import { usePaste } from './usePaste';
@@ -71,15 +69,11 @@ export function Editor({ navigation, route }: RootScreenProps<'Editor'>): ReactE
         onClose={() => editor.setIsChoosingList(false)}
       />
       {pendingDraft && (
-        <Dialog
-          icon={FilePenLine}
-          title="Replace your draft?"
-          message={`“${getDraftContent(draft).name || 'Untitled'}” has not been saved. Opening “${pendingDraft.name}” will replace it.`}
-          cancelLabel="Keep draft"
-          confirmLabel="Replace"
-          isDestructive
-          onConfirm={acceptPendingDraft}
-          onCancel={rejectPendingDraft}
+        <ReplaceDraftDialog
+          draft={draft}
+          pendingDraft={pendingDraft}
+          onReplace={acceptPendingDraft}
+          onKeep={rejectPendingDraft}
         />
       )}
     </Screen>

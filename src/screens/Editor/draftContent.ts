@@ -1,13 +1,14 @@
-import { EMPTY_DRAFT } from '../../constants/storedDefaults';
 import { normalizeSiteswap } from '../../engine/notation/normalizeSiteswap';
 import type { SharedTrick } from '../../engine/sharing/types';
-import { getStoredTrickName } from '../../store/textRules';
+import { getStoredTrickName, hasDefaultName } from '../../store/textRules';
 import { hasSameMovement } from '../../store/trickLookup';
 import type { EditorDraft } from '../../types/storedData';
-import type { TrickContent } from '../../types/trick';
+import type { TrickContent, TrickReference } from '../../types/trick';
 
+/** A name that only repeats the siteswap is left empty, so that it follows a changed siteswap. */
 export function createDraft(trick: TrickContent, editedTrickId?: string): EditorDraft {
-  const { name, siteswap, description = '', handPreset, customHands = '' } = trick;
+  const { siteswap, description = '', handPreset, customHands = '' } = trick;
+  const name = hasDefaultName(trick) ? '' : trick.name;
   return { name, siteswap, description, handPreset, customHands, editedTrickId };
 }
 
@@ -21,6 +22,10 @@ export function getDraftContent(draft: EditorDraft): TrickContent {
     handPreset: draft.handPreset,
     customHands: draft.handPreset === 'custom' ? draft.customHands.trim() : undefined,
   };
+}
+
+export function getDraftReference(draft: EditorDraft): TrickReference {
+  return { unsavedTrick: { ...getDraftContent(draft), source: 'user' } };
 }
 
 export function isDraftEmpty({ name, siteswap, description, customHands }: EditorDraft): boolean {
@@ -41,6 +46,7 @@ export function hasDraftContent(draft: EditorDraft, trick: TrickContent): boolea
 /** A named trick starts a new draft. An unnamed one keeps the name and description as typed. */
 export function applySharedTrick(draft: EditorDraft, trick: SharedTrick): EditorDraft {
   const { name, siteswap, handPreset, customHands = '' } = trick;
-  const baseDraft = name === undefined ? draft : { ...EMPTY_DRAFT, name };
-  return { ...baseDraft, siteswap, handPreset, customHands };
+  return name === undefined
+    ? { ...draft, siteswap, handPreset, customHands }
+    : createDraft({ ...trick, name });
 }

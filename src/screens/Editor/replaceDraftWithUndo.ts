@@ -10,7 +10,18 @@ export function replaceDraftWithUndo(
   tone: 'success' | 'info' = 'success',
 ): void {
   const previousDraft = useDraftStore.getState().draft;
-  replaceDraft(createNextDraft(previousDraft));
-  const undoAction = { label: 'Undo', onPress: () => replaceDraft(previousDraft) };
+  const nextDraft = createNextDraft(previousDraft);
+  replaceDraft(nextDraft);
+
+  function undoReplacement(): void {
+    if (useDraftStore.getState().draft === nextDraft) {
+      replaceDraft(previousDraft);
+    } else {
+      // The user has typed since, and that text gets an Undo of its own.
+      replaceDraftWithUndo(() => previousDraft, 'Earlier draft restored.');
+    }
+  }
+
+  const undoAction = { label: 'Undo', onPress: undoReplacement };
   showToast({ tone, message, action: isDraftEmpty(previousDraft) ? undefined : undoAction });
 }

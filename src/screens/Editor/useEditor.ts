@@ -1,18 +1,15 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { EMPTY_DRAFT } from '../../constants/storedDefaults';
-import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { clearDraft, useDraftStore } from '../../store/draftStore';
+import { useDraftStore } from '../../store/draftStore';
 import { cleanName, getDescriptionError, getTrickNameError } from '../../store/textRules';
-import { saveEditedTrick, saveTrickToList } from '../../store/trickActions';
-import { useTrickStore } from '../../store/trickStore';
 import type { EditorDraft } from '../../types/storedData';
-import type { StoredTrick, TrickReference } from '../../types/trick';
-import { showToast } from '../../utils/showToast';
-import { getDraftContent } from './draftContent';
+import type { StoredTrick } from '../../types/trick';
+import { getDraftReference } from './draftContent';
 import { replaceDraftWithUndo } from './replaceDraftWithUndo';
 import { useDraftAnalysis, type DraftAnalysis } from './useDraftAnalysis';
+import { useSaveDraft } from './useSaveDraft';
 
 export interface EditorState {
   draft: EditorDraft;
@@ -31,14 +28,9 @@ export interface EditorState {
   discardDraft: () => void;
 }
 
-function getDraftReference(draft: EditorDraft): TrickReference {
-  return { unsavedTrick: { ...getDraftContent(draft), source: 'user' } };
-}
-
 export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): EditorState {
-  const { haptics } = useServices();
   const draft = useDraftStore(state => state.draft);
-  const editedTrick = useTrickStore(state => state.tricksById.get(draft.editedTrickId ?? ''));
+  const { editedTrick, saveDraftToList } = useSaveDraft();
   const analysis = useDraftAnalysis(draft);
   const [isChoosingList, setIsChoosingList] = useState(false);
 
@@ -46,21 +38,6 @@ export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): 
   const nameError = cleanName(draft.name) === '' ? undefined : getTrickNameError(draft.name);
   const descriptionError = getDescriptionError(draft.description);
   const canPreview = analysis.timeline !== undefined;
-
-  function saveToList(listId: string): void {
-    const savedTrickId = editedTrick
-      ? saveEditedTrick(editedTrick.id, getDraftContent(draft), listId)
-      : saveTrickToList(getDraftReference(draft), listId);
-    if (savedTrickId === undefined) {
-      haptics.playEvent('error');
-      showToast({ tone: 'error', message: 'The trick could not be saved to that list.' });
-      return;
-    }
-    haptics.playEvent('save');
-    clearDraft();
-    navigation.popTo('Tabs', { screen: 'MyLists' });
-    navigation.navigate('List', { listId, savedTrickId });
-  }
 
   return {
     draft,
@@ -77,7 +54,7 @@ export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): 
       navigation.navigate('Animation', getDraftReference(draft));
     },
     openGenerator: () => navigation.navigate('Generator'),
-    saveToList,
+    saveToList: saveDraftToList,
     discardDraft: () => replaceDraftWithUndo(() => EMPTY_DRAFT, 'Draft cleared.'),
   };
 }

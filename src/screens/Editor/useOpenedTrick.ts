@@ -1,4 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
+import { EMPTY_DRAFT } from '../../constants/storedDefaults';
 import type { EditorParams } from '../../navigation/routes';
 import { clearDraft, replaceDraft, updateDraft, useDraftStore } from '../../store/draftStore';
 import { getStoredTrick } from '../../store/trickStore';
@@ -14,7 +15,10 @@ interface OpenedTrick {
 }
 
 /** Returns undefined when the trick to edit has been deleted. */
-function createOpenedDraft(params: NonNullable<EditorParams>): EditorDraft | undefined {
+function createOpenedDraft(params: EditorParams): EditorDraft | undefined {
+  if (!params) {
+    return EMPTY_DRAFT;
+  }
   if ('copiedTrick' in params) {
     return createDraft(params.copiedTrick);
   }
@@ -32,7 +36,9 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
   const [pendingDraft, setPendingDraft] = useState<EditorDraft>();
 
   useLayoutEffect(() => {
-    if (!params) {
+    const { draft } = useDraftStore.getState();
+    // A new trick continues the draft, unless saving that would overwrite a stored trick.
+    if (!params && draft.editedTrickId === undefined) {
       return;
     }
     const openedDraft = createOpenedDraft(params);
@@ -40,7 +46,6 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
       showToast({ tone: 'info', message: 'That trick has been deleted.' });
       return;
     }
-    const { draft } = useDraftStore.getState();
     const { editedTrickId } = openedDraft;
     const isSameTrick = editedTrickId !== undefined && editedTrickId === draft.editedTrickId;
     if (hasDraftContent(draft, openedDraft)) {
@@ -52,7 +57,7 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
     }
     return () => {
       // A trick that was opened and left unchanged is not work in progress.
-      if (useDraftStore.getState().draft === openedDraft) {
+      if (params && hasDraftContent(useDraftStore.getState().draft, openedDraft)) {
         clearDraft();
       }
     };

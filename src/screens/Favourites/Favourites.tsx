@@ -37,9 +37,9 @@ const FavouriteRow = memo(function FavouriteRowContent({
     <TrickRow
       trick={trick}
       footer={
-        listName !== undefined && (
+        trick.source !== 'bundled' && (
           <AppText variant="detail" color={colors.textPlaceholder} numberOfLines={1}>
-            In {listName}
+            {listName === undefined ? 'Not in a list' : `In ${listName}`}
           </AppText>
         )
       }

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useFavouriteTricks } from '../../hooks/useFavourite';
 import { useServices } from '../../hooks/useServices';
 import { restoreFavourite } from '../../store/favouriteActions';
 import { getFavourite, removeFavourites } from '../../store/favouriteStore';
 import type { IdentifiedTrick } from '../../store/trickLookup';
 import { showToast } from '../../utils/showToast';
+
+/** The next row moves under the finger, where the second tap of a double tap would unstar it. */
+const MIN_UNSTAR_INTERVAL_MS = 400;
 
 interface FavouritesModel {
   tricks: IdentifiedTrick[];
@@ -18,6 +21,7 @@ export function useFavourites(): FavouritesModel {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const tricks = useFavouriteTricks();
+  const lastUnstarTimeRef = useRef(-Infinity);
 
   const openTrick = useCallback(
     (trick: IdentifiedTrick) => navigation.navigate('Animation', { trickId: trick.id }),
@@ -27,9 +31,10 @@ export function useFavourites(): FavouritesModel {
   const unstarTrick = useCallback(
     (trick: IdentifiedTrick) => {
       const favourite = getFavourite(trick.id);
-      if (!favourite) {
+      if (!favourite || Date.now() - lastUnstarTimeRef.current < MIN_UNSTAR_INTERVAL_MS) {
         return;
       }
+      lastUnstarTimeRef.current = Date.now();
       removeFavourites([trick.id]);
       haptics.playEvent('star');
       showToast({

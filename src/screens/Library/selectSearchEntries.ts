@@ -1,20 +1,15 @@
 import { tricksByDifficulty } from '../../data/catalogQueries';
 import { createSearchEntry, type SearchEntry } from '../../data/search/searchEntry';
-import type { IdentifiedTrick } from '../../store/trickLookup';
+import { isUserOwnedTrick, type IdentifiedTrick } from '../../store/trickLookup';
 import type { TrickState } from '../../store/trickStore';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 
 const getSearchEntry = memoizeByIdentity(createSearchEntry<IdentifiedTrick>);
 
-/**
- * Returns the entries of the user's listed tricks, then of the catalog's, easiest first. A trick in
- * no list is only the record of a star or of practice progress, so it is left out.
- */
+/** Returns the entries of the user's own tricks, then of the catalog's, easiest first. */
 export const selectSearchEntries = memoizeByIdentity(
   ({ tricksById }: TrickState): SearchEntry<IdentifiedTrick>[] => {
-    const listedTricks = Array.from(tricksById.values()).filter(
-      trick => trick.listId !== undefined,
-    );
-    return [...listedTricks, ...tricksByDifficulty].map(getSearchEntry);
+    const userTricks = Array.from(tricksById.values()).filter(isUserOwnedTrick);
+    return [...userTricks, ...tricksByDifficulty].map(getSearchEntry);
   },
 );

@@ -5,6 +5,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 
 interface AddTrickSheetProps {
   isOpen: boolean;
@@ -13,12 +14,13 @@ interface AddTrickSheetProps {
 
 export function AddTrickSheet({ isOpen, onClose }: AddTrickSheetProps): ReactElement {
   const navigation = useNavigation();
+  const openEditor = useOpenEditor();
   const sources = [
     {
       icon: Pencil,
       label: 'Write a siteswap',
       detail: 'Type or paste it in the Editor',
-      openSource: () => navigation.navigate('Editor'),
+      openSource: () => openEditor(),
     },
     {
       icon: LibraryBig,

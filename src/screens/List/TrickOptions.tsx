@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import FolderInput from 'lucide-react-native/icons/folder-input';
@@ -12,6 +11,7 @@ import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { PromptDialog } from '../../components/ui/PromptDialog/PromptDialog';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
 import { colors } from '../../constants/theme';
+import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useServices } from '../../hooks/useServices';
 import { getList } from '../../store/listStore';
 import { getTrickNameError } from '../../store/textRules';
@@ -36,7 +36,7 @@ export function TrickOptions({
   isOpen,
   onClose,
 }: TrickOptionsProps): ReactElement {
-  const navigation = useNavigation();
+  const openEditor = useOpenEditor();
   const { haptics } = useServices();
   const [overlay, setOverlay] = useState<'rename' | 'move' | 'delete'>();
 
@@ -76,9 +76,7 @@ export function TrickOptions({
         <MenuRow
           icon={Pencil}
           label="Edit"
-          onPress={createMenuHandler(() =>
-            navigation.navigate('Editor', { editedTrickId: trick.id }),
-          )}
+          onPress={createMenuHandler(() => openEditor({ editedTrickId: trick.id }))}
         />
         <MenuRow
           icon={TextCursorInput}

@@ -1,0 +1,37 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import type { ReactElement } from 'react';
+import { Dialog } from '../../components/ui/Dialog/Dialog';
+import type { EditorDraft } from '../../types/storedData';
+import { getDraftContent, isDraftEmpty } from './draftContent';
+
+interface ReplaceDraftDialogProps {
+  draft: EditorDraft;
+  pendingDraft: EditorDraft;
+  onReplace: () => void;
+  onKeep: () => void;
+}
+
+export function ReplaceDraftDialog({
+  draft,
+  pendingDraft,
+  onReplace,
+  onKeep,
+}: ReplaceDraftDialogProps): ReactElement {
+  const draftName = getDraftContent(draft).name || 'Untitled';
+  const texts = isDraftEmpty(pendingDraft)
+    ? {
+        title: 'Start a new trick?',
+        message: `Your changes to “${draftName}” have not been saved. A new trick will discard them.`,
+        cancelLabel: 'Keep editing',
+        confirmLabel: 'Discard',
+      }
+    : {
+        title: 'Replace your draft?',
+        message: `“${draftName}” has not been saved. Opening “${getDraftContent(pendingDraft).name}” will replace it.`,
+        cancelLabel: 'Keep draft',
+        confirmLabel: 'Replace',
+      };
+  return (
+    <Dialog icon={FilePenLine} {...texts} isDestructive onConfirm={onReplace} onCancel={onKeep} />
+  );
+}
