@@ -17,6 +17,8 @@ interface GeneratorState {
   results: readonly GeneratorResult[];
   /** From 0 to 1. */
   progress: number;
+  /** The preferences that `results` belong to. */
+  searchedPrefs: GeneratorPrefs | undefined;
   /** Arrives shortly after a search ends without results, when a cause is known. */
   cause: NoResultCause | undefined;
 }
@@ -25,6 +27,7 @@ const INITIAL_STATE: GeneratorState = {
   status: 'idle',
   results: [],
   progress: 0,
+  searchedPrefs: undefined,
   cause: undefined,
 };
 
@@ -49,7 +52,7 @@ export function startSearch(prefs: GeneratorPrefs): void {
   const { limit } = resolveSettings(prefs);
   // One result past the limit tells a list that is complete from one that was cut short.
   const search = createPatternSearch({ ...prefs, limit: limit + 1 });
-  useGeneratorStore.setState({ ...INITIAL_STATE, status: 'running' });
+  useGeneratorStore.setState({ ...INITIAL_STATE, status: 'running', searchedPrefs: prefs });
 
   stopSteps = scheduleSteps(() => {
     const { siteswaps, groundStateFlags, progress, isDone } = search.runStep();

@@ -69,6 +69,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
+  panelText: { flexShrink: 1 },
   panelButton: { minWidth: 100 },
 
   resultRow: { marginBottom: GAP },

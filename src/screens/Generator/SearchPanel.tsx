@@ -1,11 +1,13 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { ProgressBar } from '../../components/ui/ProgressBar/ProgressBar';
 import { colors } from '../../constants/theme';
+import { useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
 import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../store/generatorStore';
 import { styles } from './Generator.style';
 
@@ -29,7 +31,8 @@ interface SearchPanelProps {
 
 /** The Generate button, beside the state of the last search when there is one to show. */
 export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): ReactElement {
-  const { status, results, progress } = useGeneratorStore();
+  const { status, results, progress, searchedPrefs } = useGeneratorStore();
+  const isOutdated = useGeneratorPrefsStore(state => !shallow(state.generatorPrefs, searchedPrefs));
   const generateProps = { label: 'Generate', disabled: !canGenerate, onPress: onGenerate };
   if (status === 'idle' || (status === 'exhausted' && results.length === 0)) {
     return <Button {...generateProps} icon={Sparkles} />;
@@ -40,11 +43,15 @@ export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): Reac
     <Card style={styles.panel}>
       <View style={styles.panelStatus}>
         <View style={styles.panelTexts}>
-          <AppText variant="row" aria-live={isRunning ? 'off' : 'polite'}>
+          <AppText variant="row" style={styles.panelText} aria-live={isRunning ? 'off' : 'polite'}>
             {formatSummary(status, results.length)}
           </AppText>
-          <AppText variant="detail" color={colors.textSecondary}>
-            {Math.round(progress * 100)}% searched
+          <AppText
+            variant="detail"
+            color={isOutdated ? colors.accent : colors.textSecondary}
+            style={styles.panelText}
+          >
+            {isOutdated ? 'Settings changed' : `${Math.round(progress * 100)}% searched`}
           </AppText>
         </View>
         <ProgressBar label="Share searched" progress={progress} />

@@ -26,9 +26,7 @@ export function useGeneratorForm(): GeneratorFormState {
   function changeNumber(name: NumberFieldName, text: string): void {
     const { value, errorMessage } = readNumberField(name, text);
     setInvalidTexts({ ...invalidTexts, [name]: errorMessage === undefined ? undefined : text });
-    if (errorMessage === undefined) {
-      updatePrefs({ [name]: value });
-    }
+    updatePrefs({ [name]: value });
   }
 
   function getNumberField(name: NumberFieldName): FieldState {
