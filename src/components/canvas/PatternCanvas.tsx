@@ -46,7 +46,6 @@ export function PatternCanvas({ player, colors, insets }: PatternCanvasProps): R
       timeline={player.timeline}
       colors={colors}
       insets={insets}
-      hasBackdrop
       renderScene={(viewport, palette) => (
         <InteractiveScene player={player} insets={insets} viewport={viewport} palette={palette} />
       )}

@@ -15,8 +15,8 @@ import { useStage } from './useStage';
 interface PatternPreviewProps {
   timeline: Timeline;
   crop?: Crop;
-  /** False lets the parent's background show through. */
-  hasBackdrop?: boolean;
+  /** Replaces the user's background colour, for a preview that blends into its parent. */
+  bgColor?: string;
 }
 
 interface FixedSceneProps {
@@ -35,7 +35,7 @@ function FixedScene({ player, crop, viewport, palette }: FixedSceneProps): React
 export const PatternPreview = memo(function PatternPreviewContent({
   timeline,
   crop = 'upperBody',
-  hasBackdrop = true,
+  bgColor,
 }: PatternPreviewProps): ReactElement {
   const settings = useSettingsStore(state => state.settings);
   const player = usePlayer(timeline, settings.defaultSpeed);
@@ -45,9 +45,8 @@ export const PatternPreview = memo(function PatternPreviewContent({
     <Surface
       testID="pattern-preview"
       timeline={timeline}
-      colors={settings}
+      colors={{ ...settings, bgColor: bgColor ?? settings.bgColor }}
       insets={NO_INSETS}
-      hasBackdrop={hasBackdrop}
       renderScene={(viewport, palette) => (
         <FixedScene player={player} crop={crop} viewport={viewport} palette={palette} />
       )}

@@ -15,7 +15,6 @@ interface SurfaceProps {
   timeline: Timeline;
   colors: SceneColors;
   insets: Insets;
-  hasBackdrop: boolean;
   /** Called once the surface has a size. */
   renderScene(viewport: Size, palette: Palette): ReactElement;
 }
@@ -32,7 +31,7 @@ function getGlowCenter(viewport: Size | null, { top, right, bottom, left }: Inse
 
 /** Fills its parent with the backdrop, measures it, and describes the pattern to screen readers. */
 export function Surface(props: SurfaceProps): ReactElement {
-  const { testID, timeline, colors, insets, hasBackdrop, renderScene } = props;
+  const { testID, timeline, colors, insets, renderScene } = props;
   const { bgColor, propColor, jugglerColor, floorColor } = colors;
   const [viewport, setViewport] = useState<Size | null>(null);
   const description = useMemo(() => describeTimeline(timeline), [timeline]);
@@ -59,7 +58,7 @@ export function Surface(props: SurfaceProps): ReactElement {
       accessible
       role="img"
       aria-label={description}
-      style={[styles.surface, hasBackdrop && backdrop]}
+      style={[styles.surface, backdrop]}
       onLayout={measureViewport}
     >
       {viewport && renderScene(viewport, palette)}

@@ -49,7 +49,7 @@ export const styles = StyleSheet.create({
   hintText: { fontSize: 12, textAlign: 'center' },
 
   panel: {
-    gap: spacing.medium,
+    gap: spacing.small,
     marginHorizontal: spacing.medium,
     paddingTop: spacing.medium,
     paddingHorizontal: spacing.medium,
@@ -58,7 +58,16 @@ export const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.canvasControl,
   },
-  landscapePanel: { width: '38%', alignSelf: 'center', marginLeft: 0, marginTop: spacing.medium },
+  notationArea: { flexGrow: 0 },
+  notationContent: { gap: spacing.small },
+  landscapePanel: {
+    width: '38%',
+    minWidth: 250,
+    maxHeight: '96%',
+    alignSelf: 'center',
+    marginLeft: 0,
+    marginTop: spacing.medium,
+  },
   playbackControls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -75,7 +84,12 @@ export const styles = StyleSheet.create({
     boxShadow: shadows.accent,
   },
   speedSlider: { flexGrow: 1, flexBasis: 140 },
-  actions: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  actions: {
+    flexDirection: 'row',
+    columnGap: spacing.small,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   action: {
     flexGrow: 1,
     flexShrink: 1,

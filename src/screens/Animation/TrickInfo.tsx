@@ -8,10 +8,11 @@ import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
 import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { colors } from '../../constants/theme';
+import { catalog } from '../../data/catalogQueries';
 import type { AnimatedTrick } from '../../engine/analyzeTrick';
 import { countStartingProps } from '../../engine/motion/countStartingProps';
 import type { ParsedPattern } from '../../engine/notation/types';
-import type { Trick } from '../../store/trickLookup';
+import { hasSameMovement, type Trick } from '../../store/trickLookup';
 import { styles } from './TrickInfo.style';
 
 function HandCount({ label, propCount }: { label: string; propCount: number }): ReactElement {
@@ -52,26 +53,32 @@ export function TrickInfo({
   animatedTrick: AnimatedTrick;
 }): ReactElement {
   const { playbackFactor } = animatedTrick.timeline;
+  // A copy of a catalog trick has no tip or difficulty of its own.
+  const catalogTrick = catalog.tricks.find(
+    candidate => candidate.siteswap === trick.siteswap && hasSameMovement(candidate, trick),
+  );
   return (
     <View style={styles.content}>
       <View style={styles.section}>
         <SiteswapText siteswap={trick.siteswap} selectable />
-        {trick.source === 'bundled' && (
+        {catalogTrick && (
           <AppText variant="detail" color={colors.textSecondary}>
-            Difficulty {trick.difficulty} of 10
-            {trick.aliases?.length ? ` · Also called ${trick.aliases.join(', ')}` : ''}
+            Difficulty {catalogTrick.difficulty} of 10
+            {catalogTrick.aliases?.length
+              ? ` · Also called ${catalogTrick.aliases.join(', ')}`
+              : ''}
           </AppText>
         )}
       </View>
       {trick.description ? <AppText>{trick.description}</AppText> : null}
-      {trick.source === 'bundled' && (
+      {catalogTrick && (
         <Card style={styles.row}>
           <IconBubble icon={Lightbulb} color={colors.accent} />
           <View style={styles.grow}>
             <AppText variant="section" color={colors.accent}>
               Tip
             </AppText>
-            <AppText>{trick.tip}</AppText>
+            <AppText>{catalogTrick.tip}</AppText>
           </View>
         </Card>
       )}

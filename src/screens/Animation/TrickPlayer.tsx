@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
-import { View, type LayoutRectangle } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PatternCanvas } from '../../components/canvas/PatternCanvas';
 import { usePlayer } from '../../components/canvas/usePlayer';
@@ -11,12 +11,15 @@ import { useSettingsStore } from '../../store/settingsStore';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { isLightColor } from '../../utils/isLightColor';
-import { HEADER_HEIGHT, styles } from './Animation.style';
+import { HEADER_HEIGHT, MAX_FONT_SCALE, styles } from './Animation.style';
 import { CanvasOverlay } from './CanvasOverlay';
 import { LitNotation } from './LitNotation';
 import { PlaybackControls } from './PlaybackControls';
 import { TrickActions } from './TrickActions';
 import { useWakeLock } from './useWakeLock';
+
+/** Many lines of notation, or a warning, scroll within this share of the screen's height. */
+const MAX_NOTATION_HEIGHT_FRACTION = 0.28;
 
 export interface TrickPlayerProps {
   reference: TrickReference;
@@ -68,10 +71,21 @@ export function TrickPlayer(props: TrickPlayerProps): ReactElement {
           <CanvasOverlay {...props} playerStore={player.store} />
         </View>
         <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
-          {animatedTrick.warnings.map(warning => (
-            <StatusMessage key={warning} tone="info" message={warning} />
-          ))}
-          <LitNotation pattern={animatedTrick.pattern} player={player} />
+          <ScrollView
+            style={[styles.notationArea, { maxHeight: height * MAX_NOTATION_HEIGHT_FRACTION }]}
+            contentContainerStyle={styles.notationContent}
+            persistentScrollbar
+          >
+            <LitNotation pattern={animatedTrick.pattern} player={player} />
+            {animatedTrick.warnings.map(warning => (
+              <StatusMessage
+                key={warning}
+                tone="info"
+                message={warning}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              />
+            ))}
+          </ScrollView>
           <PlaybackControls player={player} />
           <TrickActions reference={reference} trick={trick} />
         </View>

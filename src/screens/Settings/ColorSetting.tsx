@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui/AppText/AppText';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
-import { colors } from '../../constants/theme';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
 import type { ColorOption } from './colorOptions';
 import { ColorPicker } from './ColorPicker';
@@ -24,18 +22,8 @@ export function ColorSetting({ option, isExpanded, onToggle }: ColorSettingProps
         aria-label={`${option.label} colour, ${color}`}
         aria-expanded={isExpanded}
         onPress={onToggle}
-        trailing={
-          <>
-            <AppText
-              variant="notationDetail"
-              color={colors.textSecondary}
-              maxFontSizeMultiplier={1.2}
-            >
-              {color}
-            </AppText>
-            <View style={[styles.currentColor, { backgroundColor: color }]} />
-          </>
-        }
+        detail={color}
+        trailing={<View style={[styles.currentColor, { backgroundColor: color }]} />}
       />
       {isExpanded && (
         <ColorPicker

@@ -22,7 +22,8 @@ import { IconButton } from '../IconButton/IconButton';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { styles } from './Sheet.style';
 
-const MAX_SHEET_WIDTH = 520;
+/** In landscape a sheet stands at the right edge, where it leaves the canvas visible. */
+const LANDSCAPE_SHEET_WIDTH = 360;
 
 interface SheetProps {
   isOpen: boolean;
@@ -58,7 +59,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const topInset = top + spacing.section;
 
@@ -98,7 +99,9 @@ export function Sheet({
       topInset={topInset}
       maxDynamicContentSize={height - topInset}
       backdropComponent={revealsScreen ? FaintBackdrop : Backdrop}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      style={
+        width > height && { marginLeft: width - right - LANDSCAPE_SHEET_WIDTH, marginRight: right }
+      }
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}

@@ -25,7 +25,9 @@ export function CategoryCard({ category }: { category: Category }): ReactElement
         <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
       </View>
       <View>
-        <AppText variant="row">{category.name}</AppText>
+        <AppText variant="row" maxFontSizeMultiplier={1.3}>
+          {category.name}
+        </AppText>
         <AppText variant="detail" color={colors.textSecondary}>
           {trickCount}
         </AppText>

@@ -47,7 +47,9 @@ export function PracticeCard(): ReactElement {
         </View>
       </View>
       <View aria-hidden style={styles.preview}>
-        {analysis.isValid && <PatternPreview timeline={analysis.timeline} />}
+        {analysis.isValid && (
+          <PatternPreview timeline={analysis.timeline} bgColor={colors.background} />
+        )}
         <View style={styles.previewFade} />
       </View>
     </PressableCard>

@@ -27,7 +27,7 @@ export function GoalCard({ name, progress }: GoalCardProps): ReactElement {
         <AppText variant="section" color={isFinished ? colors.success : colors.accent}>
           {isFinished ? 'All steps done' : 'Your goal'}
         </AppText>
-        <AppText variant="heading" numberOfLines={3}>
+        <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.2}>
           {name}
         </AppText>
         <AppText variant="detail" aria-live="polite">
