@@ -1,5 +1,5 @@
 import type { Movement } from '../../types/trick';
-import type { Coordinates } from '../notation/coordinateTypes';
+import type { Coordinates, HandPoint } from '../notation/coordinateTypes';
 import { formatLimit, MAX_LOOP_BEAT_COUNT, MAX_LOOP_THROW_COUNT } from '../notation/limits';
 import { parseCoordinates } from '../notation/parseCoordinates';
 import type { Hand, ParsedPattern, SiteswapError } from '../notation/types';
@@ -10,6 +10,9 @@ import type { BuiltInPreset } from './presetPositions';
 import { createSchedule, getLoopBeatCount, type Toss } from './schedule';
 import { computeTossEndpoints, type TossEndpoints } from './slots';
 import type { Flight } from './timelineTypes';
+
+/** From the hands' rest position. A raised hand is about this far from it. */
+const MAX_REACHABLE_CENTIMETRES = 120;
 
 /** The tempo and the flights of one loop, with the points that the hands must pass through. */
 export interface LoopPlan {
@@ -33,9 +36,13 @@ function getSequence<Entry>(
   return sequences?.[jugglerIndex % sequences.length];
 }
 
+function isOutOfReach(point: HandPoint | null): boolean {
+  return point !== null && Math.hypot(point.x, point.y, point.z) > MAX_REACHABLE_CENTIMETRES;
+}
+
 function getWarnings(
   pattern: ParsedPattern,
-  { body }: Coordinates,
+  { hands = [], body }: Coordinates,
   forcedTosses: Toss[],
 ): string[] {
   const warnings = Array.from(
@@ -47,6 +54,9 @@ function getWarnings(
     warnings.push(
       'Some jugglers stand in the same place. Give each their own body path, separated by |.',
     );
+  }
+  if (hands.flat().some(({ points }) => points.some(isOutOfReach))) {
+    warnings.push('Some points are out of reach, so the arms stretch. The unit is the centimetre.');
   }
   return warnings;
 }

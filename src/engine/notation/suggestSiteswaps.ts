@@ -6,6 +6,7 @@ import { listThrowEdits } from './listThrowEdits';
 import { normalizeSiteswap } from './normalizeSiteswap';
 import { normalizeText } from './normalizeText';
 import { parseSiteswap } from './parseSiteswap';
+import { MULTI_DIGIT_LIST } from './throwUnexpectedCharacter';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** The number of throws and characters that the validation of all throw edits may process. */
@@ -46,8 +47,14 @@ export function suggestSiteswaps(typedText: string): string[] {
   if (analysis.isValid || analysis.error.code === 'empty' || analysis.error.code === 'limit') {
     return [];
   }
+  const rewrites = listRewrites(text, analysis.error);
+  // When `10 8 6` is valid as `a86`, the digits of its 10 are not throws to edit.
+  const listNotation = MULTI_DIGIT_LIST.test(text) && findValidNotation(rewrites[0], text);
+  if (listNotation) {
+    return [listNotation];
+  }
   const edits = analysis.error.code === 'syntax' ? [] : listEditsWithinBudget(text);
-  const candidateGroups = [...listRewrites(text, analysis.error), ...edits.map(edit => [edit])];
+  const candidateGroups = [...rewrites, ...edits.map(edit => [edit])];
   const suggestions: string[] = [];
   for (const candidates of candidateGroups) {
     const notation = findValidNotation(candidates, text);

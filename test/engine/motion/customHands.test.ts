@@ -123,3 +123,9 @@ test('coordinates are ignored unless the preset is custom', () => {
     warnings: [],
   });
 });
+
+test('warns about a hand point that no arm can reach', () => {
+  expect(
+    buildTimeline(getPattern('3'), { handPreset: 'custom', customHands: '(320)(10).' }),
+  ).toMatchObject({ isValid: true, warnings: [expect.stringContaining('out of reach')] });
+});

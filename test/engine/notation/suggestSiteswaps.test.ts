@@ -37,3 +37,11 @@ test('repairs the last throw of a 1,000-beat pattern', () => {
 test.each(['531', '', '[]', '(((3^999)^999)^999)'])('offers nothing for %j', text => {
   expect(suggestSiteswaps(text)).toEqual([]);
 });
+
+test('reads a spaced list with a two-digit height only as that list', () => {
+  expect(suggestSiteswaps('10 8 6 4 2')).toEqual(['a8642']);
+});
+
+test('edits a throw of digits that are only grouped by a space', () => {
+  expect(suggestSiteswaps('53 2')).toContain('53 1');
+});
