@@ -9,7 +9,7 @@ const CANVAS_CENTER = { x: 195, y: 380 };
 /** 2.2·√3, the tempo of a pattern whose highest throw is a 3. */
 const CASCADE_BEATS_PER_SECOND = 3.81;
 /** The clock treats a longer frame as a stall. */
-const MAX_FRAME_MILLISECONDS = 100;
+const MAX_FRAME_MS = 100;
 
 async function countDistinctFrames(page: Page): Promise<number> {
   const frames = await recordFrames(getCanvas(page), 10);
@@ -25,7 +25,7 @@ async function measureBeatsPerSecond(page: Page): Promise<number> {
   frames.forEach(({ props, timestamp }, frameIndex) => {
     elapsedMilliseconds += Math.min(
       timestamp - (frames[frameIndex - 1]?.timestamp ?? timestamp),
-      MAX_FRAME_MILLISECONDS,
+      MAX_FRAME_MS,
     );
     const lowestProp = props.reduce((lowest, prop) => (prop.y > lowest.y ? prop : lowest));
     const side = Math.sign(lowestProp.x - CANVAS_CENTER.x);

@@ -32,7 +32,7 @@ function renderFrames(timeline: Timeline, view: View, options: StripOptions): st
   const framingOptions = { viewport: frameSize, insets: NO_INSETS, crop, camera };
   const { lens, floor } = createFraming(measureExtents(timeline), framingOptions);
   const projection = createProjection(lens, { ...camera, zoom, panX: pan[0], panY: pan[1] });
-  const { pool, poolOpacity, rings } = traceFloor(projection, floor);
+  const { disc, discOpacity, rings } = traceFloor(projection, floor);
   const handPaths = viewAids.showsHandPaths ? sampleHandPaths(timeline) : [];
   const [startBeat, endBeat] = options.beatRange ?? [
     0,
@@ -47,7 +47,7 @@ function renderFrames(timeline: Timeline, view: View, options: StripOptions): st
     const layers = renderFrame({ timeline, palette, viewAids }, projection, time);
     return `<figure><svg width="${frameSize.width}" height="${frameSize.height}"
       viewBox="${formatViewBox({ left: 0, top: 0, ...frameSize })}">
-      <path d="${pool}" fill="url(#floor)" fill-opacity="${poolOpacity}"/>${renderLine(rings, palette.floorRing)}
+      <path d="${disc}" fill="url(#floor)" fill-opacity="${discOpacity}"/>${renderLine(rings, palette.floorRing)}
       ${layers.map(({ d, fill }) => `<path d="${d}" fill="${fill}"/>`).join('')}
       ${renderLine(traceHandPaths(projection, handPaths), palette.handPath)}
       </svg><figcaption>beat ${Number(beat.toFixed(2))}</figcaption></figure>`;

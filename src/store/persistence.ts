@@ -8,7 +8,7 @@ import { setStorageProblem, type StorageProblem } from './storageStatusStore';
 import { getStoredData, setStoredData, subscribeExceptDraft } from './storedData';
 import { deleteUnreferencedTricks } from './trickActions';
 
-export const DRAFT_DEBOUNCE_MILLISECONDS = 300;
+export const DRAFT_DEBOUNCE_MS = 300;
 
 let writeQueue: WriteQueue | undefined;
 let unsubscribers: (() => void)[] = [];
@@ -27,7 +27,7 @@ function takeSnapshot(): StoredData {
 
 function scheduleDraftWrite(): void {
   clearTimeout(draftTimer);
-  draftTimer = setTimeout(flushWrites, DRAFT_DEBOUNCE_MILLISECONDS);
+  draftTimer = setTimeout(flushWrites, DRAFT_DEBOUNCE_MS);
 }
 
 export function stopPersistence(): void {

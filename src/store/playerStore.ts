@@ -1,8 +1,6 @@
-import { createStore } from 'zustand';
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import type { Camera } from '../engine/scene/camera';
-import { DEFAULT_VIEW_AIDS } from '../engine/scene/renderFrame';
-import type { ViewAids } from '../engine/scene/renderFrame';
+import { DEFAULT_VIEW_AIDS, type ViewAids } from '../engine/scene/renderFrame';
 
 export interface PlayerState {
   isPlaying: boolean;

@@ -19,7 +19,7 @@ import {
   MAX_DESCRIPTION_LENGTH,
   truncateText,
 } from './textRules';
-import { getIdentifiedTrick, hasSameMovement, type IdentifiedTrick } from './trickLookup';
+import { getIdentifiedTrick, hasSameContent, type IdentifiedTrick } from './trickLookup';
 import {
   getListTricks,
   getStoredTrick,
@@ -46,15 +46,6 @@ function toStoredContent(content: TrickContent): TrickContent {
     handPreset,
     customHands: handPreset === 'custom' ? customHands : undefined,
   };
-}
-
-function hasSameContent(left: TrickContent, right: TrickContent): boolean {
-  return (
-    left.name === right.name &&
-    left.siteswap === right.siteswap &&
-    left.description === right.description &&
-    hasSameMovement(left, right)
-  );
 }
 
 function getEndPosition(listId: string): ListPosition {

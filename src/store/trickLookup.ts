@@ -1,6 +1,12 @@
 import { getCatalogTrick } from '../data/catalogQueries';
 import type { CatalogTrick } from '../types/catalog';
-import type { Movement, StoredTrick, TrickReference, UnsavedTrick } from '../types/trick';
+import type {
+  Movement,
+  StoredTrick,
+  TrickContent,
+  TrickReference,
+  UnsavedTrick,
+} from '../types/trick';
 import { getStoredTrickName, hasDefaultName } from './textRules';
 import { useTrickStore, type TrickState } from './trickStore';
 
@@ -11,6 +17,15 @@ export function hasSameMovement(left: Movement, right: Movement): boolean {
   return (
     left.handPreset === right.handPreset &&
     (left.handPreset !== 'custom' || left.customHands === right.customHands)
+  );
+}
+
+export function hasSameContent(left: TrickContent, right: TrickContent): boolean {
+  return (
+    left.name === right.name &&
+    left.siteswap === right.siteswap &&
+    left.description === right.description &&
+    hasSameMovement(left, right)
   );
 }
 

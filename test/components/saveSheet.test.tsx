@@ -15,7 +15,7 @@ async function renderSheet(data: StoredData) {
   setStoredData(data);
   await render(
     <ServicesContext value={createFakeServices()}>
-      <SaveSheet isVisible onSelectList={onSelectList} onClose={jest.fn()} />
+      <SaveSheet isOpen onSelectList={onSelectList} onClose={jest.fn()} />
     </ServicesContext>,
   );
   return onSelectList;

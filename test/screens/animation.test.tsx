@@ -103,12 +103,12 @@ describe('Share', () => {
   test('shows no toast when it is cancelled', async () => {
     await shareWithOutcome('cancelled');
 
-    expect(screen.queryByText(/couldn’t be shared/)).toBeNull();
+    expect(screen.queryByText(/could not be shared/)).toBeNull();
   });
 
   test('shows a toast when it fails', async () => {
     await shareWithOutcome('failed');
 
-    expect(screen.getByText('The trick couldn’t be shared.')).toBeOnTheScreen();
+    expect(screen.getByText('The trick could not be shared.')).toBeOnTheScreen();
   });
 });

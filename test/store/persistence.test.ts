@@ -6,7 +6,7 @@ import { toggleFavourite } from '../../src/store/favouriteActions';
 import { setGeneratorPrefs } from '../../src/store/generatorPrefsStore';
 import { createList, renameList } from '../../src/store/listStore';
 import {
-  DRAFT_DEBOUNCE_MILLISECONDS,
+  DRAFT_DEBOUNCE_MS,
   flushWrites,
   startPersistence,
   stopPersistence,
@@ -34,7 +34,7 @@ async function restartApp(): Promise<void> {
 
 /** Runs the writes that the stores have started by themselves. */
 async function waitForWrites(): Promise<void> {
-  await jest.advanceTimersByTimeAsync(DRAFT_DEBOUNCE_MILLISECONDS);
+  await jest.advanceTimersByTimeAsync(DRAFT_DEBOUNCE_MS);
 }
 
 function getProblem(): string | undefined {
@@ -221,7 +221,7 @@ describe('scheduling', () => {
   test('keystrokes in the draft are written once, after the last', async () => {
     for (const siteswap of ['9', '97', '975']) {
       updateDraft({ siteswap });
-      await jest.advanceTimersByTimeAsync(DRAFT_DEBOUNCE_MILLISECONDS - 1);
+      await jest.advanceTimersByTimeAsync(DRAFT_DEBOUNCE_MS - 1);
     }
     await waitForWrites();
     expect([repo.writeCount, repo.data.draft.siteswap]).toEqual([1, '975']);

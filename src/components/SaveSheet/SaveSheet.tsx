@@ -33,7 +33,7 @@ function ListOption({ list, isCurrent, onPress }: ListOptionProps): ReactElement
 }
 
 interface SaveSheetProps {
-  isVisible: boolean;
+  isOpen: boolean;
   title?: string;
   /** The list that already holds the trick. It is marked and comes first. */
   currentListId?: string;
@@ -44,7 +44,7 @@ interface SaveSheetProps {
 
 /** Asks for a list, existing or new. The caller saves or moves the trick. */
 export function SaveSheet({
-  isVisible,
+  isOpen,
   title = 'Save to list',
   currentListId,
   onSelectList,
@@ -56,8 +56,8 @@ export function SaveSheet({
   const canSelectRef = useRef(false);
 
   useEffect(() => {
-    canSelectRef.current = isVisible;
-  }, [isVisible]);
+    canSelectRef.current = isOpen;
+  }, [isOpen]);
 
   function selectList(listId: string): void {
     setIsNamingList(false);
@@ -75,7 +75,7 @@ export function SaveSheet({
 
   return (
     <>
-      <Sheet isOpen={isVisible} title={title} onClose={onClose}>
+      <Sheet isOpen={isOpen} title={title} onClose={onClose}>
         <MenuRow
           icon={Plus}
           label="New list"

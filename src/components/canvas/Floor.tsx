@@ -1,7 +1,5 @@
-import { useId } from 'react';
-import type { ReactElement } from 'react';
-import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
-import type { DerivedValue } from 'react-native-reanimated';
+import { useId, type ReactElement } from 'react';
+import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Stop } from 'react-native-svg';
 import type { Size } from '../../engine/scene/camera';
 import type { BoundingSphere } from '../../engine/scene/extents';
@@ -23,9 +21,9 @@ interface FloorProps {
 export function Floor({ floor, palette, projection, viewport }: FloorProps): ReactElement {
   const gradientId = useId();
   const paths = useDerivedValue(() => traceFloor(projection.get(), floor));
-  const poolProps = useAnimatedProps(() => ({
-    d: paths.get().pool,
-    fillOpacity: paths.get().poolOpacity,
+  const discProps = useAnimatedProps(() => ({
+    d: paths.get().disc,
+    fillOpacity: paths.get().discOpacity,
   }));
   const ringProps = useAnimatedProps(() => ({ d: paths.get().rings }));
   return (
@@ -43,7 +41,7 @@ export function Floor({ floor, palette, projection, viewport }: FloorProps): Rea
           ))}
         </RadialGradient>
       </Defs>
-      <AnimatedPath animatedProps={poolProps} fill={`url(#${gradientId})`} />
+      <AnimatedPath animatedProps={discProps} fill={`url(#${gradientId})`} />
       <AnimatedPath
         animatedProps={ringProps}
         fill="none"

@@ -1,11 +1,13 @@
-import { memo } from 'react';
-import type { ReactElement } from 'react';
-import { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
-import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import { memo, type ReactElement } from 'react';
+import {
+  useAnimatedProps,
+  useDerivedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { Layer } from '../../engine/scene/layers';
 import type { Projection } from '../../engine/scene/projection';
-import { getLayerCount, renderFrame } from '../../engine/scene/renderFrame';
-import type { Scene } from '../../engine/scene/renderFrame';
+import { getLayerCount, renderFrame, type Scene } from '../../engine/scene/renderFrame';
 import { AnimatedPath } from './AnimatedPath';
 
 interface FrameLayerProps {

@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
-import type { ReactElement } from 'react';
-import { useAnimatedProps } from 'react-native-reanimated';
-import type { DerivedValue } from 'react-native-reanimated';
+import { useMemo, type ReactElement } from 'react';
+import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import { sampleHandPaths, traceHandPaths } from '../../engine/scene/handPaths';
 import { PATH_UNITS_PER_PIXEL } from '../../engine/scene/pathData';
 import type { Projection } from '../../engine/scene/projection';

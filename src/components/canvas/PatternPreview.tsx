@@ -1,15 +1,12 @@
-import { memo, useEffect } from 'react';
-import type { ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import type { Size } from '../../engine/scene/camera';
-import { NO_INSETS } from '../../engine/scene/framing';
-import type { Crop } from '../../engine/scene/framing';
+import { NO_INSETS, type Crop } from '../../engine/scene/framing';
 import type { Palette } from '../../engine/scene/palette';
 import { useSettingsStore } from '../../store/settingsStore';
 import { SceneView } from './SceneView';
 import { Surface } from './Surface';
-import { usePlayer } from './usePlayer';
-import type { Player } from './usePlayer';
+import { usePlayer, type Player } from './usePlayer';
 import { useStage } from './useStage';
 
 interface PatternPreviewProps {

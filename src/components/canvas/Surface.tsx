@@ -1,12 +1,14 @@
-import { useMemo, useState } from 'react';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import type { LayoutChangeEvent } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import type { Point, Size } from '../../engine/scene/camera';
 import type { Insets } from '../../engine/scene/framing';
-import { createPalette, getBackdropGradient } from '../../engine/scene/palette';
-import type { Palette, SceneColors } from '../../engine/scene/palette';
+import {
+  createPalette,
+  getBackdropGradient,
+  type Palette,
+  type SceneColors,
+} from '../../engine/scene/palette';
 import { styles } from './canvas.style';
 import { describeTimeline } from './describeTimeline';
 

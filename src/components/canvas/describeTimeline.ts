@@ -3,7 +3,9 @@ import { formatCount } from '../../utils/formatCount';
 
 /** Returns what a screen reader says for the canvas. */
 export function describeTimeline({ jugglerCount, propCount, flights }: Timeline): string {
-  const heights = [...new Set(flights.map(flight => flight.height))].sort((a, b) => b - a);
+  const heights = [...new Set(flights.map(flight => flight.height))].sort(
+    (left, right) => right - left,
+  );
   const hasPasses = flights.some(flight => flight.fromJuggler !== flight.toJuggler);
   const hasBounces = flights.some(flight => flight.arcs.length > 1);
   return [

@@ -4,18 +4,22 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type ComposedGesture,
 } from 'react-native-gesture-handler';
-import type { ComposedGesture } from 'react-native-gesture-handler';
 import { Easing, cancelAnimation, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getNearestEquivalentCamera, orbitCamera, pinchCamera } from '../../engine/scene/camera';
-import type { Point } from '../../engine/scene/camera';
+import {
+  getNearestEquivalentCamera,
+  orbitCamera,
+  pinchCamera,
+  type Point,
+} from '../../engine/scene/camera';
 import type { PlayerStore } from '../../store/playerStore';
 import type { Stage } from './useStage';
 
 type CameraMove = 'orbit' | 'pinch' | 'reset';
 
-const RESET_MILLISECONDS = 380;
+const RESET_MS = 380;
 const MAX_TAP_DISTANCE = 24;
 
 /** One finger orbits, two fingers zoom toward their focal point, and a double tap resets. */
@@ -92,7 +96,7 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: () => {
       'worklet';
-      const timing = { duration: RESET_MILLISECONDS, easing: Easing.out(Easing.cubic) };
+      const timing = { duration: RESET_MS, easing: Easing.out(Easing.cubic) };
       const target = getNearestEquivalentCamera(homeCamera, camera.get());
       // Cancelling an earlier reset ends its move, so it has to come before this one starts.
       cancelAnimation(camera);

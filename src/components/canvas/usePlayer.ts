@@ -6,12 +6,12 @@ import {
   useReducedMotion,
   useSharedValue,
   withTiming,
+  type FrameInfo,
+  type SharedValue,
 } from 'react-native-reanimated';
-import type { FrameInfo, SharedValue } from 'react-native-reanimated';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import { advanceTime, getStepTime } from '../../engine/scene/clock';
-import { createPlayerStore } from '../../store/playerStore';
-import type { PlayerState, PlayerStore } from '../../store/playerStore';
+import { createPlayerStore, type PlayerState, type PlayerStore } from '../../store/playerStore';
 import { useIsAppInForeground } from './useIsAppInForeground';
 
 export interface Player {

@@ -1,12 +1,16 @@
 import { useEffect, useMemo } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
-import type { SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Camera, Region, Size } from '../../engine/scene/camera';
 import { measureExtents } from '../../engine/scene/extents';
-import { createFraming, getDrawnRegion } from '../../engine/scene/framing';
+import {
+  createFraming,
+  getDrawnRegion,
+  type Crop,
+  type Framing,
+  type Insets,
+} from '../../engine/scene/framing';
 import { getHomeCamera } from '../../engine/scene/homeCamera';
-import type { Crop, Framing, Insets } from '../../engine/scene/framing';
 import { createProjection } from '../../engine/scene/projection';
 import type { Player } from './usePlayer';
 

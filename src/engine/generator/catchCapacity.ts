@@ -1,8 +1,8 @@
 // Counts catches per row without saying which lane makes them.
 //
 // Each row has `laneCount` first-prop slots and as many second-prop slots. A flight takes a
-// first-prop slot where it lands; a twin or a joining hold takes a second-prop slot. A turn with
-// fewer than two props takes the slots that its own hand leaves empty, as if it threw them a 0.
+// first-prop slot where it lands; a stacked prop or a joining hold takes a second-prop slot. A turn
+// with fewer than two props takes the slots that its own hand leaves empty, as if it threw them a 0.
 // Every turn thus takes two slots, and a full grid is valid exactly when no slot count is exceeded.
 //
 // The heights must also add up to `balls * rowCount`. That fixes the sum of the times, in rows, at
@@ -47,8 +47,8 @@ interface Remainder {
 export interface CatchCapacity {
   /** Returns the first turn from `start` to `end` that fits at `depth`, or else `end`. */
   findFittingTurn(depth: number, start: number, end: number): number;
-  reserve(depth: number, turnIndex: number): void;
-  release(depth: number, turnIndex: number): void;
+  reserveSlots(depth: number, turnIndex: number): void;
+  releaseSlots(depth: number, turnIndex: number): void;
   /** Returns a key for the free slots and the height sum that are left at `depth`. */
   getKey(depth: number): string;
 }
@@ -59,7 +59,7 @@ function countSlots({ settings, grid }: SearchState): number {
 }
 
 /** Returns the placements of `turns` on `row`, and extends the landing times by theirs. */
-function placeTurns(
+function createPlacements(
   state: SearchState,
   turns: Turn[],
   row: number,
@@ -95,7 +95,7 @@ function createRemainders(state: SearchState, turns: Turn[]): Remainder[] {
   let laterThrowTimeSum = 0;
   for (let row = 0; row < rowCount; row++) {
     const times = { earliest: laterTimes.earliest.slice(), latest: laterTimes.latest.slice() };
-    const placements = placeTurns(state, turns, row, times);
+    const placements = createPlacements(state, turns, row, times);
     for (let lane = 0; lane < laneCount; lane++) {
       remainders.push({
         placements,
@@ -165,7 +165,7 @@ export function createCatchCapacity(state: SearchState, turns: Turn[]): CatchCap
     return end;
   }
 
-  function reserve(depth: number, turnIndex: number): void {
+  function reserveSlots(depth: number, turnIndex: number): void {
     const remainder = remainders[depth];
     const { firstSlot, secondSlot, heightSum, splitSurplus } = remainder.placements[turnIndex];
     freeCounts[firstSlot]--;
@@ -181,7 +181,7 @@ export function createCatchCapacity(state: SearchState, turns: Turn[]): CatchCap
     }
   }
 
-  function release(depth: number, turnIndex: number): void {
+  function releaseSlots(depth: number, turnIndex: number): void {
     const { firstSlot, secondSlot } = remainders[depth].placements[turnIndex];
     freeCounts[firstSlot]++;
     freeCounts[secondSlot]++;
@@ -195,5 +195,5 @@ export function createCatchCapacity(state: SearchState, turns: Turn[]): CatchCap
 
   remainders[0].heightSum = state.settings.balls * rowCount;
   updateSlack(remainders[0]);
-  return { findFittingTurn, reserve, release, getKey };
+  return { findFittingTurn, reserveSlots, releaseSlots, getKey };
 }

@@ -10,7 +10,7 @@ const START_COST_PER_CELL = 3;
 
 interface Flight {
   height: number;
-  /** 2 for twins. A flight of no props stands for an empty hand. */
+  /** 2 for stacked props. A flight of no props stands for an empty hand. */
   propCount: number;
   sourceLane: number;
   sourceJuggler: number;
@@ -53,7 +53,7 @@ export function createCatchStage(state: SearchState): SearchStage {
   function collectFlights(): void {
     const rowFlights: Flight[][] = Array.from({ length: rowCount }, () => []);
     caughtCounts = cellTurns.map(turn => turn.heights.length);
-    cellTurns.forEach(({ heights, isTwin, hasJoiningHold }, cell) => {
+    cellTurns.forEach(({ heights, isStacked, hasJoiningHold }, cell) => {
       const sourceLane = cell % laneCount;
       const row = (cell - sourceLane) / laneCount;
       if (heights.length === 0) {
@@ -63,11 +63,11 @@ export function createCatchStage(state: SearchState): SearchStage {
         caughtCounts[(cell + holdHeight * laneCount) % cellCount]--;
         targetLanes[cell][heights.length - 1] = sourceLane;
       }
-      const flightCount = heights.length - Number(isTwin || hasJoiningHold);
+      const flightCount = heights.length - Number(isStacked || hasJoiningHold);
       for (let propIndex = 0; propIndex < flightCount; propIndex++) {
         rowFlights[(row + heights[propIndex]) % rowCount].push({
           height: heights[propIndex],
-          propCount: isTwin ? 2 : 1,
+          propCount: isStacked ? 2 : 1,
           sourceLane,
           sourceJuggler: getJugglerIndex(grid, sourceLane),
           sourceCell: cell,

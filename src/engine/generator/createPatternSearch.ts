@@ -62,7 +62,7 @@ export function createPatternSearch(prefs: GeneratorPrefs): PatternSearch {
   const firstLevel = getMinHighestThrow(settings, grid);
   const levelEnd = Math.floor(settings.maxThrow / grid.beatsPerRow) + 1;
   // The stages prune nearly all repeats. The rest are rotations of a pattern whose turns repeat, and
-  // a held [22] built both as twins and around a joining hold.
+  // a held [22] built both as stacked props and around a joining hold.
   const foundSiteswaps = new Set<string>();
   let level = firstLevel;
   let levelSearch: LevelSearch | undefined;

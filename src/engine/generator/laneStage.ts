@@ -20,11 +20,11 @@ export function createLaneStage(state: SearchState, turns: Turn[]): SearchStage 
   function fitsJoiningHolds(cell: number): boolean {
     const holdCell = (cell + cellCount - holdOffset) % cellCount;
     const joinCell = (cell + holdOffset) % cellCount;
-    const fits = (from: number, to: number): boolean =>
+    const isHoldCompatible = (from: number, to: number): boolean =>
       Math.max(from, to) > cell ||
       !cellTurns[from].hasJoiningHold ||
       cellTurns[to].heights.length === 2;
-    return fits(holdCell, cell) && fits(cell, joinCell);
+    return isHoldCompatible(holdCell, cell) && isHoldCompatible(cell, joinCell);
   }
 
   function canInvolveEveryJuggler(cell: number): boolean {

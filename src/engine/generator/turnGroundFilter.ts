@@ -14,8 +14,8 @@ export interface TurnGroundFilter {
   getPendingKey(cell: number): string;
 }
 
-function countSingleOnes({ heights, isTwin }: Turn): number {
-  return isTwin ? 0 : Number(heights[0] === 1) + Number(heights[1] === 1);
+function countSingleOnes({ heights, isStacked }: Turn): number {
+  return isStacked ? 0 : Number(heights[0] === 1) + Number(heights[1] === 1);
 }
 
 function countJoiningHolds(turn: Turn): number {
@@ -39,7 +39,7 @@ export function createTurnGroundFilter(state: SearchState, turns: Turn[]): TurnG
     turn.heights.forEach((height, propIndex) => {
       const isSecond = isSecondProp(turn, propIndex);
       const propMask = (isSecond ? getSecondPropMask : getFirstPropMask)(row + height, height);
-      const isUndecided = canShareHand && !turn.isTwin && (isSecond || height === 1);
+      const isUndecided = canShareHand && !turn.isStacked && (isSecond || height === 1);
       mask &= isUndecided ? propMask | getSharedHandMask(row + height) : propMask;
     });
     return mask;

@@ -22,7 +22,7 @@ const EARLIER_ROTATION = -1;
 /** The state before the choice at one depth. */
 interface Frame {
   groundMask: number;
-  hasBracket: boolean;
+  hasMultiplex: boolean;
   /** The depth at which the earliest rotation starts that equals the choices so far. */
   tieDepth: number;
   nodeCountOnEntry: number;
@@ -50,7 +50,7 @@ export function createTurnStage(
   const turnIndices = new Array<number>(cellCount).fill(0);
   const frames: Frame[] = Array.from({ length: cellCount + 1 }, () => ({
     groundMask: state.groundMasks.allRows,
-    hasBracket: false,
+    hasMultiplex: false,
     tieDepth: NO_TIE,
     nodeCountOnEntry: 0,
     solutionCountOnEntry: 0,
@@ -90,11 +90,11 @@ export function createTurnStage(
 
   /** Returns a key for all that decides whether the choices before `depth` can be completed. */
   function getDeadEndKey(depth: number): string {
-    const { hasBracket, groundMask } = frames[depth];
+    const { hasMultiplex, groundMask } = frames[depth];
     budget.remaining -= DEAD_END_KEY_COST;
     return (
       capacity.getKey(depth) +
-      String.fromCharCode(getChoiceEnd(depth), Number(hasBracket)) +
+      String.fromCharCode(getChoiceEnd(depth), Number(hasMultiplex)) +
       (groundOnly ? groundFilter.getPendingKey(cellCount - depth) + groundMask : '')
     );
   }
@@ -106,9 +106,9 @@ export function createTurnStage(
     const cell = cellCount - 1 - depth;
     turnIndices[depth] = turnIndex;
     chosenTurns[cell] = turns[turnIndex];
-    next.hasBracket = frame.hasBracket || turns[turnIndex].heights.length === 2;
+    next.hasMultiplex = frame.hasMultiplex || turns[turnIndex].heights.length === 2;
     next.groundMask = frame.groundMask && frame.groundMask & groundFilter.getMask(cell, turnIndex);
-    if ((groundOnly && next.groundMask === 0) || (isLast && next.hasBracket !== multiplex)) {
+    if ((groundOnly && next.groundMask === 0) || (isLast && next.hasMultiplex !== multiplex)) {
       return false;
     }
     next.tieDepth = advanceTie(depth, frame.tieDepth);
@@ -118,9 +118,9 @@ export function createTurnStage(
       solutionCount += Math.sign(solutionCount);
       return false;
     }
-    capacity.reserve(depth, turnIndex);
+    capacity.reserveSlots(depth, turnIndex);
     if (next.deadEndKeys.size > 0 && next.deadEndKeys.has(getDeadEndKey(depth + 1))) {
-      capacity.release(depth, turnIndex);
+      capacity.releaseSlots(depth, turnIndex);
       return false;
     }
     next.nodeCountOnEntry = nodeCount;
@@ -148,7 +148,7 @@ export function createTurnStage(
     return NO_CHOICE;
   }
 
-  function rememberDeadEnd(depth: number): void {
+  function memoizeDeadEnd(depth: number): void {
     if (++deadEndCount % MAX_DEAD_END_COUNT === 0) {
       frames.forEach(frame => frame.deadEndKeys.clear());
     }
@@ -161,9 +161,9 @@ export function createTurnStage(
       solutionCount === next.solutionCountOnEntry &&
       nodeCount - next.nodeCountOnEntry >= MIN_DEAD_END_NODE_COUNT
     ) {
-      rememberDeadEnd(depth + 1);
+      memoizeDeadEnd(depth + 1);
     }
-    capacity.release(depth, turnIndex);
+    capacity.releaseSlots(depth, turnIndex);
   }
 
   function getProgress(choices: number[]): number {

@@ -5,7 +5,7 @@ import type { GeneratorSettings } from './types';
 /**
  * What one hand throws on one beat.
  *
- * A hand catches at most one flight, which is a single prop or twins: two props that travel
+ * A hand catches at most one flight, which is a single prop or stacked props: two props that travel
  * together. The only other way to hold two props is a joining hold, a held 2 that stays in the hand
  * while it catches a single prop. Building turns from these parts enforces the multiplex rule.
  */
@@ -13,17 +13,17 @@ export interface Turn {
   /** The height of each prop. A joining hold comes last. Empty for a 0. */
   heights: number[];
   heightSum: number;
-  isTwin: boolean;
+  isStacked: boolean;
   hasJoiningHold: boolean;
   /** The turn's cell code in a grid with one lane, where there is only one target. */
   singleLaneCode: number;
 }
 
-function createTurn(heights: number[], kind?: 'twin' | 'joiningHold'): Turn {
+function createTurn(heights: number[], kind?: 'stacked' | 'joiningHold'): Turn {
   return {
     heights,
     heightSum: (heights[0] ?? 0) + (heights[1] ?? 0),
-    isTwin: kind === 'twin',
+    isStacked: kind === 'stacked',
     hasJoiningHold: kind === 'joiningHold',
     singleLaneCode: encodeCell(heights, [0, 0], [0]),
   };
@@ -31,22 +31,22 @@ function createTurn(heights: number[], kind?: 'twin' | 'joiningHold'): Turn {
 
 /** Returns true when the prop at `propIndex`, or its absence, counts as a hand's second prop. */
 export function isSecondProp(
-  { heights, isTwin, hasJoiningHold }: Turn,
+  { heights, isStacked, hasJoiningHold }: Turn,
   propIndex: number,
 ): boolean {
   return propIndex < heights.length
-    ? (isTwin || hasJoiningHold) && propIndex === heights.length - 1
+    ? (isStacked || hasJoiningHold) && propIndex === heights.length - 1
     : propIndex === 1;
 }
 
 function listMultiplexTurns(heights: number[], { holdHeight, laneCount }: Grid): Turn[] {
-  const turns = heights.map(height => createTurn([height, height], 'twin'));
+  const turns = heights.map(height => createTurn([height, height], 'stacked'));
   // Two props that are thrown apart can only come together again through a joining hold.
   if (!heights.includes(holdHeight)) {
     return turns;
   }
   for (const first of heights) {
-    // With one lane, two throws of one height can only be twins.
+    // With one lane, two throws of one height can only be stacked props.
     const secondHeights = heights.filter(second => second !== first || laneCount > 1);
     for (const second of secondHeights) {
       if (second <= first) {

@@ -1,14 +1,14 @@
 import type { Timeline } from '../motion/timelineTypes';
 
 /** A longer gap between frames is a stall, and the pattern continues from where it stopped. */
-const MAX_FRAME_MILLISECONDS = 100;
+const MAX_FRAME_MS = 100;
 /** Absorbs the rounding error of a time that was computed from a whole beat. */
 const BEAT_TOLERANCE = 1e-6;
 
 /** `rate` is timeline seconds per real second. */
 export function advanceTime(time: number, frameMilliseconds: number, rate: number): number {
   'worklet';
-  return time + (Math.min(frameMilliseconds, MAX_FRAME_MILLISECONDS) / 1000) * rate;
+  return time + (Math.min(frameMilliseconds, MAX_FRAME_MS) / 1000) * rate;
 }
 
 /** Returns the beat that `time` lies in. It is negative after stepping back past the start. */

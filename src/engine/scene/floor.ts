@@ -12,9 +12,9 @@ export interface GradientStop {
 
 export interface FloorPaths {
   /** Filled with a radial gradient of `getFloorStops`. */
-  pool: string;
+  disc: string;
   /** The floor is faint when seen from underneath. */
-  poolOpacity: number;
+  discOpacity: number;
   /** Stroked. */
   rings: string;
 }
@@ -56,8 +56,8 @@ function traceFloorCircle(projection: Projection, floor: BoundingSphere, fractio
 export function traceFloor(projection: Projection, floor: BoundingSphere): FloorPaths {
   'worklet';
   return {
-    pool: traceFloorCircle(projection, floor, 1),
-    poolOpacity: interpolateNumber(UNDERSIDE_OPACITY, 1, getSmoothstep(projection.eye.z, -1, 0)),
+    disc: traceFloorCircle(projection, floor, 1),
+    discOpacity: interpolateNumber(UNDERSIDE_OPACITY, 1, getSmoothstep(projection.eye.z, -1, 0)),
     rings: RING_FRACTIONS.map(fraction => traceFloorCircle(projection, floor, fraction)).join(''),
   };
 }

@@ -9,11 +9,14 @@ export interface HslColor {
   lightness: number;
 }
 
+/** Returns the red, green and blue of `#RRGGBB`, each from 0 to 1. */
+export function parseChannels(hexColor: string): number[] {
+  return [1, 3, 5].map(index => parseInt(hexColor.slice(index, index + 2), 16) / 255);
+}
+
 /** Parses a colour of the form `#RRGGBB`. */
 export function parseColor(hexColor: string): HslColor {
-  const [red, green, blue] = [1, 3, 5].map(
-    index => parseInt(hexColor.slice(index, index + 2), 16) / 255,
-  );
+  const [red, green, blue] = parseChannels(hexColor);
   const max = Math.max(red, green, blue);
   const chroma = max - Math.min(red, green, blue);
   const lightness = max - chroma / 2;

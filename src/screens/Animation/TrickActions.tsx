@@ -56,7 +56,7 @@ export function TrickActions({
       haptics.playEvent('error');
       showToast({
         tone: 'error',
-        message: 'The trick couldn’t be shared.',
+        message: 'The trick could not be shared.',
         action: { label: 'Retry', onPress: shareTrick },
       });
     }
@@ -72,11 +72,7 @@ export function TrickActions({
       <ActionButton icon={Pencil} label={editAction.label} onPress={editAction.onPress} />
       <ActionButton icon={ListPlus} label="Save to list" onPress={() => setIsChoosingList(true)} />
       <ActionButton icon={Share2} label="Share" onPress={shareTrick} />
-      <SaveSheet
-        isVisible={isChoosingList}
-        {...saveAction}
-        onClose={() => setIsChoosingList(false)}
-      />
+      <SaveSheet isOpen={isChoosingList} {...saveAction} onClose={() => setIsChoosingList(false)} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { describeDifficulty } from '../../components/DifficultyMeter/DifficultyMeter';
 import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Card } from '../../components/ui/Card/Card';
@@ -63,7 +64,7 @@ export function TrickInfo({
         <SiteswapText siteswap={trick.siteswap} selectable />
         {catalogTrick && (
           <AppText variant="detail" color={colors.textSecondary}>
-            Difficulty {catalogTrick.difficulty} of 10
+            {describeDifficulty(catalogTrick.difficulty)}
             {catalogTrick.aliases?.length
               ? ` · Also called ${catalogTrick.aliases.join(', ')}`
               : ''}

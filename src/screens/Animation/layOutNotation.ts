@@ -1,3 +1,4 @@
+import { clampNumber } from '../../engine/motion/scalar';
 import type { NotationToken } from '../../engine/notation/types';
 
 /** JetBrains Mono's advance width as a fraction of the font size. */
@@ -23,7 +24,7 @@ export function layOutNotation(
   fontScale: number,
 ): NotationLayout {
   const lineHeight = Math.round(
-    Math.min(MAX_LINE_HEIGHT, Math.max(MIN_LINE_HEIGHT, SHARED_HEIGHT / (lines.length + 1))),
+    clampNumber(SHARED_HEIGHT / (lines.length + 1), MIN_LINE_HEIGHT, MAX_LINE_HEIGHT),
   );
   const fontSize = Math.round(4 + 0.42 * lineHeight);
   const characterWidth = CHARACTER_WIDTH * fontSize * fontScale;

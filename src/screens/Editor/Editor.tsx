@@ -63,7 +63,7 @@ export function Editor({ navigation, route }: RootScreenProps<'Editor'>): ReactE
         </View>
       )}
       <SaveSheet
-        isVisible={editor.isChoosingList}
+        isOpen={editor.isChoosingList}
         currentListId={editedTrick?.listId}
         onSelectList={editor.saveToList}
         onClose={() => editor.setIsChoosingList(false)}

@@ -14,10 +14,10 @@ import { styles } from './Editor.style';
 import { PresetPicker } from './PresetPicker/PresetPicker';
 import { SiteswapSection } from './SiteswapSection';
 import { useDraftField } from './useDraftField';
-import type { EditorState } from './useEditor';
+import type { EditorModel } from './useEditor';
 import { useFieldScroll } from './useFieldScroll';
 
-export function EditorForm({ editor }: { editor: EditorState }): ReactElement {
+export function EditorForm({ editor }: { editor: EditorModel }): ReactElement {
   const { draft, analysis } = editor;
   const nameField = useDraftField('name');
   const { scrollRef, onViewportLayout, revealOnLayout, getFieldProps } = useFieldScroll();

@@ -1,7 +1,7 @@
 import { normalizeSiteswap } from '../../engine/notation/normalizeSiteswap';
 import type { SharedTrick } from '../../engine/sharing/types';
 import { getStoredTrickName, hasDefaultName } from '../../store/textRules';
-import { hasSameMovement } from '../../store/trickLookup';
+import { hasSameContent } from '../../store/trickLookup';
 import type { EditorDraft } from '../../types/storedData';
 import type { TrickContent, TrickReference } from '../../types/trick';
 
@@ -33,14 +33,7 @@ export function isDraftEmpty({ name, siteswap, description, customHands }: Edito
 }
 
 export function hasDraftContent(draft: EditorDraft, trick: TrickContent): boolean {
-  const draftContent = getDraftContent(draft);
-  const trickContent = getDraftContent(createDraft(trick));
-  return (
-    draftContent.name === trickContent.name &&
-    draftContent.siteswap === trickContent.siteswap &&
-    draftContent.description === trickContent.description &&
-    hasSameMovement(draftContent, trickContent)
-  );
+  return hasSameContent(getDraftContent(draft), getDraftContent(createDraft(trick)));
 }
 
 /** A named trick starts a new draft. An unnamed one keeps the name and description as typed. */

@@ -11,7 +11,7 @@ import { replaceDraftWithUndo } from './replaceDraftWithUndo';
 import { useDraftAnalysis, type DraftAnalysis } from './useDraftAnalysis';
 import { useSaveDraft } from './useSaveDraft';
 
-export interface EditorState {
+export interface EditorModel {
   draft: EditorDraft;
   analysis: DraftAnalysis;
   /** The stored trick that Save overwrites. */
@@ -28,7 +28,7 @@ export interface EditorState {
   discardDraft: () => void;
 }
 
-export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): EditorState {
+export function useEditor(navigation: RootScreenProps<'Editor'>['navigation']): EditorModel {
   const draft = useDraftStore(state => state.draft);
   const { editedTrick, saveDraftToList } = useSaveDraft();
   const analysis = useDraftAnalysis(draft);

@@ -26,7 +26,7 @@ function createOpenedDraft(params: EditorParams): EditorDraft | undefined {
   return trick && createDraft(trick, trick.id);
 }
 
-function hasUnsavedWork(draft: EditorDraft): boolean {
+function hasUnsavedChanges(draft: EditorDraft): boolean {
   const editedTrick = draft.editedTrickId && getStoredTrick(draft.editedTrickId);
   return editedTrick ? !hasDraftContent(draft, editedTrick) : !isDraftEmpty(draft);
 }
@@ -50,7 +50,7 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
     const isSameTrick = editedTrickId !== undefined && editedTrickId === draft.editedTrickId;
     if (hasDraftContent(draft, openedDraft)) {
       updateDraft({ editedTrickId });
-    } else if (!hasUnsavedWork(draft)) {
+    } else if (!hasUnsavedChanges(draft)) {
       replaceDraft(openedDraft);
     } else if (!isSameTrick) {
       setPendingDraft(openedDraft);

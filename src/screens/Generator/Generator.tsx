@@ -24,7 +24,7 @@ function getResultKey(result: GeneratorResult): string {
 }
 
 export function Generator(): ReactElement {
-  const { form, results, scroll, generate, applyFix } = useGenerator();
+  const { form, results, scroll, generatePatterns, applyFix } = useGenerator();
   const paddingBottom = useBottomPadding();
 
   return (
@@ -49,8 +49,8 @@ export function Generator(): ReactElement {
         ]}
         ListHeaderComponent={
           <View style={styles.header} onLayout={scroll.onHeaderLayout}>
-            <GeneratorForm form={form} onSubmit={form.hasError ? undefined : generate} />
-            <SearchPanel canGenerate={!form.hasError} onGenerate={generate} />
+            <GeneratorForm form={form} onSubmit={form.hasError ? undefined : generatePatterns} />
+            <SearchPanel canGenerate={!form.hasError} onGenerate={generatePatterns} />
           </View>
         }
         ListEmptyComponent={<EmptyResults canApplyFix={!form.hasError} onApplyFix={applyFix} />}

@@ -54,7 +54,7 @@ export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): Reac
             {isOutdated ? 'Settings changed' : `${Math.round(progress * 100)}% searched`}
           </AppText>
         </View>
-        <ProgressBar label="Share searched" progress={progress} />
+        <ProgressBar label="Search progress" progress={progress} />
       </View>
       <Button
         {...(isRunning

@@ -1,6 +1,7 @@
 import { MAX_THROW_HEIGHT, readExcludedHeights } from '../../engine/generator/readExcludedHeights';
 import { NUMBER_FIELD_RANGES, resolveSettings } from '../../engine/generator/resolveSettings';
 import type { GeneratorPrefs, NumberFieldName } from '../../engine/generator/types';
+import { clampNumber } from '../../engine/motion/scalar';
 
 export interface FieldState {
   text: string;
@@ -29,7 +30,7 @@ export function readNumberField(
 export function getSteppedValue(name: NumberFieldName, text: string, offset: number): number {
   const { min, max, defaultValue } = NUMBER_FIELD_RANGES[name];
   const value = parseInt(text, 10);
-  return Math.min(Math.max((Number.isNaN(value) ? defaultValue : value) + offset, min), max);
+  return clampNumber((Number.isNaN(value) ? defaultValue : value) + offset, min, max);
 }
 
 export function getExcludedError(text: string): string | undefined {

@@ -11,22 +11,22 @@ import {
 import { useGeneratorForm, type GeneratorFormState } from './useGeneratorForm';
 import { useResultsScroll, type ResultsScroll } from './useResultsScroll';
 
-interface GeneratorScreenState {
+interface GeneratorModel {
   form: GeneratorFormState;
   results: readonly GeneratorResult[];
   scroll: ResultsScroll;
-  generate: () => void;
+  generatePatterns: () => void;
   applyFix: (fix: Partial<GeneratorPrefs>) => void;
 }
 
-export function useGenerator(): GeneratorScreenState {
+export function useGenerator(): GeneratorModel {
   const form = useGeneratorForm();
   const results = useGeneratorStore(state => state.results);
   const scroll = useResultsScroll();
 
   useFocusEffect(useCallback(() => cancelSearch, []));
 
-  function generateWith(prefs: GeneratorPrefs): void {
+  function runSearch(prefs: GeneratorPrefs): void {
     Keyboard.dismiss();
     startSearch(prefs);
     scroll.revealResults();
@@ -34,8 +34,8 @@ export function useGenerator(): GeneratorScreenState {
 
   function applyFix(fix: Partial<GeneratorPrefs>): void {
     form.updatePrefs(fix);
-    generateWith({ ...form.prefs, ...fix });
+    runSearch({ ...form.prefs, ...fix });
   }
 
-  return { form, results, scroll, generate: () => generateWith(form.prefs), applyFix };
+  return { form, results, scroll, generatePatterns: () => runSearch(form.prefs), applyFix };
 }

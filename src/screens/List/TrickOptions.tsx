@@ -110,7 +110,7 @@ export function TrickOptions({
         />
       </Sheet>
       <SaveSheet
-        isVisible={overlay === 'move'}
+        isOpen={overlay === 'move'}
         title="Move to list"
         currentListId={trick.listId}
         onSelectList={moveToList}

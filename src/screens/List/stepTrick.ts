@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+import { clampNumber } from '../../engine/motion/scalar';
 import { reorderTrick } from '../../store/trickActions';
 import { getListTricks } from '../../store/trickStore';
 import type { StoredTrick } from '../../types/trick';
@@ -7,7 +8,7 @@ import type { StoredTrick } from '../../types/trick';
 export function stepTrick({ id, listId, name }: StoredTrick, indexOffset: -1 | 1): void {
   const tricks = listId === undefined ? [] : getListTricks(listId);
   const fromIndex = tricks.findIndex(trick => trick.id === id);
-  const toIndex = Math.max(0, Math.min(fromIndex + indexOffset, tricks.length - 1));
+  const toIndex = clampNumber(fromIndex + indexOffset, 0, tricks.length - 1);
   reorderTrick(id, toIndex);
   AccessibilityInfo.announceForAccessibility(`${name} is ${toIndex + 1} of ${tricks.length}.`);
 }

@@ -49,9 +49,9 @@ describe('any pattern from any camera', () => {
         (timeline, time, camera, viewAids) => {
           const { scene, projection, framing } = setUpScene(timeline, camera, viewAids);
           const layers = renderFrame(scene, projection, time);
-          const { pool, rings } = traceFloor(projection, framing.floor);
+          const { disc, rings } = traceFloor(projection, framing.floor);
           expect(layers.length).toBeLessThanOrEqual(getLayerCount(timeline.jugglerCount));
-          for (const pathData of [pool, rings, ...layers.map(layer => layer.d)]) {
+          for (const pathData of [disc, rings, ...layers.map(layer => layer.d)]) {
             expect(flattenPath(pathData).length).toBeGreaterThan(0);
           }
         },
@@ -123,6 +123,6 @@ describe('the animated SVG', () => {
 test('gives the floor a height when it is seen edge-on, as a native gradient needs', () => {
   const { projection, framing } = setUpScene(buildPresetTimeline('3'), { pitch: 0 });
   const floorLevel = { ...projection, eye: { ...projection.eye, z: 0 } };
-  const { top, bottom } = measurePaths([traceFloor(floorLevel, framing.floor).pool]);
+  const { top, bottom } = measurePaths([traceFloor(floorLevel, framing.floor).disc]);
   expect(bottom - top).toBeGreaterThanOrEqual(1);
 });

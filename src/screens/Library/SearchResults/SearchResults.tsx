@@ -48,7 +48,7 @@ function NoMatches({ isSiteswap }: { isSiteswap: boolean }): ReactElement {
       title={isSiteswap ? 'Not in the library yet' : 'No tricks match'}
       message={
         isSiteswap
-          ? 'It can be juggled, though. Animate it, then save it to one of your lists.'
+          ? 'It is a valid siteswap, though. Animate it, then save it to one of your lists.'
           : 'Check the spelling, or try part of a name, such as “mess”, or a siteswap, such as 531.'
       }
     />
