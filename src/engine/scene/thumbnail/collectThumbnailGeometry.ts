@@ -6,8 +6,8 @@ import type { Flight, Timeline } from '../../motion/timelineTypes';
 
 const CARRY_SAMPLES_PER_BEAT = 4;
 const MAX_CARRY_SAMPLE_COUNT = 24;
-/** A loop with more flights is too dense for its carries to be legible. */
-const MAX_FLIGHT_COUNT_WITH_CARRIES = 24;
+/** A loop with more flights and carries than this is too dense for its carries to be legible. */
+const MAX_PHASE_COUNT_WITH_CARRIES = 48;
 /** A moving juggler's arcs never coincide, so a whole loop of them would fill the thumbnail. */
 const MOVING_BODY_BEAT_COUNT = 5;
 const HELD_HEIGHT = 2;
@@ -101,8 +101,9 @@ export function collectThumbnailGeometry(timeline: Timeline): ThumbnailGeometry 
     }
   }
 
+  const phaseCount = timeline.orbits.reduce((count, { phases }) => count + phases.length, 0);
   const hasLegibleCarries =
-    flights === timeline.flights && flights.length <= MAX_FLIGHT_COUNT_WITH_CARRIES;
+    flights === timeline.flights && phaseCount <= MAX_PHASE_COUNT_WITH_CARRIES;
   const time = getSnapshotTime(flights);
   return {
     arcs,
