@@ -21,7 +21,7 @@ import { useWakeLock } from './useWakeLock';
 /** Many lines of notation, or a warning, scroll within this share of the screen's height. */
 const MAX_NOTATION_HEIGHT_FRACTION = 0.28;
 
-export interface TrickPlayerProps {
+interface TrickPlayerProps {
   reference: TrickReference;
   trick: Trick;
   animatedTrick: AnimatedTrick;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServices } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { getList } from '../../store/listStore';
 import { saveTrickToList } from '../../store/trickActions';
 import type { Trick } from '../../store/trickLookup';
@@ -16,13 +16,15 @@ interface SaveAction {
 /** Saves a preview as the Editor's Save does, and any other trick without leaving the screen. */
 export function useSaveAction(reference: TrickReference, trick: Trick): SaveAction {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const reportSave = useSaveFeedback();
   const { editedTrick, saveDraftToList } = useSaveDraft();
   const isEditorPreview = useIsEditorPreview();
 
   function saveToList(listId: string): void {
     const savedTrickId = saveTrickToList(reference, listId);
-    haptics.playEvent('save');
+    if (!reportSave(savedTrickId)) {
+      return;
+    }
     showToast({
       tone: 'success',
       message: `Saved to “${getList(listId)?.name}”.`,

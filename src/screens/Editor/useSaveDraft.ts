@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useServices } from '../../hooks/useServices';
+import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { clearDraft, useDraftStore } from '../../store/draftStore';
 import { getList } from '../../store/listStore';
 import { saveEditedTrick, saveTrickToList } from '../../store/trickActions';
@@ -17,7 +17,7 @@ interface SaveDraft {
 
 export function useSaveDraft(): SaveDraft {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const reportSave = useSaveFeedback();
   const editedTrickId = useDraftStore(state => state.draft.editedTrickId);
   const editedTrick = useTrickStore(state => state.tricksById.get(editedTrickId ?? ''));
 
@@ -26,15 +26,12 @@ export function useSaveDraft(): SaveDraft {
     const savedTrickId = editedTrick
       ? saveEditedTrick(editedTrick.id, getDraftContent(draft), listId)
       : saveTrickToList(getDraftReference(draft), listId);
-    if (savedTrickId === undefined) {
-      haptics.playEvent('error');
-      showToast({ tone: 'error', message: 'The trick could not be saved to that list.' });
+    if (!reportSave(savedTrickId)) {
       return;
     }
     if (editedTrick?.listId !== undefined && editedTrick.listId !== listId) {
       showToast({ tone: 'success', message: `Moved to “${getList(listId)?.name}”.` });
     }
-    haptics.playEvent('save');
     clearDraft();
     navigation.navigate('Tabs', { screen: 'MyLists' }, { pop: true });
     navigation.navigate('List', { listId, savedTrickId });
