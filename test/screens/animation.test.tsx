@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
 import type { FakeSharer } from '../support/fakeServices';
+import { createList } from '../../src/store/listStore';
+import * as trickActions from '../../src/store/trickActions';
 import { renderRoute } from '../support/renderRoute';
 import { addList, createReference } from '../support/storeHelpers';
 import { getButton, moveSpeedSlider, pressButton } from '../support/uiHelpers';
@@ -84,6 +86,17 @@ test('shows the props that start in each hand', async () => {
 
   expect(screen.getByLabelText('Right hand: 3')).toBeOnTheScreen();
   expect(screen.getByLabelText('Left hand: 2')).toBeOnTheScreen();
+});
+
+test('reports a failure when the store refuses to save', async () => {
+  createList('Routines');
+  await renderRoute('Animation', { trickId: 'cascade' });
+  jest.spyOn(trickActions, 'saveTrickToList').mockReturnValueOnce(undefined);
+
+  await pressButton('Save to list');
+  await pressButton(/^Routines, /);
+
+  expect(screen.getByText('The trick could not be saved to that list.')).toBeOnTheScreen();
 });
 
 describe('Share', () => {
