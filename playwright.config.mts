@@ -21,6 +21,7 @@ export default defineConfig({
   },
   webServer: {
     command: `vite build ${viteOptions} && vite preview ${viteOptions} --port ${port} --strictPort`,
+    cwd: import.meta.dirname,
     port,
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
     timeout: 300_000,

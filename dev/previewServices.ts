@@ -1,5 +1,5 @@
 import { openAsync } from '@op-engineering/op-sqlite';
-import { DATABASE_NAME, SqliteStorageRepo } from '../src/db/SqliteStorageRepo';
+import { SqliteStorageRepo } from '../src/db/SqliteStorageRepo';
 import type { Services } from '../src/services/types';
 
 /** Shows `text` in a dialog that stands in for the system share sheet. */
@@ -19,11 +19,13 @@ function showShareDialog(text: string): Promise<void> {
   });
 }
 
-export const previewServices: Services = {
-  // In a browser op-sqlite runs SQLite as WebAssembly, on a file in the origin's private storage.
-  storageRepo: new SqliteStorageRepo(() => openAsync({ name: DATABASE_NAME })),
-  sharer: { shareText: showShareDialog },
-  haptics: { playEvent: () => {} },
-  clipboard: { readText: () => navigator.clipboard.readText() },
-  wakeLock: { acquire: () => {}, release: () => {} },
-};
+export function createPreviewServices(databaseName: string): Services {
+  return {
+    // In a browser op-sqlite runs SQLite as WebAssembly, on a file in the origin's private storage.
+    storageRepo: new SqliteStorageRepo(() => openAsync({ name: databaseName })),
+    sharer: { shareText: showShareDialog },
+    haptics: { playEvent: () => {} },
+    clipboard: { readText: () => navigator.clipboard.readText() },
+    wakeLock: { acquire: () => {}, release: () => {} },
+  };
+}

@@ -49,7 +49,9 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: 4000,
       rolldownOptions: {
         moduleTypes,
-        input: ['index.html', 'app.html'].map(fileName => `${import.meta.dirname}/${fileName}`),
+        input: ['index.html', 'app.html', 'scenario.html'].map(
+          fileName => `${import.meta.dirname}/${fileName}`,
+        ),
       },
     },
   };

@@ -1,0 +1,22 @@
+// The entry point of the screenshots, the interaction benchmark and the random-tap test.
+import { createPreviewServices } from '../previewServices';
+import { renderPreview } from '../renderPreview';
+import { createDataSet } from './createDataSet';
+import { emulateFontScale } from './emulateFontScale';
+import { emulateKeyboardEvents } from './emulateKeyboardEvents';
+import { injectFault } from './injectFault';
+import { parseScenarioUrl } from './Scenario';
+
+const { data, fault, fontScale } = parseScenarioUrl(window.location.href);
+// A separate file, so that a scenario never replaces what a developer stored in the preview.
+const services = createPreviewServices('scenario.sqlite');
+
+if (data) {
+  await services.storageRepo.loadData();
+  await services.storageRepo.replaceData(createDataSet(data));
+}
+if (fontScale) {
+  emulateFontScale(fontScale);
+}
+emulateKeyboardEvents();
+renderPreview(fault ? injectFault(services, fault) : services);
