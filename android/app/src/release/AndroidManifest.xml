@@ -1,0 +1,6 @@
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+
+    <!-- The app is offline, even if a Maven dependency declares this permission. -->
+    <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
