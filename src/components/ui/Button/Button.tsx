@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { colors } from '../../../constants/theme';
 import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
 import { SpringPressable, type SpringPressableProps } from '../SpringPressable/SpringPressable';
 import { styles } from './Button.style';
 
@@ -16,7 +17,7 @@ export interface ButtonProps extends SpringPressableProps {
 
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'primary',
   isCompact = false,
   style,
@@ -28,7 +29,7 @@ export function Button({
       {...pressableProps}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >
-      {Icon && <Icon size={ICON_SIZE} color={color} />}
+      {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
       <AppText variant="row" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors, sizes } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
+import { Icon } from '../Icon/Icon';
 import { styles } from './IconBubble.style';
 
 interface IconBubbleProps {
@@ -11,13 +12,13 @@ interface IconBubbleProps {
 }
 
 export function IconBubble({
-  icon: Icon,
+  icon,
   color = colors.text,
   isIconFilled = false,
 }: IconBubbleProps): ReactElement {
   return (
     <View style={styles.bubble}>
-      <Icon size={sizes.icon} color={color} fill={isIconFilled ? color : 'none'} />
+      <Icon icon={icon} color={color} isFilled={isIconFilled} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { colors, sizes } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
+import { Icon } from '../Icon/Icon';
 import { SpringPressable, type SpringPressableProps } from '../SpringPressable/SpringPressable';
 import { styles } from './IconButton.style';
 
@@ -14,7 +15,7 @@ export interface IconButtonProps extends SpringPressableProps {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   variant = 'filled',
   color = colors.text,
@@ -29,7 +30,7 @@ export function IconButton({
       {...pressableProps}
       style={[styles.button, styles[variant], style]}
     >
-      <Icon size={sizes.icon} color={color} fill={isIconFilled ? color : 'none'} />
+      <Icon icon={icon} color={color} isFilled={isIconFilled} />
     </SpringPressable>
   );
 }

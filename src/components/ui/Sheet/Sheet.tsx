@@ -7,6 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import {
   useEffect,
+  useLayoutEffect,
   useRef,
   type PropsWithChildren,
   type ReactElement,
@@ -49,43 +50,33 @@ function FaintBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <Backdrop {...props} opacity={0.1} />;
 }
 
-/** A bottom sheet as tall as its content. Its children render in a portal, outside the screen's contexts. */
-export function Sheet({
-  isOpen,
+/**
+ * Presents when it mounts and dismisses when it unmounts. Each opening has a modal of its own,
+ * because the library ignores `present` during or after some sequences of `dismiss`.
+ */
+function PresentedSheet({
   title,
   onClose,
   revealsScreen = false,
   children,
-}: SheetProps): ReactElement {
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
   const { top, right, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const topInset = top + spacing.section;
 
-  useAndroidBackButton(isOpen, onClose);
+  useAndroidBackButton(true, onClose);
 
-  useEffect(() => {
-    if (!isOpen) {
-      return;
-    }
+  useLayoutEffect(() => {
     const sheet = sheetRef.current;
     Keyboard.dismiss();
     sheet?.present();
-    isPresentedRef.current = true;
-    return () => {
-      // The library never presents a sheet again after a second call to `dismiss`.
-      if (isPresentedRef.current) {
-        isPresentedRef.current = false;
-        sheet?.dismiss();
-      }
-    };
-  }, [isOpen]);
+    return () => sheet?.dismiss();
+  }, []);
 
+  // The library also reports the end of the slide that follows an unmount.
   function handleDismiss(): void {
-    const isClosedByUser = isPresentedRef.current;
-    isPresentedRef.current = false;
-    if (isClosedByUser) {
+    if (sheetRef.current) {
       onClose();
     }
   }
@@ -123,4 +114,9 @@ export function Sheet({
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet as tall as its content. Its children render in a portal, outside the screen's contexts. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  return isOpen ? <PresentedSheet {...sheetProps} /> : null;
 }

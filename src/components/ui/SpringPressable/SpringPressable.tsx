@@ -1,11 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { DISABLED_OPACITY } from '../../../constants/theme';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { createPressAnimation, createReleaseAnimation, styles } from './SpringPressable.style';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESS_SPRING = { stiffness: 520, damping: 24, mass: 0.7 };
-const PRESSED_OPACITY_DROP = 0.18;
 
 export interface SpringPressableProps extends Omit<
   PressableProps,
@@ -17,28 +15,29 @@ export interface SpringPressableProps extends Omit<
   pressedScale?: number;
 }
 
+/** An animation is attached only during a press, because a screen mounts dozens of these. */
 export function SpringPressable({
   style,
   pressedScale = 0.97,
-  disabled,
   ...pressableProps
 }: SpringPressableProps): ReactElement {
-  const pressProgress = useSharedValue(0);
-  const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled
-      ? DISABLED_OPACITY
-      : 1 - PRESSED_OPACITY_DROP * Math.max(0, pressProgress.get()),
-    transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
-  }));
+  const [phase, setPhase] = useState<'idle' | 'pressed' | 'released'>('idle');
+  const isAnimated = !useReducedMotion();
 
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      disabled={disabled}
-      onPressIn={() => pressProgress.set(withSpring(1, PRESS_SPRING))}
-      onPressOut={() => pressProgress.set(withSpring(0, PRESS_SPRING))}
-      style={[style, animatedStyle]}
+      onPressIn={() => setPhase('pressed')}
+      onPressOut={() => setPhase('released')}
+      onCSSAnimationEnd={phase === 'released' ? () => setPhase('idle') : undefined}
+      style={[
+        style,
+        phase === 'pressed' && styles.pressed,
+        phase === 'pressed' && isAnimated && createPressAnimation(pressedScale),
+        phase === 'released' && isAnimated && createReleaseAnimation(pressedScale),
+        pressableProps.disabled && styles.disabled,
+      ]}
     />
   );
 }
