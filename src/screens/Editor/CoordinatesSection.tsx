@@ -11,7 +11,7 @@ import { styles } from './Editor.style';
 import { COORDINATES_GUIDE, STARTING_POINTS } from './examples';
 import { GuideSheet } from './GuideSheet/GuideSheet';
 import { NotationField } from './NotationField/NotationField';
-import { ScrollRow } from './ScrollRow/ScrollRow';
+import { ScrollRow } from '../../components/ui/ScrollRow/ScrollRow';
 import { useDraftField } from './useDraftField';
 import type { FieldScrollProps } from './useFieldScroll';
 

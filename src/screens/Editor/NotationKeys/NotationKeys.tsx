@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
-import { ScrollRow } from '../ScrollRow/ScrollRow';
+import { ScrollRow } from '../../../components/ui/ScrollRow/ScrollRow';
 import { styles } from './NotationKeys.style';
 
 interface NotationKeysProps {
