@@ -1,36 +1,64 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { version as appVersion } from '../../package.json';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
 import { migrateDatabase, MIGRATIONS } from '../../src/db/migrations';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { createFilePerTest, SqliteFile } from '../support/SqliteFile';
+import { createFilePerTest, type SqliteFile } from '../support/SqliteFile';
+import { FIXTURE_NAMES, readFixture } from './readFixture';
 
-const VERSION_1_SQL = readFileSync(join(__dirname, 'fixtures/version1.sql'), 'utf8');
 const COLUMNS_QUERY = `
   SELECT tables.name AS table_name, tables.strict, columns.*
   FROM pragma_table_list AS tables, pragma_table_info(tables.name) AS columns
   ORDER BY tables.name, columns.cid`;
 
 const file = createFilePerTest();
+const newFile = createFilePerTest();
 
-test('opens the database of release 1.0.0 with all of its data', async () => {
-  file.current.executeScript(VERSION_1_SQL);
+/** Parses the JSON columns, in which the order of keys has no meaning. */
+function parseRow(row: unknown): unknown {
+  const entries = Object.entries(row as Record<string, string>).map(([column, value]) => [
+    column,
+    column.endsWith('_json') ? JSON.parse(value) : value,
+  ]);
+  return Object.fromEntries(entries);
+}
+
+function queryAllRows(sqliteFile: SqliteFile): unknown[][] {
+  const tables = sqliteFile.queryRows(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
+  ) as { name: string }[];
+  return tables.map(({ name }) =>
+    sqliteFile.queryRows(`SELECT * FROM ${name} ORDER BY 1`).map(parseRow),
+  );
+}
+
+test('the current release has a fixture', () => {
+  expect(FIXTURE_NAMES).toContain(`release-${appVersion}.sql`);
+});
+
+describe.each(FIXTURE_NAMES)('the migrated database of %s', fixtureName => {
+  beforeEach(() => file.current.executeScript(readFixture(fixtureName)));
+
+  test('has the schema of a new database', async () => {
+    await file.current.createRepo().loadData();
+    await newFile.current.createRepo().loadData();
+    expect(file.current.queryRows(COLUMNS_QUERY)).toEqual(newFile.current.queryRows(COLUMNS_QUERY));
+  });
+
+  test('has the rows that the app writes for the loaded data', async () => {
+    const newRepo = newFile.current.createRepo();
+    await newRepo.loadData();
+    await newRepo.replaceData(await file.current.createRepo().loadData());
+    expect(queryAllRows(newFile.current)).toMatchObject(queryAllRows(file.current));
+  });
+});
+
+test('loads every field of schema version 1', async () => {
+  file.current.executeScript(readFixture('version1.sql'));
   expect(await file.current.createRepo().loadData()).toEqual(SAMPLE_DATA);
 });
 
-test('a new database has the same schema as a migrated version 1 database', async () => {
-  const migratedFile = new SqliteFile();
-  migratedFile.executeScript(VERSION_1_SQL);
-  await migratedFile.createRepo().loadData();
-  const migratedColumns = migratedFile.queryRows(COLUMNS_QUERY);
-  migratedFile.remove();
-
-  await file.current.createRepo().loadData();
-  expect(file.current.queryRows(COLUMNS_QUERY)).toEqual(migratedColumns);
-});
-
 test('a setting that the stored JSON lacks takes its default', async () => {
-  file.current.executeScript(`${VERSION_1_SQL}
+  file.current.executeScript(`${readFixture('version1.sql')}
     UPDATE preferences SET value_json = '{"defaultSpeed":2}' WHERE key = 'settings'`);
   const { settings } = await file.current.createRepo().loadData();
   expect(settings).toEqual({ ...DEFAULT_SETTINGS, defaultSpeed: 2 });
