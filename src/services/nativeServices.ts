@@ -14,14 +14,20 @@ const FEEDBACK_BY_EVENT: Record<HapticEvent, HapticFeedbackTypes> = {
   error: HapticFeedbackTypes.notificationError,
 };
 
+async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
+}
+
+async function readClipboardText(): Promise<string> {
+  const text = await NativeClipboard.getString();
+  // On Android the library returns "null" for a clip without text, such as an image.
+  return text === 'null' ? '' : text;
+}
+
 export const nativeServices: Services = {
   storageRepo: new SqliteStorageRepo(() => openAsync({ name: DATABASE_NAME })),
-  sharer: {
-    async shareText(text) {
-      await Share.open({ message: text, failOnCancel: false });
-    },
-  },
+  sharer: { shareText },
   haptics: { playEvent: event => trigger(FEEDBACK_BY_EVENT[event]) },
-  clipboard: { readText: () => NativeClipboard.getString() },
+  clipboard: { readText: readClipboardText },
   wakeLock: { acquire: activateKeepAwake, release: deactivateKeepAwake },
 };

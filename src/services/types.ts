@@ -1,7 +1,10 @@
 import type { StorageRepo } from '../db/StorageRepo';
 
 export interface Sharer {
-  /** Opens the system share sheet. Resolves when it closes, also on cancel; rejects on failure. */
+  /**
+   * Opens the system share sheet. Resolves also on cancel, and rejects on failure. There is no
+   * result, because Android can report a completed share as cancelled.
+   */
   shareText(text: string): Promise<void>;
 }
 
@@ -12,6 +15,7 @@ export interface Haptics {
 }
 
 export interface Clipboard {
+  /** Resolves with an empty string when the clipboard holds no text. */
   readText(): Promise<string>;
 }
 
