@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 import { getTrickSteps } from '../data/getTrickSteps';
 import type { PracticeStep } from '../engine/practice/types';
+import { selectGoalId } from '../store/goalIds';
 import { selectDoneStepIds, usePracticeStore } from '../store/practiceStore';
 import type { Trick } from '../store/trickLookup';
 
 export interface GoalProgress {
+  /** The id under which the progress is stored. Absent until an unsaved goal is practised. */
+  goalId?: string;
   steps: PracticeStep[];
   /** May include ids that are no longer steps, because the goal or the catalog has changed. */
   doneStepIds: readonly string[];
@@ -16,13 +19,14 @@ export interface GoalProgress {
 /** Returns undefined when `goal` is undefined or its siteswap is invalid. */
 export function usePracticeProgress(goal: Trick | undefined): GoalProgress | undefined {
   const steps = useMemo(() => goal && getTrickSteps(goal), [goal]);
-  const goalId = goal && 'id' in goal ? goal.id : undefined;
+  const goalId = usePracticeStore(state => goal && selectGoalId(state, goal));
   const doneStepIds = usePracticeStore(state => selectDoneStepIds(state, goalId));
   if (!steps) {
     return undefined;
   }
   const remainingSteps = steps.filter(step => !doneStepIds.includes(step.id));
   return {
+    goalId,
     steps,
     doneStepIds,
     doneCount: steps.length - remainingSteps.length,

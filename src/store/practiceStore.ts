@@ -4,7 +4,7 @@ import { omitKeys } from '../utils/maps';
 import { memoizeByIdentity } from '../utils/memoizeByIdentity';
 import { sortNewestFirst } from '../utils/sortNewestFirst';
 
-type PracticeState = Pick<StoredData, 'progressByTrickId'>;
+export type PracticeState = Pick<StoredData, 'progressByTrickId'>;
 
 const NO_STEP_IDS: readonly string[] = [];
 

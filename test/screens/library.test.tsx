@@ -61,7 +61,7 @@ test('clearing the search shows the categories again', async () => {
 
 test('the practice card ignores stored ticks that are no longer steps', async () => {
   await renderAppWithData(SAMPLE_DATA);
-  expect(getButton(/^Keep practising: Tower.* 0\/5 done$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Keep practising: Tower.* 0\/5 done$/)).toBeOnTheScreen();
 });
 
 test('the practice card skips a goal that the catalog lacks', async () => {
@@ -72,5 +72,5 @@ test('the practice card skips a goal that the catalog lacks', async () => {
   };
   const progressByTrickId = new Map([...SAMPLE_DATA.progressByTrickId, ['absent', progress]]);
   await renderAppWithData({ ...SAMPLE_DATA, progressByTrickId });
-  expect(getButton(/^Keep practising: Tower/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Keep practising: Tower/)).toBeOnTheScreen();
 });

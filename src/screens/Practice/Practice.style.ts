@@ -2,5 +2,5 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.section, paddingHorizontal: spacing.screenEdge },
+  content: { flexGrow: 1, gap: spacing.medium, paddingHorizontal: spacing.screenEdge },
 });

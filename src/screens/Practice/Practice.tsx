@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type LayoutChangeEvent } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { Button } from '../../components/ui/Button/Button';
 import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
@@ -14,11 +14,17 @@ import { Checklist } from './Checklist/Checklist';
 import { FollowUps } from './FollowUps/FollowUps';
 import { GoalCard } from './GoalCard/GoalCard';
 import { styles } from './Practice.style';
+import { useInitialScroll } from './useInitialScroll';
 import { usePractice, type PracticeModel } from './usePractice';
 
 const ILLUSTRATION_SIZE = 84;
 
-function PracticeContent({ model }: { model: PracticeModel }): ReactElement {
+interface PracticeContentProps {
+  model: PracticeModel;
+  onNextStepLayout: (event: LayoutChangeEvent) => void;
+}
+
+function PracticeContent({ model, onNextStepLayout }: PracticeContentProps): ReactElement {
   const { goal, progress } = model;
   if (!goal || !progress) {
     return (
@@ -52,9 +58,10 @@ function PracticeContent({ model }: { model: PracticeModel }): ReactElement {
       <Checklist
         goal={goal}
         progress={progress}
-        onToggleStep={model.toggleStep}
+        onMarkStep={model.markStep}
         onOpenStep={model.openStep}
         onOpenGoal={model.openGoal}
+        onNextStepLayout={onNextStepLayout}
       />
     </>
   );
@@ -62,6 +69,7 @@ function PracticeContent({ model }: { model: PracticeModel }): ReactElement {
 
 export function Practice({ route }: RootScreenProps<'Practice'>): ReactElement {
   const model = usePractice(route.params);
+  const { scrollViewRef, revealRow } = useInitialScroll();
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
@@ -73,8 +81,9 @@ export function Practice({ route }: RootScreenProps<'Practice'>): ReactElement {
           )
         }
       />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <PracticeContent model={model} />
+
+      <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <PracticeContent model={model} onNextStepLayout={revealRow} />
         {model.followUpTricks.length > 0 && (
           <FollowUps tricks={model.followUpTricks} onOpen={model.openFollowUp} />
         )}

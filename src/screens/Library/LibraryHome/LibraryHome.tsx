@@ -56,9 +56,7 @@ export const LibraryHome = memo(function LibraryHomeContent(): ReactElement {
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      <Entrance>
-        <PracticeCard />
-      </Entrance>
+      <PracticeCard />
       <Shortcuts />
       <View style={styles.sectionTitle}>
         <SectionTitle title="Categories" />

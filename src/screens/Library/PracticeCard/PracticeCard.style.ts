@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../../constants/theme';
 
+const MIN_CARD_HEIGHT = 148;
+
 export const styles = StyleSheet.create({
+  placeholder: { height: MIN_CARD_HEIGHT },
   card: {
-    minHeight: 148,
+    minHeight: MIN_CARD_HEIGHT,
     flexDirection: 'row',
     padding: 0,
     overflow: 'hidden',

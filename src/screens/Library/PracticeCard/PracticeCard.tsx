@@ -5,17 +5,17 @@ import { View } from 'react-native';
 import { PatternPreview } from '../../../components/canvas/PatternPreview';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
+import { Entrance } from '../../../components/ui/Entrance/Entrance';
 import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { colors } from '../../../constants/theme';
 import { useTrickAnalysis } from '../../../hooks/useTrickAnalysis';
 import { styles } from './PracticeCard.style';
-import { usePracticeCard } from './usePracticeCard';
+import { usePracticeCard, type PracticeCardModel } from './usePracticeCard';
 
 const ARROW_SIZE = 15;
 
-export function PracticeCard(): ReactElement {
+function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactElement {
   const navigation = useNavigation();
-  const { goal, label, detail, counts } = usePracticeCard();
   const analysis = useTrickAnalysis(goal);
   const footerText = counts ? `${counts.doneCount}/${counts.stepCount} done` : 'See the steps';
   return (
@@ -53,5 +53,16 @@ export function PracticeCard(): ReactElement {
         <View style={styles.previewFade} />
       </View>
     </PressableCard>
+  );
+}
+
+export function PracticeCard(): ReactElement {
+  const model = usePracticeCard();
+  return model ? (
+    <Entrance>
+      <GoalSummary {...model} />
+    </Entrance>
+  ) : (
+    <View style={styles.placeholder} />
   );
 }

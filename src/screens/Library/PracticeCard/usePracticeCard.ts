@@ -3,10 +3,11 @@ import { usePracticeProgress } from '../../../hooks/usePracticeProgress';
 import { selectRecentProgress, usePracticeStore } from '../../../store/practiceStore';
 import { selectIdentifiedTrick, type IdentifiedTrick } from '../../../store/trickLookup';
 import { useTrickStore } from '../../../store/trickStore';
+import { useBackgroundProfiling } from './useBackgroundProfiling';
 
 const FIRST_GOAL = requireCatalogTrick('cascade');
 
-interface PracticeCardModel {
+export interface PracticeCardModel {
   goal: IdentifiedTrick;
   label: string;
   detail: string;
@@ -14,8 +15,9 @@ interface PracticeCardModel {
   counts?: { doneCount: number; stepCount: number };
 }
 
-/** Describes the goal last practised, or the cascade before any. */
-export function usePracticeCard(): PracticeCardModel {
+/** Describes the goal last practised, or the cascade before any. Returns undefined while loading. */
+export function usePracticeCard(): PracticeCardModel | undefined {
+  const isCatalogProfiled = useBackgroundProfiling();
   const recentProgress = usePracticeStore(selectRecentProgress);
   const lastGoal = useTrickStore(state => {
     const selectGoal = (trickId: string): IdentifiedTrick | undefined =>
@@ -23,7 +25,10 @@ export function usePracticeCard(): PracticeCardModel {
     const lastProgress = recentProgress.find(({ targetTrickId }) => selectGoal(targetTrickId));
     return lastProgress && selectGoal(lastProgress.targetTrickId);
   });
-  const progress = usePracticeProgress(lastGoal);
+  const progress = usePracticeProgress(isCatalogProfiled ? lastGoal : undefined);
+  if (lastGoal && !isCatalogProfiled) {
+    return undefined;
+  }
   if (!lastGoal || !progress || progress.steps.length === 0) {
     const detail = 'Learn to juggle three balls, beginning with one.';
     return { goal: FIRST_GOAL, label: 'Start here', detail };

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  list: { gap: spacing.medium },
   row: { flexDirection: 'row' },
   advice: { gap: spacing.small, padding: spacing.medium, paddingTop: 0 },
 });

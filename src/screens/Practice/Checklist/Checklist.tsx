@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Button } from '../../../components/ui/Button/Button';
 import { Entrance } from '../../../components/ui/Entrance/Entrance';
@@ -32,6 +32,53 @@ function Advice({ trick, reason, children }: AdviceProps): ReactElement {
   );
 }
 
+interface StepHandlers {
+  onMarkStep: (step: PracticeStep, isDone: boolean) => void;
+  onOpenStep: (step: PracticeStep) => void;
+  onNextStepLayout: (event: LayoutChangeEvent) => void;
+}
+
+interface StepRowProps extends StepHandlers {
+  step: PracticeStep;
+  stepNumber: number;
+  status: StepStatus;
+}
+
+const StepRow = memo(function StepRowContent(props: StepRowProps): ReactElement {
+  const { step, stepNumber, status, onMarkStep, onOpenStep, onNextStepLayout } = props;
+  const isNext = status === 'next';
+  const toggleStep = (): void => onMarkStep(step, status !== 'done');
+  return (
+    <View onLayout={isNext ? onNextStepLayout : undefined}>
+      <Entrance index={stepNumber - 1} style={styles.row}>
+        <StepMarker
+          stepNumber={stepNumber}
+          stepName={step.trick.name}
+          status={status}
+          onPress={toggleStep}
+        />
+        <StepCard
+          trick={step.trick}
+          badge={isNext ? 'Next' : undefined}
+          onPress={() => onOpenStep(step)}
+        >
+          {isNext && (
+            <Advice trick={step.trick} reason={step.reason}>
+              <Button
+                isCompact
+                variant="secondary"
+                icon={Check}
+                label="Mark as done"
+                onPress={toggleStep}
+              />
+            </Advice>
+          )}
+        </StepCard>
+      </Entrance>
+    </View>
+  );
+});
+
 function getStatus(step: PracticeStep, { doneStepIds, nextStep }: GoalProgress): StepStatus {
   if (doneStepIds.includes(step.id)) {
     return 'done';
@@ -39,51 +86,30 @@ function getStatus(step: PracticeStep, { doneStepIds, nextStep }: GoalProgress):
   return step === nextStep ? 'next' : 'later';
 }
 
-interface ChecklistProps {
+interface ChecklistProps extends StepHandlers {
   goal: Trick;
   progress: GoalProgress;
-  onToggleStep: (step: PracticeStep) => void;
-  onOpenStep: (step: PracticeStep) => void;
   onOpenGoal: () => void;
 }
 
-/** The steps in order, ending with the goal itself. */
+/** The steps in order, ending with the goal itself. The rows are direct children of the parent. */
 export function Checklist({
   goal,
   progress,
-  onToggleStep,
-  onOpenStep,
   onOpenGoal,
+  ...stepHandlers
 }: ChecklistProps): ReactElement {
   const { steps, nextStep } = progress;
   return (
-    <View style={styles.list}>
+    <>
       {steps.map((step, index) => (
-        <Entrance key={step.id} index={index} style={styles.row}>
-          <StepMarker
-            stepNumber={index + 1}
-            stepName={step.trick.name}
-            status={getStatus(step, progress)}
-            onPress={() => onToggleStep(step)}
-          />
-          <StepCard
-            trick={step.trick}
-            badge={step === nextStep ? 'Next' : undefined}
-            onPress={() => onOpenStep(step)}
-          >
-            {step === nextStep && (
-              <Advice trick={step.trick} reason={step.reason}>
-                <Button
-                  isCompact
-                  variant="secondary"
-                  icon={Check}
-                  label="Mark as done"
-                  onPress={() => onToggleStep(step)}
-                />
-              </Advice>
-            )}
-          </StepCard>
-        </Entrance>
+        <StepRow
+          key={step.id}
+          step={step}
+          stepNumber={index + 1}
+          status={getStatus(step, progress)}
+          {...stepHandlers}
+        />
       ))}
       <Entrance index={steps.length} style={styles.row}>
         <GoalMarker isReached={!nextStep} />
@@ -91,6 +117,6 @@ export function Checklist({
           {!nextStep && goal.source === 'bundled' && <Advice trick={goal} />}
         </StepCard>
       </Entrance>
-    </View>
+    </>
   );
 }

@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
+    marginBottom: spacing.medium,
     padding: spacing.screenEdge,
     borderColor: colors.borderStrong,
     backgroundImage: gradients.featureCard,
