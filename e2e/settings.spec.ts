@@ -16,7 +16,7 @@ test('acceptance check 11: the next animation has a red floor at 1.5×', async (
   await openPattern(page, '3');
 
   await expect(page.getByText('1.5×')).toBeVisible();
-  expect(await readFloorColor(getCanvas(page))).toBe('#FF0000');
+  expect(await readFloorColor(getCanvas(page))).toEqual([255, 0, 0]);
 });
 
 test('the settings survive a restart', async ({ page }) => {

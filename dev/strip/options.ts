@@ -4,7 +4,7 @@ import { getCatalogTrick } from '../../src/data/catalogQueries';
 import type { Size } from '../../src/engine/scene/camera';
 import type { Crop } from '../../src/engine/scene/framing';
 import type { SceneColors } from '../../src/engine/scene/palette';
-import type { ViewAids } from '../../src/engine/scene/renderFrame';
+import type { ViewAids } from '../../src/engine/scene/viewAids';
 import { HAND_PRESETS, type TrickContent } from '../../src/types/trick';
 
 export const USAGE = `Usage: npm run strip -- [options] <siteswap or catalog id>...
@@ -19,7 +19,7 @@ Writes a PNG with one row of frames for each trick and view.
   --upper             crop to the upper body
   --paths             draw the hand paths
   --follow            follow one ball
-  --own               the first juggler's own view
+  --own <number>      the own view of juggler 1, 2, ...
   --no-trails         leave out the trails
   --zoom <factor>     zoom about the centre
   --pan <x>:<y>       move the picture, in pixels
@@ -91,7 +91,7 @@ export function parseOptions(args: string[]): StripOptions {
       upper: { type: 'boolean', default: false },
       paths: { type: 'boolean', default: false },
       follow: { type: 'boolean', default: false },
-      own: { type: 'boolean', default: false },
+      own: { type: 'string' },
       'no-trails': { type: 'boolean', default: false },
       zoom: { type: 'string', default: '1' },
       pan: { type: 'string', default: '0:0' },
@@ -124,7 +124,8 @@ export function parseOptions(args: string[]): StripOptions {
       showsTrails: !values['no-trails'],
       showsHandPaths: values.paths,
       followsProp: values.follow,
-      isOwnView: values.own,
+      isOwnView: values.own !== undefined,
+      ownJugglerIndex: parseNumbers(values.own ?? '1', ':', 1)[0] - 1,
     },
     zoom: parseNumbers(values.zoom, ':', 1)[0],
     pan: parseNumbers(values.pan, ':', 2),

@@ -98,9 +98,13 @@ export async function expectDrawn(
     .toEqual(expected);
 }
 
-/** Returns the colour of the floor's gradient at its middle stop, as `#RRGGBB`. */
-export async function readFloorColor(canvas: Locator): Promise<string | null> {
-  return canvas.getByTestId('canvas-floor').locator('stop').nth(1).getAttribute('stop-color');
+/** Returns the red, green and blue of the floor's gradient at its second stop. */
+export async function readFloorColor(canvas: Locator): Promise<number[]> {
+  const gradient = await canvas
+    .getByTestId('canvas-floor')
+    .evaluate(element => getComputedStyle(element).backgroundImage);
+  const [, secondStop] = gradient.matchAll(/rgba?\((\d+), (\d+), (\d+)/g);
+  return secondStop.slice(1).map(Number);
 }
 
 export async function readProps(page: Page): Promise<DrawnCircle[]> {

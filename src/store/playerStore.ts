@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Camera } from '../engine/scene/camera';
-import { DEFAULT_VIEW_AIDS, type ViewAids } from '../engine/scene/renderFrame';
+import { DEFAULT_VIEW_AIDS, type ViewAidFlags, type ViewAids } from '../engine/scene/viewAids';
 
 export interface PlayerState {
   isPlaying: boolean;
@@ -14,7 +14,8 @@ export interface PlayerState {
 
   setIsPlaying(isPlaying: boolean): void;
   setSpeed(speed: number): void;
-  setViewAid(name: keyof ViewAids, isEnabled: boolean): void;
+  setViewAid(name: keyof ViewAidFlags, isEnabled: boolean): void;
+  setOwnJuggler(jugglerIndex: number): void;
   startCameraMove(): void;
   commitCamera(camera: Camera): void;
 }
@@ -38,6 +39,8 @@ export function createPlayerStore(
         viewAids: { ...viewAids, [name]: isEnabled },
         camera: name === 'isOwnView' ? null : camera,
       })),
+    setOwnJuggler: ownJugglerIndex =>
+      setState(({ viewAids }) => ({ viewAids: { ...viewAids, ownJugglerIndex }, camera: null })),
     startCameraMove: () => setState({ isCameraMoving: true }),
     commitCamera: camera => setState({ camera, isCameraMoving: false }),
   }));

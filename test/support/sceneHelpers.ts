@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
+import { getViewportBounds } from '../../src/engine/scene/bounds';
 import type { Camera, Point } from '../../src/engine/scene/camera';
 import { measureExtents } from '../../src/engine/scene/extents';
 import { createFraming, getDrawnRegion } from '../../src/engine/scene/framing';
@@ -8,7 +9,7 @@ import type { Layer } from '../../src/engine/scene/layers';
 import { createPalette } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
 import { createProjection } from '../../src/engine/scene/projection';
-import { DEFAULT_VIEW_AIDS, type ViewAids } from '../../src/engine/scene/renderFrame';
+import { DEFAULT_VIEW_AIDS, getViewerIndex, type ViewAids } from '../../src/engine/scene/viewAids';
 
 export const VIEWPORT = { width: 390, height: 844 };
 export const INSETS = { top: 64, right: 0, bottom: 200, left: 0 };
@@ -22,12 +23,12 @@ export function setUpScene(
 ) {
   const viewAids = { ...DEFAULT_VIEW_AIDS, ...viewAidChange };
   const extents = measureExtents(timeline);
-  const camera = getHomeCamera(timeline, viewAids.isOwnView);
+  const camera = getHomeCamera(timeline, getViewerIndex(viewAids));
   const options = { viewport: VIEWPORT, insets: INSETS, crop: 'wholeFigure', camera } as const;
   const framing = createFraming(extents, options);
   const projection = createProjection(framing.lens, { ...camera, ...cameraChange });
   return {
-    scene: { timeline, palette: PALETTE, viewAids },
+    scene: { timeline, palette: PALETTE, viewAids, visibleBounds: getViewportBounds(VIEWPORT) },
     framing,
     projection,
     region: getDrawnRegion(extents, projection, VIEWPORT),

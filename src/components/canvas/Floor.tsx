@@ -1,53 +1,72 @@
-import { useId, type ReactElement } from 'react';
-import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
-import Svg, { Defs, RadialGradient, Stop } from 'react-native-svg';
-import type { Size } from '../../engine/scene/camera';
+import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 import type { BoundingSphere } from '../../engine/scene/extents';
-import { getFloorStops, traceFloor } from '../../engine/scene/floor';
+import { getFloorOpacity, projectFloorCircle, RING_FRACTIONS } from '../../engine/scene/floor';
 import type { Palette } from '../../engine/scene/palette';
-import { PATH_UNITS_PER_PIXEL, formatViewBox } from '../../engine/scene/pathData';
 import type { Projection } from '../../engine/scene/projection';
-import { AnimatedPath } from './AnimatedPath';
 import { styles } from './canvas.style';
 
 interface FloorProps {
   floor: BoundingSphere;
   palette: Palette;
   projection: DerivedValue<Projection>;
-  viewport: Size;
 }
 
-/** An SVG of its own, so that it is redrawn only when the camera changes. */
-export function Floor({ floor, palette, projection, viewport }: FloorProps): ReactElement {
-  const gradientId = useId();
-  const paths = useDerivedValue(() => traceFloor(projection.get(), floor));
-  const discProps = useAnimatedProps(() => ({
-    d: paths.get().disc,
-    fillOpacity: paths.get().discOpacity,
-  }));
-  const ringProps = useAnimatedProps(() => ({ d: paths.get().rings }));
+interface FloorCircleProps extends Omit<FloorProps, 'palette'> {
+  testID?: string;
+  /** The circle's radius as a fraction of the floor's. */
+  fraction: number;
+  style: ViewStyle;
+}
+
+/** The floor's radius in pixels before its transform. */
+const LAYOUT_RADIUS = 200;
+
+function FloorCircle({
+  testID,
+  floor,
+  projection,
+  fraction,
+  style,
+}: FloorCircleProps): ReactElement {
+  const radius = LAYOUT_RADIUS * fraction;
+  const animatedStyle = useAnimatedStyle(() => {
+    const { center, radiusX, radiusY } = projectFloorCircle(projection.get(), floor, fraction);
+    return {
+      opacity: getFloorOpacity(projection.get()),
+      transform: [
+        { translateX: center.x - radius },
+        { translateY: center.y - radius },
+        { scaleX: radiusX / radius },
+        { scaleY: radiusY / radius },
+      ],
+    };
+  });
+  const sizeStyle = { width: 2 * radius, height: 2 * radius };
   return (
-    <Svg
-      testID="canvas-floor"
-      style={styles.svg}
-      width={viewport.width}
-      height={viewport.height}
-      viewBox={formatViewBox({ left: 0, top: 0, ...viewport })}
-    >
-      <Defs>
-        <RadialGradient id={gradientId}>
-          {getFloorStops(palette).map(({ offset, color, opacity }) => (
-            <Stop key={offset} offset={offset} stopColor={color} stopOpacity={opacity} />
-          ))}
-        </RadialGradient>
-      </Defs>
-      <AnimatedPath animatedProps={discProps} fill={`url(#${gradientId})`} />
-      <AnimatedPath
-        animatedProps={ringProps}
-        fill="none"
-        stroke={palette.floorRing}
-        strokeWidth={PATH_UNITS_PER_PIXEL}
+    <Animated.View testID={testID} style={[styles.overlay, sizeStyle, style, animatedStyle]} />
+  );
+}
+
+/** Views that the GPU transforms. An SVG would be redrawn in software on every frame of a gesture. */
+export function Floor({ palette, ...circleProps }: FloorProps): ReactElement {
+  return (
+    <>
+      <FloorCircle
+        {...circleProps}
+        testID="canvas-floor"
+        fraction={1}
+        style={{ backgroundImage: palette.floorGradient }}
       />
-    </Svg>
+      {RING_FRACTIONS.map(fraction => (
+        <FloorCircle
+          key={fraction}
+          {...circleProps}
+          fraction={fraction}
+          style={{ ...styles.floorRing, borderColor: palette.floorRing }}
+        />
+      ))}
+    </>
   );
 }

@@ -1,14 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import {
-  useAnimatedProps,
-  useDerivedValue,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Layer } from '../../engine/scene/layers';
 import type { Projection } from '../../engine/scene/projection';
 import { getLayerCount, renderFrame, type Scene } from '../../engine/scene/renderFrame';
 import { AnimatedPath } from './AnimatedPath';
+import type { Player } from './usePlayer';
 
 interface FrameLayerProps {
   layers: DerivedValue<Layer[]>;
@@ -16,9 +12,9 @@ interface FrameLayerProps {
 }
 
 interface FrameLayersProps {
-  scene: Scene;
+  player: Player;
+  appearance: Omit<Scene, 'timeline'>;
   projection: DerivedValue<Projection>;
-  time: SharedValue<number>;
 }
 
 const FrameLayer = memo(function FrameLayerContent({
@@ -35,11 +31,15 @@ const FrameLayer = memo(function FrameLayerContent({
 });
 
 /** A fixed stack of paths, which a worklet fills on every frame without a React render. */
-export function FrameLayers({ scene, projection, time }: FrameLayersProps): ReactElement {
-  const layers = useDerivedValue(() => renderFrame(scene, projection.get(), time.get()));
+export function FrameLayers({ player, appearance, projection }: FrameLayersProps): ReactElement {
+  const { sharedTimeline, time } = player;
+  const layers = useDerivedValue(() => {
+    const timeline = sharedTimeline.get();
+    return timeline ? renderFrame({ ...appearance, timeline }, projection.get(), time.get()) : [];
+  });
   return (
     <>
-      {Array.from({ length: getLayerCount(scene.timeline.jugglerCount) }, (_, index) => (
+      {Array.from({ length: getLayerCount(player.timeline.jugglerCount) }, (_, index) => (
         <FrameLayer key={index} layers={layers} index={index} />
       ))}
     </>

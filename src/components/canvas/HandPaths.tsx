@@ -1,32 +1,31 @@
 import { useMemo, type ReactElement } from 'react';
 import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
+import type { Timeline } from '../../engine/motion/timelineTypes';
 import { sampleHandPaths, traceHandPaths } from '../../engine/scene/handPaths';
 import { PATH_UNITS_PER_PIXEL } from '../../engine/scene/pathData';
 import type { Projection } from '../../engine/scene/projection';
-import type { Scene } from '../../engine/scene/renderFrame';
 import { AnimatedPath } from './AnimatedPath';
+import { useSharedCopy } from './useSharedCopy';
 
 interface HandPathsProps {
-  scene: Scene;
+  timeline: Timeline;
+  color: string;
   projection: DerivedValue<Projection>;
 }
 
 const LINE_WIDTH_PIXELS = 1.6;
 
-export function HandPaths({
-  scene: { timeline, palette },
-  projection,
-}: HandPathsProps): ReactElement {
-  const handPaths = useMemo(() => sampleHandPaths(timeline), [timeline]);
+export function HandPaths({ timeline, color, projection }: HandPathsProps): ReactElement {
+  const handPaths = useSharedCopy(useMemo(() => sampleHandPaths(timeline), [timeline]));
   const animatedProps = useAnimatedProps(() => ({
-    d: traceHandPaths(projection.get(), handPaths),
+    d: traceHandPaths(projection.get(), handPaths.get() ?? []),
   }));
   return (
     <AnimatedPath
       testID="canvas-hand-paths"
       animatedProps={animatedProps}
       fill="none"
-      stroke={palette.handPath}
+      stroke={color}
       strokeWidth={LINE_WIDTH_PIXELS * PATH_UNITS_PER_PIXEL}
       strokeLinejoin="round"
     />

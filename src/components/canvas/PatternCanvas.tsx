@@ -5,6 +5,7 @@ import type { Size } from '../../engine/scene/camera';
 import type { Insets } from '../../engine/scene/framing';
 import type { Palette, SceneColors } from '../../engine/scene/palette';
 import { styles } from './canvas.style';
+import { JugglerLabels } from './JugglerLabels';
 import { SceneView } from './SceneView';
 import { Surface } from './Surface';
 import { useCameraGesture } from './useCameraGesture';
@@ -33,6 +34,9 @@ function InteractiveScene(props: InteractiveSceneProps): ReactElement {
     <GestureDetector gesture={gesture}>
       <View style={styles.touchArea} collapsable={false}>
         <SceneView player={player} stage={stage} palette={palette} />
+        {player.timeline.jugglerCount > 1 && (
+          <JugglerLabels player={player} projection={stage.projection} />
+        )}
       </View>
     </GestureDetector>
   );

@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useDerivedValue } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { useStore } from 'zustand';
+import { getViewportBounds } from '../../engine/scene/bounds';
 import type { Palette } from '../../engine/scene/palette';
 import { formatViewBox } from '../../engine/scene/pathData';
-import { createProjection } from '../../engine/scene/projection';
 import { styles } from './canvas.style';
 import { Floor } from './Floor';
 import { FrameLayers } from './FrameLayers';
@@ -21,24 +20,27 @@ interface SceneViewProps {
 
 /** The floor, and over it the animated SVG, which is only as large as what moves. */
 export function SceneView({ player, stage, palette }: SceneViewProps): ReactElement {
-  const { timeline, store, time } = player;
-  const { viewport, camera, region } = stage;
-  const { lens, floor } = stage.framing;
+  const { timeline, store } = player;
+  const { viewport, framing, projection, region } = stage;
   const viewAids = useStore(store, state => state.viewAids);
-  const scene = useMemo(() => ({ timeline, palette, viewAids }), [timeline, palette, viewAids]);
-  const projection = useDerivedValue(() => createProjection(lens, camera.get()));
+  const appearance = useMemo(
+    () => ({ palette, viewAids, visibleBounds: getViewportBounds(viewport) }),
+    [palette, viewAids, viewport],
+  );
   return (
     <View style={styles.scene}>
-      <Floor floor={floor} palette={palette} projection={projection} viewport={viewport} />
+      <Floor floor={framing.floor} palette={palette} projection={projection} />
       <Svg
         testID="canvas-scene"
-        style={[styles.svg, { left: region.left, top: region.top }]}
+        style={[styles.overlay, { left: region.left, top: region.top }]}
         width={region.width}
         height={region.height}
         viewBox={formatViewBox(region)}
       >
-        <FrameLayers scene={scene} projection={projection} time={time} />
-        {viewAids.showsHandPaths && <HandPaths scene={scene} projection={projection} />}
+        <FrameLayers player={player} appearance={appearance} projection={projection} />
+        {viewAids.showsHandPaths && (
+          <HandPaths timeline={timeline} color={palette.handPath} projection={projection} />
+        )}
       </Svg>
     </View>
   );

@@ -21,6 +21,8 @@ type CameraMove = 'orbit' | 'pinch' | 'reset';
 
 const RESET_MS = 380;
 const MAX_TAP_DISTANCE = 24;
+/** Leaves the side edges to the back gesture. On iOS a pan would compete with it as an equal. */
+const ORBIT_HIT_SLOP = { horizontal: -24 };
 
 /** One finger orbits, two fingers zoom toward their focal point, and a double tap resets. */
 export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGesture {
@@ -47,6 +49,7 @@ export function useCameraGesture(stage: Stage, store: PlayerStore): ComposedGest
 
   const orbit = usePanGesture({
     maxPointers: 1,
+    hitSlop: ORBIT_HIT_SLOP,
     onBegin: () => {
       'worklet';
       startMove('orbit');

@@ -10,12 +10,15 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type { Timeline } from '../../engine/motion/timelineTypes';
-import { advanceTime, getStepTime } from '../../engine/scene/clock';
+import { advanceTime, getStepTime, MIN_FRAME_MS } from '../../engine/scene/clock';
 import { createPlayerStore, type PlayerState, type PlayerStore } from '../../store/playerStore';
 import { useIsAppInForeground } from './useIsAppInForeground';
+import { useSharedCopy } from './useSharedCopy';
 
 export interface Player {
   timeline: Timeline;
+  /** The same timeline, for worklets. */
+  sharedTimeline: SharedValue<Timeline | null>;
   store: PlayerStore;
   /** Timeline seconds. */
   time: SharedValue<number>;
@@ -30,15 +33,21 @@ const STEP_TIMING = { duration: 320, easing: Easing.out(Easing.quad) };
 function useClock(store: PlayerStore, playbackFactor: number): SharedValue<number> {
   const time = useSharedValue(0);
   const rate = useSharedValue(0);
+  const skippedMilliseconds = useSharedValue(0);
   const isFocused = useIsFocused();
   const isInForeground = useIsAppInForeground();
 
   const advanceClock = useCallback(
     ({ timeSincePreviousFrame }: FrameInfo) => {
       'worklet';
-      time.set(advanceTime(time.get(), timeSincePreviousFrame ?? 0, rate.get()));
+      const frameMilliseconds = skippedMilliseconds.get() + (timeSincePreviousFrame ?? 0);
+      const isSkipped = frameMilliseconds < MIN_FRAME_MS;
+      skippedMilliseconds.set(isSkipped ? frameMilliseconds : 0);
+      if (!isSkipped) {
+        time.set(advanceTime(time.get(), frameMilliseconds, rate.get()));
+      }
     },
-    [time, rate],
+    [time, rate, skippedMilliseconds],
   );
   const { setActive } = useFrameCallback(advanceClock, false);
 
@@ -61,6 +70,7 @@ export function usePlayer(timeline: Timeline, initialSpeed: number): Player {
     createPlayerStore({ isPlaying: !prefersReducedMotion, speed: initialSpeed }),
   );
   const time = useClock(store, timeline.playbackFactor);
+  const sharedTimeline = useSharedCopy(timeline);
   // A step continues from the previous step's target, so that quick taps each count.
   const stepTargetTime = useRef<number | null>(null);
 
@@ -76,6 +86,6 @@ export function usePlayer(timeline: Timeline, initialSpeed: number): Player {
       stepTargetTime.current = targetTime;
       time.set(withTiming(targetTime, STEP_TIMING));
     };
-    return { timeline, store, time, togglePlayback, stepBeat };
-  }, [timeline, store, time]);
+    return { timeline, sharedTimeline, store, time, togglePlayback, stepBeat };
+  }, [timeline, sharedTimeline, store, time]);
 }

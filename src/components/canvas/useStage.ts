@@ -1,5 +1,10 @@
 import { useEffect, useMemo } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Camera, Region, Size } from '../../engine/scene/camera';
 import { measureExtents } from '../../engine/scene/extents';
@@ -11,7 +16,8 @@ import {
   type Insets,
 } from '../../engine/scene/framing';
 import { getHomeCamera } from '../../engine/scene/homeCamera';
-import { createProjection } from '../../engine/scene/projection';
+import { createProjection, type Projection } from '../../engine/scene/projection';
+import { getViewerIndex } from '../../engine/scene/viewAids';
 import type { Player } from './usePlayer';
 
 /** A pattern fitted to a viewport. */
@@ -21,6 +27,7 @@ export interface Stage {
   homeCamera: Camera;
   /** The live camera, which gestures write on the UI thread. */
   camera: SharedValue<Camera>;
+  projection: DerivedValue<Projection>;
   /** The part of the viewport that the animated SVG covers. */
   region: Region;
 }
@@ -28,12 +35,12 @@ export interface Stage {
 export function useStage(player: Player, viewport: Size, insets: Insets, crop: Crop): Stage {
   const { timeline, store } = player;
   const { top, right, bottom, left } = insets;
-  const isOwnView = useStore(store, state => state.viewAids.isOwnView);
+  const viewerIndex = useStore(store, state => getViewerIndex(state.viewAids));
   const committedCamera = useStore(store, state => state.camera);
   const isCameraMoving = useStore(store, state => state.isCameraMoving);
 
   const extents = useMemo(() => measureExtents(timeline), [timeline]);
-  const homeCamera = useMemo(() => getHomeCamera(timeline, isOwnView), [timeline, isOwnView]);
+  const homeCamera = useMemo(() => getHomeCamera(timeline, viewerIndex), [timeline, viewerIndex]);
   const framing = useMemo(
     () =>
       createFraming(extents, {
@@ -52,13 +59,15 @@ export function useStage(player: Player, viewport: Size, insets: Insets, crop: C
       camera.set(homeCamera);
     }
   }, [camera, committedCamera, homeCamera]);
+  const { lens } = framing;
+  const projection = useDerivedValue(() => createProjection(lens, camera.get()));
 
   const region = useMemo(
     () =>
       isCameraMoving
         ? { left: 0, top: 0, ...viewport }
-        : getDrawnRegion(extents, createProjection(framing.lens, restingCamera), viewport),
-    [isCameraMoving, viewport, extents, framing, restingCamera],
+        : getDrawnRegion(extents, createProjection(lens, restingCamera), viewport),
+    [isCameraMoving, viewport, extents, lens, restingCamera],
   );
-  return { viewport, framing, homeCamera, camera, region };
+  return { viewport, framing, homeCamera, camera, projection, region };
 }

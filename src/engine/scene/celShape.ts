@@ -1,6 +1,7 @@
 // Two-tone shading. A solid is painted twice: its whole silhouette in the shade tone, then a smaller
 // copy, moved toward the light, in the lit tone. The shade that stays visible is a crescent on one
 // side and a thin contour on the other, which separates the solid from whatever lies behind it.
+import { extendBounds, extendBoundsByEllipse, type Bounds } from './bounds';
 import type { Point } from './camera';
 import {
   traceCapsule,
@@ -11,13 +12,6 @@ import {
   type Ellipse,
 } from './pathData';
 import type { ScreenPoint } from './projection';
-
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 /** Path data of the two tones, and the bounds of both. The `add` functions accumulate into it. */
 export interface CelShape extends Bounds {
@@ -46,44 +40,12 @@ const LIGHT_Y = -0.47;
 /** The shade crescent's greatest width, as a fraction of the solid's diameter. */
 export const SHADE_FRACTION = 0.17;
 const CONTOUR_METRES = 0.0022;
-
-/** Creates bounds that contain nothing. */
-export function createBounds(): Bounds {
-  'worklet';
-  return { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-}
+/** Pixels per metre below which a finger is under 3 pixels wide and a muscle bulges by half a pixel. */
+export const LOW_DETAIL_SCALE = 130;
 
 export function createCelShape(): CelShape {
   'worklet';
   return { shade: '', lit: '', left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-}
-
-export function extendBounds(
-  bounds: Bounds,
-  center: Point,
-  radiusX: number,
-  radiusY: number,
-): void {
-  'worklet';
-  const { x, y } = center;
-  if (x - radiusX < bounds.left) {
-    bounds.left = x - radiusX;
-  }
-  if (x + radiusX > bounds.right) {
-    bounds.right = x + radiusX;
-  }
-  if (y - radiusY < bounds.top) {
-    bounds.top = y - radiusY;
-  }
-  if (y + radiusY > bounds.bottom) {
-    bounds.bottom = y + radiusY;
-  }
-}
-
-export function includeBounds(bounds: Bounds, other: Bounds): void {
-  'worklet';
-  extendBounds(bounds, { x: other.left, y: other.top }, 0, 0);
-  extendBounds(bounds, { x: other.right, y: other.bottom }, 0, 0);
 }
 
 export function createSphere(
@@ -110,9 +72,15 @@ export function traceLitCircle(sphere: Sphere): string {
   return traceCircle(sphere.litX, sphere.litY, sphere.litRadius);
 }
 
-export function traceLitCapsule(start: Sphere, end: Sphere): string {
+export function traceShadeCapsule(start: Sphere, end: Sphere, isStartCovered: boolean): string {
   'worklet';
-  return traceCapsule(start.litX, start.litY, start.litRadius, end.litX, end.litY, end.litRadius);
+  return traceCapsule(start.x, start.y, start.radius, end.x, end.y, end.radius, isStartCovered);
+}
+
+export function traceLitCapsule(start: Sphere, end: Sphere, isStartCovered: boolean): string {
+  'worklet';
+  const { litX, litY, litRadius } = start;
+  return traceCapsule(litX, litY, litRadius, end.litX, end.litY, end.litRadius, isStartCovered);
 }
 
 /** Adds only the lit circle, so that no contour crosses the neighbouring solid at a joint. */
@@ -142,15 +110,19 @@ export function addBand(shape: CelShape, start: Sphere, end: Sphere): void {
   );
 }
 
-/** Adds a chain of capsules through `spheres`, whose radii must be similar. */
-export function addCapsules(shape: CelShape, spheres: Sphere[]): void {
+/**
+ * Adds a chain of capsules through `spheres`, whose radii must decrease only slightly.
+ * `isFirstCovered` is true when `shape` already contains the first sphere.
+ */
+export function addCapsules(shape: CelShape, spheres: Sphere[], isFirstCovered: boolean): void {
   'worklet';
   let start = spheres[0];
   extendBounds(shape, start, start.radius, start.radius);
   for (let index = 1; index < spheres.length; index++) {
     const end = spheres[index];
-    shape.shade += traceCapsule(start.x, start.y, start.radius, end.x, end.y, end.radius);
-    shape.lit += traceLitCapsule(start, end);
+    const isStartCovered = isFirstCovered || index > 1;
+    shape.shade += traceShadeCapsule(start, end, isStartCovered);
+    shape.lit += traceLitCapsule(start, end, isStartCovered);
     extendBounds(shape, end, end.radius, end.radius);
     start = end;
   }
@@ -193,11 +165,6 @@ export function createSection(
       v: { x: v.x * vLitRadius, y: v.y * vLitRadius },
     },
   };
-}
-
-export function extendBoundsByEllipse(bounds: Bounds, { center, u, v }: Ellipse): void {
-  'worklet';
-  extendBounds(bounds, center, Math.hypot(u.x, v.x), Math.hypot(u.y, v.y));
 }
 
 export function addSection(shape: CelShape, section: Section): void {

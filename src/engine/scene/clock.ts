@@ -2,6 +2,8 @@ import type { Timeline } from '../motion/timelineTypes';
 
 /** A longer gap between frames is a stall, and the pattern continues from where it stopped. */
 const MAX_FRAME_MS = 100;
+/** On a 120 Hz display this skips every second frame, and at 60 or 90 Hz none. */
+export const MIN_FRAME_MS = 10;
 /** Absorbs the rounding error of a time that was computed from a whole beat. */
 const BEAT_TOLERANCE = 1e-6;
 

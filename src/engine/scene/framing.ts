@@ -1,6 +1,6 @@
 import { clampNumber } from '../motion/scalar';
 import type { Camera, Region, Size } from './camera';
-import { createBounds, extendBounds, type Bounds } from './celShape';
+import { createBounds, extendBounds, type Bounds } from './bounds';
 import { getEnclosingSphere, type BoundingSphere, type Extents } from './extents';
 import { createProjection, projectPoint, type Lens, type Projection } from './projection';
 import { MIN_PROP_DIAMETER_PIXELS } from './props';

@@ -17,7 +17,7 @@ function isLineFormation(timeline: Timeline): boolean {
   return getSpan('x') < MAX_LINE_ASPECT_RATIO * getSpan('y');
 }
 
-/** Returns the yaw relative to the first juggler's front, and the pitch. */
+/** Returns the yaw relative to a juggler's front, and the pitch. */
 function getHomeAngles(timeline: Timeline, isOwnView: boolean): [yaw: number, pitch: number] {
   const { jugglerCount } = timeline;
   if (jugglerCount === 1) {
@@ -37,13 +37,16 @@ function getHomeAngles(timeline: Timeline, isOwnView: boolean): [yaw: number, pi
   return [jugglerCount % 2 === 0 ? 180 / jugglerCount : 12, 30];
 }
 
-/** Returns the yaw from which the first juggler is seen from the front at the start. */
-export function getFrontYaw(timeline: Timeline): number {
-  return (sampleBodyPlacement(timeline, 0, 0).angle * 180) / Math.PI;
+/** Returns the yaw from which a juggler is seen from the front at the start. */
+export function getFrontYaw(timeline: Timeline, jugglerIndex: number): number {
+  return (sampleBodyPlacement(timeline, jugglerIndex, 0).angle * 180) / Math.PI;
 }
 
-/** Returns the camera that a pattern opens with, and that a double tap returns to. */
-export function getHomeCamera(timeline: Timeline, isOwnView: boolean): Camera {
-  const [yaw, pitch] = getHomeAngles(timeline, isOwnView);
-  return { yaw: getFrontYaw(timeline) + yaw, pitch, zoom: 1, panX: 0, panY: 0 };
+/**
+ * Returns the camera that a pattern opens with, and that a double tap returns to. It is behind the
+ * juggler at `viewerIndex`, or at a spectator's position when that is `null`.
+ */
+export function getHomeCamera(timeline: Timeline, viewerIndex: number | null): Camera {
+  const [yaw, pitch] = getHomeAngles(timeline, viewerIndex !== null);
+  return { yaw: getFrontYaw(timeline, viewerIndex ?? 0) + yaw, pitch, zoom: 1, panX: 0, panY: 0 };
 }

@@ -1,4 +1,5 @@
-import type { Bounds, CelShape } from './celShape';
+import { hasOverlap, type Bounds } from './bounds';
+import type { CelShape } from './celShape';
 import type { Material } from './palette';
 
 /** One filled path. */
@@ -43,17 +44,11 @@ export function createCelPart(
 /** Returns the lowest layer at which `part` covers the painted parts that it overlaps. */
 function findMinLayerIndex({ topLayerIndices }: Stack, parts: Part[], part: Part): number {
   'worklet';
-  const { left, top, right, bottom } = part.bounds;
   let minLayerIndex = 0;
   for (let index = topLayerIndices.length - 1; index >= 0; index--) {
     if (topLayerIndices[index] > minLayerIndex) {
       const { bounds, solid } = parts[index];
-      if (
-        bounds.left < right &&
-        left < bounds.right &&
-        bounds.top < bottom &&
-        top < bounds.bottom
-      ) {
+      if (hasOverlap(bounds, part.bounds)) {
         const isSameSolid = solid !== undefined && solid === part.solid;
         const sharedCount = isSameSolid ? part.material.length - 1 : 0;
         minLayerIndex = Math.max(minLayerIndex, topLayerIndices[index] - sharedCount);

@@ -33,8 +33,8 @@ interface FigureMaterials {
 export interface Palette extends FigureMaterials {
   backdropCenter: string;
   backdropEdge: string;
-  floor: string;
-  floorCenter: string;
+  /** A CSS gradient for the floor's disc, which fades out toward the edge. */
+  floorGradient: string;
   floorRing: string;
   handPath: string;
   shadow: Material;
@@ -113,6 +113,17 @@ function createPropMaterials(
   };
 }
 
+function createFloorGradient(floor: HslColor): string {
+  const stops = [
+    `${formatColor(shiftLightness(floor, 0.07))} 0%`,
+    `${formatColor(floor, 0.95)} 42%`,
+    `${formatColor(floor, 0.56)} 66%`,
+    `${formatColor(floor, 0.15)} 86%`,
+    `${formatColor(floor, 0)} 100%`,
+  ];
+  return `radial-gradient(closest-side, ${stops.join(', ')})`;
+}
+
 export function createPalette(colors: SceneColors): Palette {
   const background = parseColor(colors.bgColor);
   const prop = parseColor(colors.propColor);
@@ -129,8 +140,7 @@ export function createPalette(colors: SceneColors): Palette {
     ...figure,
     backdropCenter: formatColor(backdrop),
     backdropEdge: formatColor(shiftLightness(background, isBackgroundLight ? -0.05 : 0)),
-    floor: formatColor(floor),
-    floorCenter: formatColor(shiftLightness(floor, 0.07)),
+    floorGradient: createFloorGradient(floor),
     floorRing: formatColor(shiftLightness(floor, floor.lightness > 0.7 ? -0.4 : 0.35), 0.24),
     handPath: formatColor({ ...accent, hue: accentHue - 40, lightness: contrastLightness }, 0.9),
     shadow: [formatColor({ ...floor, lightness: floor.lightness * 0.22 }, 0.36)],

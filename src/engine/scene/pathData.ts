@@ -66,7 +66,10 @@ export function traceTangentBand(
 /** SVG enlarges an arc's radius until it spans its chord, so this is a semicircle of any size. */
 const SEMICIRCLE = 'A1 1 0 0 1 ';
 
-/** Traces a band with round ends. It is cheaper than two circles and a band, but only for a slight taper. */
+/**
+ * Traces a band with a round end. It is cheaper than circles and a band, but only for a slight
+ * taper. The start is round too unless `isStartCovered` says that another subpath covers its circle.
+ */
 export function traceCapsule(
   startX: number,
   startY: number,
@@ -74,6 +77,7 @@ export function traceCapsule(
   endX: number,
   endY: number,
   endRadius: number,
+  isStartCovered: boolean,
 ): string {
   'worklet';
   const deltaX = endX - startX || 1e-6;
@@ -90,8 +94,7 @@ export function traceCapsule(
     formatPoint(endX - normalX * endRadius, endY - normalY * endRadius) +
     'L' +
     formatPoint(startX - normalX * startRadius, startY - normalY * startRadius) +
-    SEMICIRCLE +
-    start
+    (isStartCovered ? 'z' : SEMICIRCLE + start)
   );
 }
 

@@ -1,6 +1,7 @@
 import { samplePose } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import { addScaledVector, subtractVectors } from '../motion/vector';
+import { hasOverlap, type Bounds } from './bounds';
 import { createFigureParts } from './figure/createFigureParts';
 import { createSkeleton } from './figure/skeleton';
 import { mergeParts, type Layer, type Part } from './layers';
@@ -9,33 +10,21 @@ import { getGroundDepth, type Projection } from './projection';
 import { createPropPart } from './props';
 import { createShadowPart } from './shadows';
 import { createTrailParts } from './trails';
-
-export interface ViewAids {
-  showsTrails: boolean;
-  showsHandPaths: boolean;
-  /** Gives the first prop its own colour and a long trail. */
-  followsProp: boolean;
-  /** Looks from behind the first juggler, through the body. */
-  isOwnView: boolean;
-}
-
-export const DEFAULT_VIEW_AIDS: ViewAids = {
-  showsTrails: true,
-  showsHandPaths: false,
-  followsProp: false,
-  isOwnView: false,
-};
+import { getViewerIndex, type ViewAids } from './viewAids';
 
 /** What a frame depends on, apart from the camera and the time. */
 export interface Scene {
   timeline: Timeline;
   palette: Palette;
   viewAids: ViewAids;
+  /** The viewport in pixels. A part outside it is left out, which spares native code its path. */
+  visibleBounds: Bounds;
 }
 
 const SOLO_LAYER_COUNT = 29;
 const LAYERS_PER_EXTRA_JUGGLER = 15;
-const MAX_LAYER_COUNT = 99;
+/** Further jugglers are smaller and overlap little, so they share the layers of the first three. */
+const MAX_LAYER_COUNT = 59;
 
 /** Returns the number of SVG paths that the frames of a pattern are drawn with. */
 export function getLayerCount(jugglerCount: number): number {
@@ -48,12 +37,12 @@ export function getLayerCount(jugglerCount: number): number {
 
 function createFrameParts(scene: Scene, projection: Projection, time: number): Part[] {
   'worklet';
-  const { timeline, palette, viewAids } = scene;
+  const { timeline, palette, viewAids, visibleBounds } = scene;
   const { propPositions, jugglerPoses } = samplePose(timeline, time);
   const skeletons = jugglerPoses.map((pose, jugglerIndex) =>
     createSkeleton(timeline, jugglerIndex, time, pose, propPositions),
   );
-  const translucentIndex = viewAids.isOwnView ? 0 : null;
+  const translucentIndex = getViewerIndex(viewAids);
   const bodyDepths = skeletons.map(({ pelvis, chest }, jugglerIndex) => {
     if (jugglerIndex === translucentIndex) {
       // A translucent body hides nothing, so it starts no band.
@@ -64,7 +53,7 @@ function createFrameParts(scene: Scene, projection: Projection, time: number): P
   });
   const context = { projection, palette, bodyDepths };
 
-  const parts = [createShadowPart(context, skeletons, propPositions)];
+  const parts: Part[] = [];
   jugglerPoses.forEach((pose, jugglerIndex) => {
     const isTranslucent = jugglerIndex === translucentIndex;
     const figure = { jugglerIndex, pose, skeleton: skeletons[jugglerIndex], isTranslucent };
@@ -77,7 +66,9 @@ function createFrameParts(scene: Scene, projection: Projection, time: number): P
       parts.push(...createTrailParts(context, prop, timeline, time));
     }
   });
-  return parts;
+  return parts
+    .filter(part => hasOverlap(part.bounds, visibleBounds))
+    .concat(createShadowPart(context, skeletons, propPositions));
 }
 
 /** Returns the layers of one frame from bottom to top: at most `getLayerCount` of them. */

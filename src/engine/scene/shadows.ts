@@ -1,5 +1,5 @@
 import type { Vector3 } from '../motion/poseTypes';
-import { createBounds } from './celShape';
+import { createBounds } from './bounds';
 import type { DrawContext } from './drawContext';
 import { getWorldPoint, type Basis } from './figure/basis';
 import type { Skeleton } from './figure/skeleton';

@@ -1,7 +1,7 @@
 import { findPropPhase, samplePropPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import type { Point } from './camera';
-import { createBounds, extendBounds } from './celShape';
+import { createBounds, extendBounds } from './bounds';
 import { getBand, getOrder, type DrawContext } from './drawContext';
 import type { Part } from './layers';
 import { traceRibbon } from './pathData';

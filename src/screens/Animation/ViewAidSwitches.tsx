@@ -8,11 +8,11 @@ import { Switch, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { colors } from '../../constants/theme';
-import type { ViewAids } from '../../engine/scene/renderFrame';
+import type { ViewAidFlags } from '../../engine/scene/viewAids';
 import type { PlayerStore } from '../../store/playerStore';
 import { styles } from './Animation.style';
 
-const OPTIONS: { name: keyof ViewAids; label: string; detail: string; icon: LucideIcon }[] = [
+const OPTIONS: { name: keyof ViewAidFlags; label: string; detail: string; icon: LucideIcon }[] = [
   { name: 'showsTrails', label: 'Trails', detail: 'Where each ball has just been', icon: Sparkles },
   {
     name: 'showsHandPaths',

@@ -46,11 +46,19 @@ test('computes no frame while paused', async () => {
 
 test.each([
   ['5', 30],
-  ['<3p2 3|3p3 3|3p4 3|3p1 3>', 100],
+  ['<3p2 3|3p3 3|3p4 3|3p1 3>', 60],
 ])('animates %s with at most %d SVG nodes, hand paths included', async (siteswap, maxCount) => {
   const { player } = await renderCanvas(siteswap);
   await act(async () => player.store.getState().setViewAid('showsHandPaths', true));
   expect(screen.getAllByTestId(/^canvas-(layer|hand-paths)$/).length).toBeLessThanOrEqual(maxCount);
+});
+
+test.each([
+  ['3', 0],
+  ['<3p|3p>', 2],
+])('gives %s %d juggler labels', async (siteswap, labelCount) => {
+  await renderCanvas(siteswap);
+  expect(screen.queryAllByTestId('canvas-juggler-label')).toHaveLength(labelCount);
 });
 
 test('grows the animated SVG to the viewport only while the camera moves', async () => {

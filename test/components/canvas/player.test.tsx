@@ -1,11 +1,12 @@
 import { act } from '@testing-library/react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useFrameCallback, useReducedMotion } from 'react-native-reanimated';
 import { advanceMilliseconds, setAppState } from '../../support/uiHelpers';
 import { measureClockRate, renderCanvas } from './renderCanvas';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
   ...jest.requireActual('react-native-reanimated'),
+  useFrameCallback: jest.fn(jest.requireActual('react-native-reanimated').useFrameCallback),
   useReducedMotion: jest.fn(() => false),
 }));
 
@@ -27,6 +28,25 @@ test('follows a change of speed', async () => {
 test('shows at most 7.5 beats per second at speed 1', async () => {
   const { player } = await renderCanvas('f');
   expect((await measureClockRate(player)) * player.timeline.beatsPerSecond).toBeCloseTo(7.5, 0);
+});
+
+test.each([
+  [60, 12],
+  [90, 12],
+  [120, 6],
+])('at %d Hz advances the time on %d of 12 frames', async (refreshRate, expectedCount) => {
+  const { player } = await renderCanvas('3');
+  const [advanceClock] = jest.mocked(useFrameCallback).mock.lastCall!;
+  const runFrame = (timeSincePreviousFrame: number): number => {
+    advanceClock({ timestamp: 0, timeSinceFirstFrame: 0, timeSincePreviousFrame });
+    return player.time.get();
+  };
+  const startTime = runFrame(20);
+
+  const times = Array.from({ length: 12 }, () => runFrame(1000 / refreshRate));
+
+  expect(new Set(times.filter(time => time > startTime)).size).toBe(expectedCount);
+  expect(player.time.get() - startTime).toBeCloseTo(12 / refreshRate);
 });
 
 test('freezes the time while paused, and resumes from there', async () => {

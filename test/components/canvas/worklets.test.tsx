@@ -17,6 +17,7 @@ import { renderCanvas } from './renderCanvas';
 jest.mock('react-native-reanimated', () =>
   require('../../support/spyOnHooks').spyOnHooks('react-native-reanimated', [
     'useAnimatedProps',
+    'useAnimatedStyle',
     'useDerivedValue',
     'useFrameCallback',
   ]),
@@ -30,15 +31,16 @@ jest.mock('react-native-gesture-handler', () =>
 );
 
 test('every frame and gesture callback reaches only worklets', async () => {
-  const { player } = await renderCanvas('3');
+  const { player } = await renderCanvas('<3p|3p>');
   const { setViewAid, startCameraMove, commitCamera } = player.store.getState();
   await act(async () => setViewAid('showsHandPaths', true));
 
   const { Easing, cancelAnimation, withTiming } = reanimated;
-  const { useAnimatedProps, useDerivedValue, useFrameCallback } = reanimated;
+  const { useAnimatedProps, useAnimatedStyle, useDerivedValue, useFrameCallback } = reanimated;
   const { usePanGesture, usePinchGesture, useTapGesture } = gestureHandler;
   const roots = listFirstArguments(
     useAnimatedProps,
+    useAnimatedStyle,
     useDerivedValue,
     useFrameCallback,
     usePanGesture,
@@ -62,7 +64,7 @@ test('every frame and gesture callback reaches only worklets', async () => {
       'advanceTime',
       'orbitCamera',
       'pinchCamera',
-      'traceFloor',
+      'projectFloorCircle',
       'traceHandPaths',
     ]),
   );

@@ -95,19 +95,25 @@ describe('home camera', () => {
     ['<3p|3p>', 30, 25],
     ['<3p2|3p3|3p4|3p1>', 45, 30],
   ])('opens %s at a yaw of %d and a pitch of %d', (siteswap, yaw, pitch) => {
-    expect(getHomeCamera(buildPresetTimeline(siteswap), false)).toMatchObject({ yaw, pitch });
+    expect(getHomeCamera(buildPresetTimeline(siteswap), null)).toMatchObject({ yaw, pitch });
   });
 
   test('faces a juggler who stands turned', () => {
-    expect(getHomeCamera(buildCustomTimeline('3', 'body=(90).'), false).yaw).toBeCloseTo(90);
+    expect(getHomeCamera(buildCustomTimeline('3', 'body=(90).'), null).yaw).toBeCloseTo(90);
   });
 
   test('looks across a line of three jugglers', () => {
     const body = 'body=(0,0,-200).|(180,0,0).|(180,0,200).';
-    expect(getHomeCamera(buildCustomTimeline('<3p2|3p3|3p1>', body), false).yaw).toBe(50);
+    expect(getHomeCamera(buildCustomTimeline('<3p2|3p3|3p1>', body), null).yaw).toBe(50);
   });
 
   test("looks from behind for the juggler's own view", () => {
-    expect(getHomeCamera(buildPresetTimeline('3'), true).yaw).toBe(180);
+    expect(getHomeCamera(buildPresetTimeline('3'), 0).yaw).toBe(180);
+  });
+
+  test('looks from opposite sides for the own views of two partners', () => {
+    const timeline = buildPresetTimeline('<3p|3p>');
+    const turn = getHomeCamera(timeline, 1).yaw - getHomeCamera(timeline, 0).yaw;
+    expect(Math.abs(turn) % 360).toBeCloseTo(180);
   });
 });

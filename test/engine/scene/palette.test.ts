@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { DEFAULT_SETTINGS } from '../../../src/constants/storedDefaults';
-import { getFloorStops } from '../../../src/engine/scene/floor';
 import { formatColor, parseColor } from '../../../src/engine/scene/hslColor';
 import { createPalette } from '../../../src/engine/scene/palette';
 import { createRunOptions } from '../../support/createRunOptions';
@@ -30,7 +29,7 @@ test('formats every parsed colour as it was', () => {
 test('derives only valid colours', () => {
   fc.assert(
     fc.property(colorsArbitrary, colors => {
-      const texts = JSON.stringify(createPalette(colors)).match(/#[^"]*/g)!;
+      const texts = JSON.stringify(createPalette(colors)).match(/#\w*/g)!;
       expect(texts.filter(text => !/^#([0-9A-F]{6}|[0-9A-F]{8})$/.test(text))).toEqual([]);
     }),
     createRunOptions(100),
@@ -46,8 +45,8 @@ test('uses a saturated juggler colour unchanged for the shirt', () => {
 });
 
 test('keeps a red floor red at every stop of its gradient', () => {
-  const stops = getFloorStops(createPalette({ ...DEFAULT_SETTINGS, floorColor: '#FF0000' }));
-  for (const { color } of stops) {
+  const { floorGradient } = createPalette({ ...DEFAULT_SETTINGS, floorColor: '#FF0000' });
+  for (const color of floorGradient.match(/#\w{6}/g)!) {
     expect(color).toMatch(/^#FF([0-3].)\1$/);
   }
 });

@@ -4,7 +4,8 @@ import type { Camera } from '../../../src/engine/scene/camera';
 import { sampleHandPaths, traceHandPaths } from '../../../src/engine/scene/handPaths';
 import type { Layer } from '../../../src/engine/scene/layers';
 import { projectPoint } from '../../../src/engine/scene/projection';
-import { renderFrame, type ViewAids } from '../../../src/engine/scene/renderFrame';
+import { renderFrame } from '../../../src/engine/scene/renderFrame';
+import type { ViewAids } from '../../../src/engine/scene/viewAids';
 import {
   buildCustomTimeline,
   buildPresetTimeline,
@@ -120,6 +121,27 @@ describe('props', () => {
   });
 });
 
+test('leaves out the parts that are outside the viewport', () => {
+  // The pan moves the hips below the bottom edge.
+  const { scene, projection } = setUpScene(CASCADE, { zoom: 4, panY: 700 });
+  const layers = renderFrame(scene, projection, 0);
+  expect(getPathData(layers, PALETTE.trousers[0])).toBe('');
+  expect(getPathData(layers, PALETTE.shirt[0])).not.toBe('');
+});
+
+test.each([
+  ['5', 3400],
+  ['<3p2 3|3p3 3|3p4 3|3p1 3>', 10_500],
+])('writes %s with at most %d numbers a frame for native code to parse', (siteswap, maxCount) => {
+  const timeline = buildPresetTimeline(siteswap);
+  const { scene, projection } = setUpScene(timeline);
+  const times = listLoopTimes(timeline, 4);
+  const numbers = times
+    .flatMap(time => renderFrame(scene, projection, time))
+    .flatMap(({ d }) => d.match(/\d+/g));
+  expect(numbers.length / times.length).toBeLessThanOrEqual(maxCount);
+});
+
 describe('view aids', () => {
   test('draw trails only when they are on', () => {
     expect(getPathData(renderCascade({}), PALETTE.prop.trail[0])).not.toBe('');
@@ -130,6 +152,15 @@ describe('view aids', () => {
     const layers = renderCascade({ followsProp: true });
     expect(flattenPath(getPathData(layers, PALETTE.followedProp.ball[0]))).toHaveLength(1);
     expect(flattenPath(getPathData(layers, PALETTE.prop.ball[0]))).toHaveLength(2);
+  });
+
+  test("make the chosen juggler translucent in the juggler's own view", () => {
+    const timeline = buildPresetTimeline('<3p|3p>');
+    const { scene, projection } = setUpScene(timeline, {}, { isOwnView: true, ownJugglerIndex: 1 });
+    const layers = renderFrame(scene, projection, 0);
+    const { bottom } = measurePaths([getPathData(layers, PALETTE.translucentBody[0])]);
+    // The juggler nearest to the camera stands lowest in the picture.
+    expect(bottom).toBeGreaterThan(measurePaths([getPathData(layers, PALETTE.trousers[0])]).bottom);
   });
 
   test('trace a closed path for each hand', () => {

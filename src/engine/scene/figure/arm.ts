@@ -1,15 +1,15 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { clampNumber, getSmoothstep } from '../../motion/scalar';
 import { addScaledVector, getDotProduct, subtractVectors } from '../../motion/vector';
+import { createBounds, extendBounds } from '../bounds';
 import {
   addBand,
   addLimb,
   addOpenJoint,
   addSphere,
-  createBounds,
   createCelShape,
   createSphere,
-  extendBounds,
+  LOW_DETAIL_SCALE,
   SHADE_FRACTION,
   type CelShape,
   type Sphere,
@@ -64,6 +64,20 @@ function addJoint(shape: CelShape, sphere: Sphere, isPaintedFirst: boolean): voi
   (isPaintedFirst ? addSphere : addOpenJoint)(shape, sphere);
 }
 
+/** Adds the forearm between the elbow and the wrist, without those joints. */
+function addForearm(shape: CelShape, projection: Projection, { upperArm, hand }: Arm): void {
+  'worklet';
+  const { elbow, elbowSphere } = upperArm;
+  if (hand.center.scale < LOW_DETAIL_SCALE) {
+    addBand(shape, elbowSphere, hand.wrist);
+    return;
+  }
+  const musclePoint = projectPoint(projection, interpolatePoint(elbow, hand.wristPosition, 0.26));
+  const muscle = createSphere(musclePoint, FOREARM_RADIUS, SHADE_FRACTION);
+  addLimb(shape, [elbowSphere, muscle]);
+  addBand(shape, muscle, hand.wrist);
+}
+
 function getUpperArmBand(context: DrawContext, { upperArm, spine }: Arm): number {
   'worklet';
   const { projection } = context;
@@ -108,11 +122,8 @@ export function createArmParts(context: DrawContext, arm: Arm): Part[] {
 
   addJoint(upperArm.skin, elbowSphere, upperArmOrder <= forearmOrder);
   const forearm = createCelShape();
-  const musclePoint = projectPoint(projection, interpolatePoint(elbow, hand.wristPosition, 0.26));
-  const muscle = createSphere(musclePoint, FOREARM_RADIUS, SHADE_FRACTION);
   addJoint(forearm, elbowSphere, upperArmOrder > forearmOrder);
-  addLimb(forearm, [elbowSphere, muscle]);
-  addBand(forearm, muscle, wrist);
+  addForearm(forearm, projection, arm);
   addJoint(forearm, wrist, forearmOrder <= handOrder);
   const palm = createCelShape();
   addJoint(palm, wrist, forearmOrder > handOrder);

@@ -1,5 +1,5 @@
 import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
-import { createBounds, includeBounds } from '../celShape';
+import { createBounds, includeBounds } from '../bounds';
 import { getBodyBand, getOrder, type DrawContext } from '../drawContext';
 import { createCelPart, type Part } from '../layers';
 import type { Material } from '../palette';

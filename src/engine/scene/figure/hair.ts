@@ -1,14 +1,8 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep } from '../../motion/scalar';
 import { getDotProduct } from '../../motion/vector';
-import {
-  addLimb,
-  addSphere,
-  createCelShape,
-  createSphere,
-  extendBounds,
-  type CelShape,
-} from '../celShape';
+import { extendBounds } from '../bounds';
+import { addLimb, addSphere, createCelShape, createSphere, type CelShape } from '../celShape';
 import { getDirection, getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
 import { traceSphereCap } from './sphereCap';
 

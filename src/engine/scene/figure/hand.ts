@@ -7,12 +7,13 @@ import {
   addBand,
   addCapsules,
   createSphere,
+  LOW_DETAIL_SCALE,
   SHADE_FRACTION,
   traceLitCapsule,
+  traceShadeCapsule,
   type CelShape,
   type Sphere,
 } from '../celShape';
-import { traceCapsule } from '../pathData';
 import type { Projection, ScreenPoint } from '../projection';
 import {
   getCrossProduct,
@@ -75,13 +76,12 @@ const DIGITS = [
   createFinger(-0.011, 0.97, 0.012),
   createFinger(-0.032, 0.78, 0.011),
 ];
-/** Two broad fingers stand for four where a finger would be under 3 pixels wide. */
-const SMALL_HAND_DIGITS = [
+/** Two broad fingers replace the four. */
+const LOW_DETAIL_DIGITS = [
   THUMB,
   createFinger(0.02, 0.92, 0.019),
   createFinger(-0.02, 0.86, 0.019),
 ];
-const SMALL_HAND_SCALE = 130;
 
 const WRIST_POSITION: Vector3 = { x: 0, y: -0.078, z: -0.044 };
 const WRIST_RADIUS = 0.026;
@@ -133,7 +133,7 @@ export function createHand(
     return createSphere(getScreenPoint(screenBasis, x, y, z), radius, DIGIT_SHADE_FRACTION);
   };
   const { x, y, z } = WRIST_POSITION;
-  const digits = screenBasis.origin.scale < SMALL_HAND_SCALE ? SMALL_HAND_DIGITS : DIGITS;
+  const digits = screenBasis.origin.scale < LOW_DETAIL_SCALE ? LOW_DETAIL_DIGITS : DIGITS;
   return {
     position: basis.origin,
     wristPosition: getWorldPoint(basis, x, y, z),
@@ -151,9 +151,13 @@ export function addHand(shape: CelShape, { wrist, digits }: ProjectedHand): void
   const [lastKnuckle] = digits[digits.length - 1];
   addBand(shape, wrist, firstKnuckle);
   addBand(shape, wrist, lastKnuckle);
-  addBand(shape, wrist, digits[2][0]);
-  addCapsules(shape, [firstKnuckle, lastKnuckle]);
-  digits.forEach(joints => addCapsules(shape, joints));
+  const [middleKnuckle] = digits[2];
+  if (middleKnuckle !== lastKnuckle) {
+    addBand(shape, wrist, middleKnuckle);
+  }
+  // This capsule covers the knuckle of every finger, but not that of the thumb.
+  addCapsules(shape, [firstKnuckle, lastKnuckle], false);
+  digits.forEach((joints, digitIndex) => addCapsules(shape, joints, digitIndex > 0));
 }
 
 /**
@@ -166,10 +170,8 @@ export function traceNearDigits({ digits, center }: ProjectedHand, hasContours: 
   let lit = '';
   digits.forEach(([knuckle, middle, tip]) => {
     if (middle.depth + tip.depth < 2 * center.depth) {
-      lit += traceLitCapsule(knuckle, middle) + traceLitCapsule(middle, tip);
-      shade += hasContours
-        ? traceCapsule(middle.x, middle.y, middle.radius, tip.x, tip.y, tip.radius)
-        : '';
+      lit += traceLitCapsule(knuckle, middle, false) + traceLitCapsule(middle, tip, true);
+      shade += hasContours ? traceShadeCapsule(middle, tip, false) : '';
     }
   });
   return hasContours ? [shade, lit] : [lit];

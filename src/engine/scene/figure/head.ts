@@ -1,13 +1,12 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getSmoothstep } from '../../motion/scalar';
 import { getDotProduct } from '../../motion/vector';
+import { extendBoundsByEllipse, includeBounds } from '../bounds';
 import {
   addLimb,
   addSphere,
   createCelShape,
   createSphere,
-  extendBoundsByEllipse,
-  includeBounds,
   type CelShape,
   type Sphere,
 } from '../celShape';

@@ -7,6 +7,7 @@ import {
   createCelShape,
   createSection,
   createSphere,
+  LOW_DETAIL_SCALE,
   SHADE_FRACTION,
   type CelShape,
   type Section,
@@ -60,7 +61,7 @@ function addShoe(
   const toe = getSphere(0.128, 0.04, 0.045);
   const heel = getSphere(-0.014, 0.042, 0.046);
   const ankle = getSphere(-0.006, 0.076, 0.04);
-  addCapsules(shape, [heel, toe, ankle]);
+  addCapsules(shape, [heel, toe, ankle], false);
 }
 
 function addLeg(
@@ -75,15 +76,15 @@ function addLeg(
   const hip = getWorldPoint(skeleton.pelvis, side * 0.066, 0, -0.075);
   const ankle = getWorldPoint(foot, 0, 0, ANKLE_HEIGHT);
   const knee = getKnee(hip, ankle, foot);
-  const calf = interpolatePoint(knee, ankle, 0.36);
   const getSphere = (center: Vector3, radius: number): Sphere =>
     createSphere(projectPoint(projection, center), radius, shadeFraction);
-  addCapsules(shapes.trousers, [
-    getSphere(hip, 0.085),
-    getSphere(knee, 0.061),
-    getSphere(calf, 0.058),
-    getSphere(ankle, 0.042),
-  ]);
+  const spheres = [getSphere(hip, 0.085), getSphere(knee, 0.061)];
+  if (projectPoint(projection, knee).scale >= LOW_DETAIL_SCALE) {
+    const calf = interpolatePoint(knee, ankle, 0.36);
+    spheres.push(getSphere(calf, 0.058));
+  }
+  spheres.push(getSphere(ankle, 0.042));
+  addCapsules(shapes.trousers, spheres, false);
   addShoe(shapes.shoes, projection, foot, shadeFraction);
 }
 

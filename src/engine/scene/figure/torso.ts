@@ -1,3 +1,4 @@
+import { includeBounds } from '../bounds';
 import {
   addLimb,
   addSphere,
@@ -5,7 +6,6 @@ import {
   createCelShape,
   createSection,
   createSphere,
-  includeBounds,
   type CelShape,
   type Section,
 } from '../celShape';

@@ -1,12 +1,12 @@
 import type { Vector3 } from '../../motion/poseTypes';
 import { getDotProduct, subtractVectors } from '../../motion/vector';
+import { extendBounds } from '../bounds';
 import {
   addSection,
   addTubeSides,
   createCelShape,
   createSection,
   createSphere,
-  extendBounds,
   SHADE_FRACTION,
   traceLitCircle,
   type CelShape,

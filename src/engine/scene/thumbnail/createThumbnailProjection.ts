@@ -2,7 +2,7 @@
 // screen. Width and height are scaled separately, which keeps a high pattern legible in a square.
 import type { Vector3 } from '../../motion/poseTypes';
 import type { Point } from '../camera';
-import { createBounds, extendBounds } from '../celShape';
+import { createBounds, extendBounds } from '../bounds';
 
 export const THUMBNAIL_SIZE = 100;
 const MARGIN = 11;

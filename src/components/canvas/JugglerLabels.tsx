@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { sampleBodyPlacement } from '../../engine/motion/samplePose';
+import { projectPoint, type Projection } from '../../engine/scene/projection';
+import { JUGGLER_BADGE_SIZE, styles } from './canvas.style';
+import { JugglerBadge } from './JugglerBadge';
+import type { Player } from './usePlayer';
+
+interface JugglerLabelsProps {
+  player: Player;
+  projection: DerivedValue<Projection>;
+}
+
+/** Metres from the body's position to just above the hair. */
+const LABEL_HEIGHT = 1.82;
+
+function JugglerLabel(props: JugglerLabelsProps & { jugglerIndex: number }): ReactElement {
+  const { player, projection, jugglerIndex } = props;
+  const { sharedTimeline, time } = player;
+  const { isMoving } = player.timeline.jugglers[jugglerIndex].body;
+  // A constant time spares the label of a standing juggler an update on every frame.
+  const bodyTime = useDerivedValue(() => (isMoving ? time.get() : 0));
+  const animatedStyle = useAnimatedStyle(() => {
+    const timeline = sharedTimeline.get();
+    if (timeline === null) {
+      return { opacity: 0 };
+    }
+    const { position } = sampleBodyPlacement(timeline, jugglerIndex, bodyTime.get());
+    const { x, y } = projectPoint(projection.get(), { ...position, z: position.z + LABEL_HEIGHT });
+    return {
+      opacity: 1,
+      transform: [
+        { translateX: x - JUGGLER_BADGE_SIZE / 2 },
+        { translateY: y - JUGGLER_BADGE_SIZE },
+      ],
+    };
+  });
+  return (
+    <Animated.View testID="canvas-juggler-label" style={[styles.overlay, animatedStyle]}>
+      <JugglerBadge jugglerIndex={jugglerIndex} />
+    </Animated.View>
+  );
+}
+
+/** Each juggler's number, above the head. */
+export function JugglerLabels(props: JugglerLabelsProps): ReactElement {
+  return (
+    <View style={styles.scene}>
+      {props.player.timeline.jugglers.map((_, jugglerIndex) => (
+        <JugglerLabel key={jugglerIndex} {...props} jugglerIndex={jugglerIndex} />
+      ))}
+    </View>
+  );
+}
