@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CollectionId } from '../types/catalog';
+import type { StepReference } from '../types/practice';
 import type { TrickContent, TrickReference } from '../types/trick';
 
 export type TabParamList = {
@@ -17,7 +18,8 @@ export type RootStackParamList = {
   Favourites: undefined;
   /** The list scrolls to `savedTrickId`. */
   List: { listId: string; savedTrickId?: string };
-  Animation: TrickReference;
+  /** With `practiceStep`, the screen offers to mark that step done. */
+  Animation: TrickReference & { practiceStep?: StepReference };
   Practice: TrickReference;
   Editor: EditorParams;
   Generator: undefined;
