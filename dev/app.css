@@ -25,8 +25,12 @@ body,
   height: 100%;
   margin: 0;
   overflow: clip;
-  background: #150730;
   color-scheme: dark;
+}
+/* Stands in for the native launch screen. */
+html {
+  background: #150730 url('../ios/Throwlight/Images.xcassets/LaunchLogo.imageset/LaunchLogo@3x.png')
+    center / 168px no-repeat;
 }
 #root {
   display: flex;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Library } from '../screens/Library/Library';
 import { MyLists } from '../screens/MyLists/MyLists';
 import type { TabParamList } from './routes';
+import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar/TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -11,9 +12,17 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenLayout>{children}</ScreenLayout>;
+}
+
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Tabs.Screen name="Library" component={Library} />
       <Tabs.Screen name="MyLists" component={MyLists} />
     </Tabs.Navigator>
