@@ -10,9 +10,9 @@ import {
   samplePose,
   samplePropPosition,
 } from '../../src/engine/motion/samplePose';
-import { HANDS } from '../../src/engine/motion/schedule';
 import type { Flight, Timeline } from '../../src/engine/motion/timelineTypes';
 import { getDistance, getLength, getMeanVector } from '../../src/engine/motion/vector';
+import { HANDS } from '../../src/engine/notation/hands';
 import type { TrickPattern } from '../../src/types/trick';
 import { buildTrick, listLoopTimes, measureVelocity, type PositionSampler } from './motionHelpers';
 

@@ -1,6 +1,6 @@
 import { getBeatThrows, getHandPeriod } from '../notation/hands';
 import type { Hand, ParsedPattern } from '../notation/types';
-import { countPendingArrivals } from './schedule';
+import { countPendingArrivals } from './planner/createSchedule';
 
 /**
  * Returns, for each juggler, the props that each hand holds when the pattern is started on beat 0:

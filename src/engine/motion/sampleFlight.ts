@@ -1,7 +1,7 @@
 import { GRAVITY } from './dimensions';
 import type { Vector3 } from './poseTypes';
+import { findSpan } from './sampleSpline';
 import { clampNumber } from './scalar';
-import { findSpan } from './spline';
 import type { Flight, FlightArc } from './timelineTypes';
 
 /** `elapsed` is in seconds since the start of `arc`. */

@@ -1,17 +1,18 @@
+// Reads a timeline at any finite time. Every function here is pure and runs in the frame worklet.
+
 import type { Hand } from '../notation/types';
 import { getSideSign, toBodySpace, toWorldSpace } from './bodySpace';
 import { HIP_HEIGHT, SHOULDER_HEIGHT } from './dimensions';
 import type { BodyPlacement, JugglerPose, Pose, Vector3 } from './poseTypes';
 import { sampleBodyTrack } from './sampleBody';
 import { sampleFlightPosition } from './sampleFlight';
+import { findSpan, sampleSegment, sampleSpline, wrapTime } from './sampleSpline';
 import { solveArm } from './solveArm';
-import { findSpan, sampleSegment, sampleSpline, wrapTime } from './spline';
 import type { PropPhase, Timeline } from './timelineTypes';
 import { addVectors } from './vector';
 
 const TORSO_LENGTH = SHOULDER_HEIGHT - HIP_HEIGHT;
 
-/** The angle is continuous in time, so it grows without bound for a juggler who keeps turning. */
 export function sampleBodyPlacement(
   timeline: Timeline,
   jugglerIndex: number,
@@ -74,11 +75,12 @@ function sampleJugglerPose(
   timeSeconds: number,
 ): JugglerPose {
   'worklet';
+  const { handPaths, posture } = timeline.jugglers[jugglerIndex];
   const body = sampleBodyPlacement(timeline, jugglerIndex, timeSeconds);
-  const leftHand = sampleHandPosition(timeline, jugglerIndex, 'L', timeSeconds);
-  const rightHand = sampleHandPosition(timeline, jugglerIndex, 'R', timeSeconds);
+  const leftHand = toWorldSpace(body, sampleSpline(handPaths.L, timeSeconds));
+  const rightHand = toWorldSpace(body, sampleSpline(handPaths.R, timeSeconds));
 
-  const { x, y, z: twist } = sampleSpline(timeline.jugglers[jugglerIndex].posture, timeSeconds);
+  const { x, y, z: twist } = sampleSpline(posture, timeSeconds);
   const z = HIP_HEIGHT + Math.sqrt(TORSO_LENGTH * TORSO_LENGTH - x * x - y * y);
   const chest = { position: toWorldSpace(body, { x, y, z }), angle: body.angle + twist };
   const tilt = x / TORSO_LENGTH;
@@ -95,7 +97,6 @@ function sampleJugglerPose(
   };
 }
 
-/** A pure function of `timeSeconds`, which may be any finite number. */
 export function samplePose(timeline: Timeline, timeSeconds: number): Pose {
   'worklet';
   const propPositions: Vector3[] = [];

@@ -27,7 +27,7 @@ const MAX_SHRUG = 0.05;
 /** Past this the arm stretches, because the elbow's speed is unbounded as an arm straightens. */
 const MAX_UNSTRETCHED_DISTANCE = ARM_REACH - 0.005;
 // The shoulder slides toward a distant hand, so that the arm's span approaches that limit smoothly.
-// It slides only in y and z: the collarbone keeps the shoulders' width.
+// It slides only in y and z, so the distance between the shoulders in x is constant.
 const PROTRACTION_START_DISTANCE = 0.55;
 const PROTRACTION_SPAN_RANGE = MAX_UNSTRETCHED_DISTANCE - PROTRACTION_START_DISTANCE;
 const MAX_PROTRACTION = 0.12;
@@ -44,12 +44,15 @@ const CROSSING_FULL_OUTWARD = -0.2;
 
 const ELBOW_RADIUS = 0.02;
 
-export interface ArmJoints {
+const UPPER_ARM_LENGTH_SQUARED = UPPER_ARM_LENGTH ** 2;
+const FOREARM_LENGTH_SQUARED = FOREARM_LENGTH ** 2;
+
+interface ArmJoints {
   shoulder: Vector3;
   elbow: Vector3;
 }
 
-function getShoulder(hand: Vector3, sideSign: number, tilt: number): Vector3 {
+function getShoulderPosition(hand: Vector3, sideSign: number, tilt: number): Vector3 {
   'worklet';
   const handLift = hand.z + SHOULDER_HEIGHT - HAND_REST_HEIGHT;
   const x = sideSign * SHOULDER_HALF_WIDTH;
@@ -68,7 +71,7 @@ function getShoulder(hand: Vector3, sideSign: number, tilt: number): Vector3 {
   return { x, y: fraction * toHand.y, z: z + fraction * toHand.z };
 }
 
-/** A crossing arm lifts its elbow outward to clear the chest, or tucks it back to pass behind. */
+/** A crossing arm lifts its elbow outward to clear the chest, or turns it inward to pass behind. */
 function getSwivel(hand: Vector3, sideSign: number): number {
   'worklet';
   const crossing = getSmoothstep(sideSign * hand.x, CROSSING_START_OUTWARD, CROSSING_FULL_OUTWARD);
@@ -100,7 +103,7 @@ function projectElbowOutOfTorso(elbow: Vector3): Vector3 {
 /** `hand` and the result are in chest space. `tilt` is how far the shoulders fall per metre of x. */
 export function solveArm(hand: Vector3, sideSign: number, tilt: number): ArmJoints {
   'worklet';
-  const shoulder = getShoulder(hand, sideSign, tilt);
+  const shoulder = getShoulderPosition(hand, sideSign, tilt);
   const toHand = subtractVectors(hand, shoulder);
   const distance = getLength(toHand) + EPSILON;
   const armDirection = scaleVector(toHand, 1 / distance);
@@ -108,8 +111,9 @@ export function solveArm(hand: Vector3, sideSign: number, tilt: number): ArmJoin
   // Solve the triangle at a distance that the arm can span, and scale it to the real distance.
   const span = clampNumber(distance, MIN_UNSHORTENED_DISTANCE, MAX_UNSTRETCHED_DISTANCE);
   const stretch = distance / span;
-  const alongLength = (span * span + UPPER_ARM_LENGTH ** 2 - FOREARM_LENGTH ** 2) / (2 * span);
-  const bendLength = Math.sqrt(UPPER_ARM_LENGTH ** 2 - alongLength * alongLength);
+  const alongLength =
+    (span * span + UPPER_ARM_LENGTH_SQUARED - FOREARM_LENGTH_SQUARED) / (2 * span);
+  const bendLength = Math.sqrt(UPPER_ARM_LENGTH_SQUARED - alongLength * alongLength);
 
   const bendDirection = getBendDirection(armDirection, getSwivel(hand, sideSign), sideSign);
   const bendOrigin = addScaledVector(shoulder, armDirection, alongLength * stretch);

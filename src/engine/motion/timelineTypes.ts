@@ -1,17 +1,16 @@
 import type { BounceKind, Hand } from '../notation/types';
 import type { BodyPlacement, Vector3 } from './poseTypes';
 
-/** One span of a clamped spline. `spline.ts` states the formula. */
+/** One span of a spline. `sampleSpline.ts` states the formula. */
 export interface SplineSegment {
   startTime: number;
   duration: number;
-  /** The start position plus `startHandle`. */
-  startControl: Vector3;
-  startHandle: Vector3;
+  startPosition: Vector3;
+  startVelocity: Vector3;
+  /** `duration` for a Hermite segment, and less where the segment is clamped. */
   startHandleDuration: number;
-  /** The end position plus `endHandle`. */
-  endControl: Vector3;
-  endHandle: Vector3;
+  endPosition: Vector3;
+  endVelocity: Vector3;
   endHandleDuration: number;
   /** Height added at the middle of the segment. */
   archHeight: number;

@@ -39,7 +39,14 @@ export function getLength(vector: Vector3): number {
 
 export function getDistance(first: Vector3, second: Vector3): number {
   'worklet';
-  return getLength(subtractVectors(first, second));
+  const x = first.x - second.x;
+  const y = first.y - second.y;
+  const z = first.z - second.z;
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
+export function isZeroVector({ x, y, z }: Vector3): boolean {
+  return x === 0 && y === 0 && z === 0;
 }
 
 export function getMeanVector(vectors: Vector3[]): Vector3 {

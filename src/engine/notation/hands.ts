@@ -1,3 +1,5 @@
+// Which hand throws and catches on which beat, when a pattern repeats with or without swapping hands.
+
 import type { Hand, ParsedPattern, Throw } from './types';
 
 /** The fields of a pattern that determine where each throw lands. */
@@ -6,7 +8,12 @@ export type ThrowSchedule = Pick<
   'jugglers' | 'period' | 'beats' | 'swapsHandsOnRepeat'
 >;
 
+export const HANDS: Hand[] = ['R', 'L'];
 export const OPPOSITE_HAND: Record<Hand, Hand> = { L: 'R', R: 'L' };
+
+export function createByHand<Value>(createValue: (hand: Hand) => Value): Record<Hand, Value> {
+  return { R: createValue('R'), L: createValue('L') };
+}
 
 /** An odd height changes hands, and `x` reverses that. */
 export function getTargetHand(fromHand: Hand, height: number, cross: boolean): Hand {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getLimitingDuration } from '../../../src/engine/motion/bounce';
+import { getLimitingDuration } from '../../../src/engine/motion/planner/bounce';
 import { sampleFlightPosition } from '../../../src/engine/motion/sampleFlight';
 import { samplePropPosition } from '../../../src/engine/motion/samplePose';
 import type { Flight } from '../../../src/engine/motion/timelineTypes';

@@ -1,13 +1,23 @@
-import type { BodyEntry, BodyPoint } from '../notation/coordinateTypes';
-import { createPeriodicSpline } from './createSpline';
-import { HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from './dimensions';
-import type { Vector3 } from './poseTypes';
-import { convertToRadians } from './scalar';
-import type { BodyTrack } from './timelineTypes';
-import { getDistance, ZERO_VECTOR } from './vector';
+import type { BodyEntry, BodyPoint } from '../../notation/coordinateTypes';
+import { HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from '../dimensions';
+import type { Vector3 } from '../poseTypes';
+import { convertToRadians } from '../scalar';
+import type { BodyTrack } from '../timelineTypes';
+import { getDistance, ZERO_VECTOR } from '../vector';
+import {
+  createPeriodicSpline,
+  getEndHandleHeight,
+  getStartHandleHeight,
+  type TimedPoint,
+} from './createSpline';
 
 const PAIR_CIRCLE_RADIUS = 1;
 const RADIUS_PER_EXTRA_JUGGLER = 0.16;
+
+/** Its time is in beats. */
+interface Keyframe extends TimedPoint {
+  degrees: number;
+}
 
 function createCircleFormationTrack(jugglerIndex: number, jugglerCount: number): BodyTrack {
   if (jugglerCount === 1) {
@@ -29,22 +39,18 @@ function toBodyPosition(point: BodyPoint): Vector3 {
 
 /** Returns the angle equivalent to `degrees` that is nearest to `referenceDegrees`. */
 function unwrapDegrees(degrees: number, referenceDegrees: number): number {
-  const turnCount = (degrees - referenceDegrees) / 360;
-  // Half a turn is ambiguous, so it keeps the direction in which it is written.
-  return degrees - 360 * Math.sign(turnCount) * Math.ceil(Math.abs(turnCount) - 0.5);
+  const revolutionCount = (degrees - referenceDegrees) / 360;
+  // Half a revolution is ambiguous, so it keeps the direction in which it is written.
+  return degrees - 360 * Math.sign(revolutionCount) * Math.ceil(Math.abs(revolutionCount) - 0.5);
 }
 
 function toRotationVector(degrees: number): Vector3 {
   return { x: 0, y: 0, z: convertToRadians(degrees) };
 }
 
-/** `entries` is the juggler's `body` sequence. Without any point, the juggler joins the circle. */
-export function createBodyTrack(
-  entries: BodyEntry[],
-  jugglerIndex: number,
-  jugglerCount: number,
-): BodyTrack {
-  const keyframes: { time: number; position: Vector3; degrees: number }[] = [];
+/** Each angle is unwrapped, so that the body turns the shorter way from the previous keyframe. */
+function listKeyframes(entries: BodyEntry[]): Keyframe[] {
+  const keyframes: Keyframe[] = [];
   entries.forEach((slots, beat) => {
     slots.forEach((point, slotIndex) => {
       if (point !== null) {
@@ -57,6 +63,16 @@ export function createBodyTrack(
       }
     });
   });
+  return keyframes;
+}
+
+/** `entries` is the juggler's `body` sequence. Without any point, the juggler joins the circle. */
+export function createBodyTrack(
+  entries: BodyEntry[],
+  jugglerIndex: number,
+  jugglerCount: number,
+): BodyTrack {
+  const keyframes = listKeyframes(entries);
   if (keyframes.length === 0) {
     return createCircleFormationTrack(jugglerIndex, jugglerCount);
   }
@@ -91,7 +107,12 @@ export function getHighestFloorLevel(body: BodyTrack): number {
   // A Hermite segment lies in the convex hull of its control points, and each knot lies between
   // the two control points beside it.
   return body.position.segments.reduce(
-    (level, { startControl, endControl }) => Math.max(level, -startControl.z, -endControl.z),
+    (level, segment) =>
+      Math.max(
+        level,
+        -segment.startPosition.z - getStartHandleHeight(segment),
+        -segment.endPosition.z - getEndHandleHeight(segment),
+      ),
     -Infinity,
   );
 }

@@ -1,5 +1,8 @@
+// Parabolas suit any tempo, so the highest throw sets a preferred one. Each bounce then bounds the
+// tempo: a single hyperforce from below, and every other bounce from above.
+
+import { DWELL_BEATS } from '../dimensions';
 import { getLimitingDuration, isSingleHyperforce, type BounceProblem } from './bounce';
-import { DWELL_BEATS } from './dimensions';
 
 const TOSSING_TEMPO_FACTOR = 2.2;
 const MIN_TEMPO_HEIGHT = 3.5;
@@ -7,16 +10,15 @@ const MIN_TEMPO_HEIGHT = 3.5;
 const BOUNCE_MARGIN = 1.03;
 const MAX_SHOWN_BEATS_PER_SECOND = 7.5;
 
-export interface TimedBounce {
+export interface BouncedThrow extends BounceProblem {
   /** The siteswap height. */
   height: number;
-  problem: BounceProblem;
 }
 
-export interface Tempo {
+interface Tempo {
   beatsPerSecond: number;
   /** Single hyperforces that fit no tempo, and have to be thrown as force bounces. */
-  forcedBounces: Set<TimedBounce>;
+  replacedHyperforces: Set<BouncedThrow>;
 }
 
 /** A carry dips by a quarter of throw speed times dwell, which this tempo keeps under 13 cm. */
@@ -25,38 +27,33 @@ function getTossingTempo(highestThrow: number): number {
 }
 
 /** Returns the lowest tempo that fits a single hyperforce, or the highest for any other bounce. */
-function getLimitingTempo(height: number, problem: BounceProblem): number {
-  const exactTempo = (height - DWELL_BEATS) / getLimitingDuration(problem);
-  return isSingleHyperforce(problem) ? exactTempo * BOUNCE_MARGIN : exactTempo / BOUNCE_MARGIN;
+function getLimitingTempo(bounce: BouncedThrow): number {
+  const exactTempo = (bounce.height - DWELL_BEATS) / getLimitingDuration(bounce);
+  return isSingleHyperforce(bounce) ? exactTempo * BOUNCE_MARGIN : exactTempo / BOUNCE_MARGIN;
 }
 
 /** Returns the tempo nearest to the tossing tempo at which every bounce has a solution. */
-export function chooseTempo(highestThrow: number, bounces: TimedBounce[]): Tempo {
-  let maxTempo = Infinity;
-  const hyperforces: { bounce: TimedBounce; minTempo: number }[] = [];
-  for (const bounce of bounces) {
-    const limitingTempo = getLimitingTempo(bounce.height, bounce.problem);
-    if (isSingleHyperforce(bounce.problem)) {
-      hyperforces.push({ bounce, minTempo: limitingTempo });
-    } else {
-      maxTempo = Math.min(maxTempo, limitingTempo);
-    }
-  }
-
+export function chooseTempo(highestThrow: number, bounces: BouncedThrow[]): Tempo {
+  let maxTempo = bounces
+    .filter(bounce => !isSingleHyperforce(bounce))
+    .reduce((tempo, bounce) => Math.min(tempo, getLimitingTempo(bounce)), Infinity);
   // A hyperforce that becomes a force bounce can lower `maxTempo`, so the fastest go first.
-  hyperforces.sort((first, second) => second.minTempo - first.minTempo);
-  const forcedBounces = new Set<TimedBounce>();
+  const hyperforces = bounces
+    .filter(isSingleHyperforce)
+    .map(bounce => ({ bounce, minTempo: getLimitingTempo(bounce) }))
+    .sort((first, second) => second.minTempo - first.minTempo);
+
+  const replacedHyperforces = new Set<BouncedThrow>();
   let preferredTempo = getTossingTempo(highestThrow);
   for (const { bounce, minTempo } of hyperforces) {
     if (minTempo <= maxTempo) {
       preferredTempo = Math.max(preferredTempo, minTempo);
     } else {
-      forcedBounces.add(bounce);
-      const forceTempo = getLimitingTempo(bounce.height, { ...bounce.problem, kind: 'force' });
-      maxTempo = Math.min(maxTempo, forceTempo);
+      replacedHyperforces.add(bounce);
+      maxTempo = Math.min(maxTempo, getLimitingTempo({ ...bounce, kind: 'force' }));
     }
   }
-  return { beatsPerSecond: Math.min(preferredTempo, maxTempo), forcedBounces };
+  return { beatsPerSecond: Math.min(preferredTempo, maxTempo), replacedHyperforces };
 }
 
 export function getPlaybackFactor(beatsPerSecond: number): number {

@@ -8,8 +8,8 @@
 // The kind fixes the signs of v and w, so T is a function of |w|. It can have several roots, and
 // the one with the smallest |w| has the slowest catch.
 
-import type { BounceKind } from '../notation/types';
-import { GRAVITY, RESTITUTION } from './dimensions';
+import type { BounceKind } from '../../notation/types';
+import { GRAVITY, RESTITUTION } from '../dimensions';
 
 export interface BounceProblem {
   kind: BounceKind;
@@ -39,24 +39,30 @@ function createBounceCurve(problem: BounceProblem): BounceCurve {
   const { kind, bounceCount } = problem;
   const launchSign = kind === 'lift' || kind === 'hyperlift' ? 1 : -1;
   const catchSign = kind === 'lift' || kind === 'hyperforce' ? 1 : -1;
-  const throwEnergy = 2 * GRAVITY * problem.throwDropHeight;
-  const catchEnergy = 2 * GRAVITY * problem.catchDropHeight;
+  const throwFallSpeedSquared = 2 * GRAVITY * problem.throwDropHeight;
+  const catchFallSpeedSquared = 2 * GRAVITY * problem.catchDropHeight;
   const totalRestitution = RESTITUTION ** bounceCount;
+  // The closed form of 1 + 2·Σ e^i + e^k.
   const impactTimeFactor = ((1 + RESTITUTION) * (1 - totalRestitution)) / (1 - RESTITUTION);
 
   function getImpactSpeed(catchSpeed: number): number {
-    return Math.sqrt(catchSpeed * catchSpeed + catchEnergy) / totalRestitution;
+    return Math.sqrt(catchSpeed * catchSpeed + catchFallSpeedSquared) / totalRestitution;
   }
   function getLaunchVelocity(catchSpeed: number): number {
-    return launchSign * Math.sqrt(Math.max(0, getImpactSpeed(catchSpeed) ** 2 - throwEnergy));
+    return (
+      launchSign * Math.sqrt(Math.max(0, getImpactSpeed(catchSpeed) ** 2 - throwFallSpeedSquared))
+    );
   }
   function getDuration(catchSpeed: number): number {
     const impactTerm = getImpactSpeed(catchSpeed) * impactTimeFactor;
     return (getLaunchVelocity(catchSpeed) + impactTerm - catchSign * catchSpeed) / GRAVITY;
   }
   return {
-    minCatchSpeed: Math.sqrt(Math.max(0, throwEnergy * totalRestitution ** 2 - catchEnergy)),
-    initialStep: INITIAL_STEP_FRACTION * Math.sqrt(Math.max(throwEnergy, catchEnergy)),
+    minCatchSpeed: Math.sqrt(
+      Math.max(0, throwFallSpeedSquared * totalRestitution ** 2 - catchFallSpeedSquared),
+    ),
+    initialStep:
+      INITIAL_STEP_FRACTION * Math.sqrt(Math.max(throwFallSpeedSquared, catchFallSpeedSquared)),
     getLaunchVelocity,
     getDuration,
   };
@@ -90,9 +96,10 @@ export function getLimitingDuration(problem: BounceProblem): number {
  */
 export function solveLaunchVelocity(problem: BounceProblem, duration: number): number {
   const { minCatchSpeed, initialStep, getLaunchVelocity, getDuration } = createBounceCurve(problem);
-  const startsTooLong = getDuration(minCatchSpeed) > duration;
+  const isInitiallyTooLong = getDuration(minCatchSpeed) > duration;
   function isBeforeRoot(catchSpeed: number): boolean {
-    return getDuration(catchSpeed) > duration === startsTooLong;
+    const isTooLong = getDuration(catchSpeed) > duration;
+    return isTooLong === isInitiallyTooLong;
   }
 
   let lowSpeed = minCatchSpeed;

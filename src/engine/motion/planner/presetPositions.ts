@@ -1,15 +1,13 @@
-import type { HandPreset } from '../../types/trick';
-import type { Hand } from '../notation/types';
-import { getSideSign } from './bodySpace';
-import { HAND_REST_HEIGHT } from './dimensions';
-import type { Vector3 } from './poseTypes';
-import type { Toss } from './schedule';
-import {
-  getMirrorDepthOffset,
-  MIRROR_OFFSET,
-  OPPOSITE_EVENT_KIND,
-  type EventKind,
-} from './waypoints';
+// Where the presets throw, catch and rest, in body space. The points keep flights apart by giving
+// each class of throw its own vertical plane.
+
+import type { HandPreset } from '../../../types/trick';
+import type { Hand } from '../../notation/types';
+import { getSideSign } from '../bodySpace';
+import { HAND_REST_HEIGHT } from '../dimensions';
+import type { Vector3 } from '../poseTypes';
+import type { Toss } from './createSchedule';
+import { OPPOSITE_EVENT_KIND, type EventKind } from './waypoints';
 
 export type BuiltInPreset = Exclude<HandPreset, 'custom'>;
 
@@ -22,22 +20,21 @@ interface PresetPoint {
 
 type PointPair = Record<EventKind, PresetPoint>;
 
-function createLevelPair(throwOutward: number, catchOutward: number, depth: number): PointPair {
+function createPointPair(throwOutward: number, catchOutward: number, depth: number): PointPair {
   return {
     throw: { outward: throwOutward, depth, lift: 0 },
     catch: { outward: catchOutward, depth, lift: 0 },
   };
 }
 
-// Crossing and same-hand flights use different planes, which keeps them from colliding.
-const CROSSING = createLevelPair(0.07, 0.36, 0.27);
-const SAME_HAND = createLevelPair(0.07, 0.36, 0.195);
-/** A crossing 1 or 2 is too low to clear the other hand's scoop, so it goes straight across. */
-const HAND_ACROSS = createLevelPair(0.18, 0.18, 0.27);
+const CROSSING = createPointPair(0.07, 0.36, 0.27);
+const SAME_HAND = createPointPair(0.07, 0.36, 0.195);
+/** A crossing 1 or 2 is too low to clear the other hand's carry, so it goes straight across. */
+const HAND_ACROSS = createPointPair(0.18, 0.18, 0.27);
 // A bounce falls back past the hands, so it is thrown clear of the forearms: between them when it
 // crosses, and in front of them when it does not.
-const CROSSING_BOUNCE = createLevelPair(0.28, 0.2, 0.27);
-const SAME_HAND_BOUNCE = createLevelPair(0.14, 0.36, 0.34);
+const CROSSING_BOUNCE = createPointPair(0.28, 0.2, 0.27);
+const SAME_HAND_BOUNCE = createPointPair(0.14, 0.36, 0.34);
 const PASS: PointPair = {
   throw: { outward: 0.08, depth: 0.33, lift: 0.04 },
   catch: { outward: 0.38, depth: 0.33, lift: 0.16 },
@@ -59,6 +56,23 @@ const WINDMILL: Record<Hand, PointPair> = {
     catch: { outward: -0.2, depth: 0.35, lift: 0.2 },
   },
 };
+
+const REST_OUTWARD = 0.22;
+export const REST_DEPTH = 0.25;
+/** How far two mirror-image flights each move from their common plane, so that they do not meet. */
+const MIRROR_OFFSET = 0.04;
+
+export function getRestPosition(hand: Hand): Vector3 {
+  return { x: getSideSign(hand) * REST_OUTWARD, y: REST_DEPTH, z: HAND_REST_HEIGHT };
+}
+
+/** Synchronous crossings and crossing bounces fly further out from the right hand than the left. */
+export function getMirrorDepthOffset(toss: Toss): number {
+  const isCrossing = toss.fromJuggler === toss.toJuggler && toss.fromHand !== toss.toHand;
+  return isCrossing && (toss.isSynchronous || toss.bounces > 0)
+    ? getSideSign(toss.fromHand) * MIRROR_OFFSET
+    : 0;
+}
 
 function getNormalPoints(toss: Toss): PointPair {
   if (toss.fromJuggler !== toss.toJuggler) {

@@ -1,23 +1,23 @@
-import type { HandEntry } from '../notation/coordinateTypes';
-import type { Hand } from '../notation/types';
+import type { HandEntry } from '../../notation/coordinateTypes';
+import { createByHand } from '../../notation/hands';
+import type { Hand } from '../../notation/types';
+import { PROP_RADIUS } from '../dimensions';
+import type { BodyTrack } from '../timelineTypes';
 import { getHighestFloorLevel } from './createBodyTrack';
-import { separateCrossedArms } from './crossedArms';
-import { createCustomWaypoints } from './customWaypoints';
-import { PROP_RADIUS } from './dimensions';
+import { createCustomWaypoints } from './createCustomWaypoints';
+import { createPresetWaypoints } from './createPresetWaypoints';
+import type { HandSchedule } from './createSchedule';
 import type { BuiltInPreset } from './presetPositions';
-import { createPresetWaypoints } from './presetWaypoints';
-import { createByHand, type HandSchedule } from './schedule';
-import type { BodyTrack } from './timelineTypes';
+import { separateCrossedArms } from './separateCrossedArms';
 import type { Waypoint } from './waypoints';
 
-/** Keeps a held prop, with its multiplex residual, above the floor. */
+/** Keeps a held prop, with its offset's overshoot, above the floor. */
 const FLOOR_MARGIN = PROP_RADIUS + 0.01;
 /** The minimum of a waypoint's `maxDip` near the floor. */
 const MIN_DIP = 0.015;
 
 /** One hand's waypoints over a loop, which do not depend on the tempo. */
 export interface HandPlan extends HandSchedule {
-  body: BodyTrack;
   waypoints: Waypoint[];
 }
 
@@ -50,6 +50,6 @@ export function planHands(
   return createByHand(hand => {
     waypoints[hand].forEach(waypoint => clampWaypointToFloor(waypoint, minHeight));
     const { jugglerIndex, turns } = schedules[hand];
-    return { jugglerIndex, hand, turns, body, waypoints: waypoints[hand] };
+    return { jugglerIndex, hand, turns, waypoints: waypoints[hand] };
   });
 }

@@ -1,24 +1,23 @@
-// The torso follows the hands, but its inertia filters out each scoop. Its target is therefore
-// sampled twice a beat and smoothed with the weights (1, 2, 1)/4 into one knot a beat.
+// The torso follows the hands, but too slowly to follow each carry. Its target is therefore
+// sampled twice a beat and low-pass filtered with the weights (1, 2, 1)/4, to one knot a beat.
 
-import type { Hand } from '../notation/types';
-import { getSideSign } from './bodySpace';
+import type { Hand } from '../../notation/types';
+import { getSideSign } from '../bodySpace';
+import { HAND_REST_HEIGHT, TORSO_HALF_DEPTH } from '../dimensions';
+import type { Vector3 } from '../poseTypes';
+import { sampleSplineEvenly } from '../sampleSpline';
+import { clampNumber, saturateNumber } from '../scalar';
+import type { Spline } from '../timelineTypes';
 import { createPeriodicSpline } from './createSpline';
-import { HAND_REST_HEIGHT, TORSO_HALF_DEPTH } from './dimensions';
 import type { LoopPlan } from './planLoop';
-import type { Vector3 } from './poseTypes';
-import { clampNumber, saturateNumber } from './scalar';
-import { sampleSpline } from './spline';
-import type { Spline } from './timelineTypes';
-import { addScaledVector, addVectors, scaleVector } from './vector';
-import { REST_DEPTH } from './waypoints';
+import { REST_DEPTH } from './presetPositions';
 
 // Radians of twist per metre.
 const TWIST_PER_SIDEWAYS_OFFSET = 0.55;
 const TWIST_PER_CROSSING = 1.4;
 const TWIST_PER_DEPTH_DIFFERENCE = 0.5;
 const MAX_TWIST = 0.55;
-/** A hand nearer to the centre line than this pulls its shoulder after it. */
+/** A hand nearer to the centre line than this twists the shoulders. */
 const CROSSING_START_OUTWARD = 0.05;
 
 // Metres of lean per metre.
@@ -28,7 +27,7 @@ const LEAN_PER_HEIGHT = -0.08;
 const MAX_LEAN = 0.1;
 
 /** Returns how far the hand reaches across: positive in front of the body, and negative behind. */
-function getCrossing(position: Vector3, hand: Hand): number {
+function getCrossingDistance(position: Vector3, hand: Hand): number {
   const distance = Math.max(0, CROSSING_START_OUTWARD - getSideSign(hand) * position.x);
   return distance * clampNumber(position.y / TORSO_HALF_DEPTH, -1, 1);
 }
@@ -40,7 +39,7 @@ function getTargetPosture(right: Vector3, left: Vector3): Vector3 {
     LEAN_PER_HEIGHT * ((right.z + left.z) / 2 - HAND_REST_HEIGHT);
   const twist =
     -TWIST_PER_SIDEWAYS_OFFSET * meanX +
-    TWIST_PER_CROSSING * (getCrossing(right, 'R') - getCrossing(left, 'L')) +
+    TWIST_PER_CROSSING * (getCrossingDistance(right, 'R') - getCrossingDistance(left, 'L')) +
     TWIST_PER_DEPTH_DIFFERENCE * (right.y - left.y);
   return {
     x: saturateNumber(LEAN_PER_SIDEWAYS_OFFSET * meanX, MAX_LEAN),
@@ -54,21 +53,21 @@ export function createPosture(
   handPaths: Record<Hand, Spline>,
   { beatsPerSecond, loopBeatCount, loopDuration }: LoopPlan,
 ): Spline {
-  function sampleTarget(beat: number): Vector3 {
-    const time = beat / beatsPerSecond;
-    return getTargetPosture(sampleSpline(handPaths.R, time), sampleSpline(handPaths.L, time));
-  }
-
-  let targetBefore = sampleTarget(-0.5);
+  const sampleCount = 2 * loopBeatCount;
+  const leftPositions = sampleSplineEvenly(handPaths.L, sampleCount);
+  const targets = sampleSplineEvenly(handPaths.R, sampleCount).map((rightPosition, index) =>
+    getTargetPosture(rightPosition, leftPositions[index]),
+  );
   const points = Array.from({ length: loopBeatCount }, (_, beat) => {
-    const targetAfter = sampleTarget(beat + 0.5);
-    const weightedSum = addScaledVector(
-      addVectors(targetBefore, targetAfter),
-      sampleTarget(beat),
-      2,
-    );
-    targetBefore = targetAfter;
-    return { time: beat / beatsPerSecond, position: scaleVector(weightedSum, 1 / 4) };
+    const previous = targets[(2 * beat + sampleCount - 1) % sampleCount];
+    const current = targets[2 * beat];
+    const next = targets[2 * beat + 1];
+    const position = {
+      x: (previous.x + 2 * current.x + next.x) / 4,
+      y: (previous.y + 2 * current.y + next.y) / 4,
+      z: (previous.z + 2 * current.z + next.z) / 4,
+    };
+    return { time: beat / beatsPerSecond, position };
   });
   return createPeriodicSpline(points, loopDuration);
 }

@@ -1,20 +1,13 @@
-import { DWELL_BEATS } from './dimensions';
-import { getPresetPosition, type BuiltInPreset } from './presetPositions';
-import type { HandSchedule, Turn } from './schedule';
-import {
-  createEventWaypoint,
-  createWaypoint,
-  getEventTosses,
-  getRestPosition,
-  type EventKind,
-  type Waypoint,
-} from './waypoints';
+import { DWELL_BEATS } from '../dimensions';
+import type { HandSchedule, Turn } from './createSchedule';
+import { getPresetPosition, getRestPosition, type BuiltInPreset } from './presetPositions';
+import { createEventWaypoint, createWaypoint, type EventKind, type Waypoint } from './waypoints';
 
 const MAX_GAP_BEATS_WITHOUT_REST = 5;
 /** Beats that a hand takes to reach its rest position, and to leave it. */
 const REST_TRANSITION_BEATS = 2;
 
-/** Returns the hand's real throws and catches, with a rest in each long gap between them. */
+/** Returns the hand's events, with a rest in each long gap between them. */
 export function createPresetWaypoints(
   { hand, turns }: HandSchedule,
   preset: BuiltInPreset,
@@ -22,8 +15,7 @@ export function createPresetWaypoints(
 ): Waypoint[] {
   const eventWaypoints: Waypoint[] = [];
   function addEvent(turn: Turn, kind: EventKind, beat: number): void {
-    const isMultiplex = getEventTosses(turn, kind).length > 1;
-    const waypoint = createEventWaypoint(turn, kind, beat, toss =>
+    const waypoint = createEventWaypoint(turn, kind, beat, (toss, isMultiplex) =>
       getPresetPosition(preset, toss, kind, isMultiplex),
     );
     if (waypoint !== null) {

@@ -1,14 +1,15 @@
 // Forearms slope down from the elbows, so where two of them cross, the one whose hand is further
 // forward is on top. Each interval of crossed arms therefore moves the upper hand forward and the
-// lower hand back, and limits how far each swings toward the other. The written x and z are kept.
+// lower hand back, and limits how far each overshoots toward the other. The written x and z are kept.
 
-import type { Hand } from '../notation/types';
-import type { Vector3 } from './poseTypes';
-import { getSmoothstep } from './scalar';
-import { HANDS } from './schedule';
-import { findSpan, wrapTime } from './spline';
-import { addScaledVector, subtractVectors } from './vector';
-import { REST_DEPTH, type Waypoint } from './waypoints';
+import { OPPOSITE_HAND } from '../../notation/hands';
+import type { Hand } from '../../notation/types';
+import type { Vector3 } from '../poseTypes';
+import { findSpan, wrapTime } from '../sampleSpline';
+import { getSmoothstep } from '../scalar';
+import { addScaledVector, subtractVectors } from '../vector';
+import { REST_DEPTH } from './presetPositions';
+import type { Waypoint } from './waypoints';
 
 /** The right hand's x minus the left's, at which separation starts and at which it is complete. */
 const CROSSING_START_GAP = 0.06;
@@ -20,10 +21,11 @@ const MIN_DECISIVE_HEIGHT_DIFFERENCE = 0.02;
 /** Hands that are written this far apart in depth, or in height, need no separation. */
 const SEPARATED_DEPTH_DIFFERENCE = UPPER_HAND_DEPTH_SHIFT - LOWER_HAND_DEPTH_SHIFT;
 const SEPARATED_HEIGHT_DIFFERENCE = 0.4;
-/** The height difference that a scoop or a follow-through must leave between crossed hands. */
+/** The height difference that an overshoot must leave between crossed hands. */
 const FOREARM_CLEARANCE = 0.16;
 const MIN_VERTICAL_CLEARANCE = 0.04;
 
+/** A waypoint of one hand, compared with the other hand on the same beat. */
 interface CrossingSample {
   hand: Hand;
   waypoint: Waypoint;
@@ -49,19 +51,38 @@ function createInterpolator(
   };
 }
 
+function listCrossingSamples(
+  hand: Hand,
+  waypoints: Record<Hand, Waypoint[]>,
+  loopBeatCount: number,
+): CrossingSample[] {
+  const interpolateOtherHand = createInterpolator(waypoints[OPPOSITE_HAND[hand]], loopBeatCount);
+  return waypoints[hand].map(waypoint => {
+    const { beat, position } = waypoint;
+    const otherPosition = interpolateOtherHand(beat);
+    const gap =
+      hand === 'R'
+        ? subtractVectors(position, otherPosition)
+        : subtractVectors(otherPosition, position);
+    return { hand, waypoint, loopBeat: beat % loopBeatCount, gap };
+  });
+}
+
 /** Groups the samples into maximal cyclic runs in which the arms are crossed. */
 function findCrossings(samples: CrossingSample[]): CrossingSample[][] {
   const uncrossedIndex = samples.findIndex(({ gap }) => gap.x >= CROSSING_START_GAP);
-  const crossings: CrossingSample[][] = [[]];
+  const crossings: CrossingSample[][] = [];
+  let crossing: CrossingSample[] = [];
   for (let offset = 1; offset <= samples.length; offset++) {
     const sample = samples[(uncrossedIndex + offset) % samples.length];
     if (sample.gap.x < CROSSING_START_GAP) {
-      crossings[crossings.length - 1].push(sample);
-    } else {
-      crossings.push([]);
+      crossing.push(sample);
+    } else if (crossing.length > 0) {
+      crossings.push(crossing);
+      crossing = [];
     }
   }
-  return crossings.filter(crossing => crossing.length > 0);
+  return crossing.length > 0 ? [...crossings, crossing] : crossings;
 }
 
 /** The higher hand is on top. At equal heights, the first throw is made from under the other arm. */
@@ -74,6 +95,7 @@ function chooseUpperHand(crossing: CrossingSample[]): Hand {
   return firstThrow?.hand === 'L' ? 'R' : 'L';
 }
 
+/** From 0 to 1. It is 0 for hands that are uncrossed, written far apart, or behind the back. */
 function getSeparationWeight({ gap, waypoint }: CrossingSample): number {
   return (
     getSmoothstep(gap.x, CROSSING_START_GAP, CROSSING_FULL_GAP) *
@@ -98,16 +120,10 @@ export function separateCrossedArms(
   waypoints: Record<Hand, Waypoint[]>,
   loopBeatCount: number,
 ): void {
-  const interpolateRight = createInterpolator(waypoints.R, loopBeatCount);
-  const interpolateLeft = createInterpolator(waypoints.L, loopBeatCount);
-  const samples = HANDS.flatMap(hand =>
-    waypoints[hand].map(waypoint => ({
-      hand,
-      waypoint,
-      loopBeat: waypoint.beat % loopBeatCount,
-      gap: subtractVectors(interpolateRight(waypoint.beat), interpolateLeft(waypoint.beat)),
-    })),
-  ).sort((first, second) => first.loopBeat - second.loopBeat);
+  const samples = [
+    ...listCrossingSamples('R', waypoints, loopBeatCount),
+    ...listCrossingSamples('L', waypoints, loopBeatCount),
+  ].sort((first, second) => first.loopBeat - second.loopBeat);
 
   for (const crossing of findCrossings(samples)) {
     const upperHand = chooseUpperHand(crossing);
