@@ -4,7 +4,7 @@ import type { StorageRepo } from './StorageRepo';
 
 interface WriteQueueOptions {
   repo: StorageRepo;
-  /** What `repo` holds at the start. */
+  /** The initial content of `repo`. */
   loadedData: StoredData;
   getCurrentData: () => StoredData;
   onSuccess: () => void;
@@ -13,13 +13,13 @@ interface WriteQueueOptions {
 
 /**
  * Keeps a repository equal to the in-memory data, one transaction at a time. A write reads the
- * data when it starts, never synchronously, so it holds whole actions and no write is overtaken.
+ * data when it starts, never synchronously, so it contains only complete actions.
  */
 export class WriteQueue {
-  /** What the repository holds. Undefined after a failure, when that is not known for certain. */
+  /** The content of the repository. Undefined after a failed write, which makes it unknown. */
   private writtenData: StoredData | undefined;
   private lastWrite: Promise<void> = Promise.resolve();
-  private isWriteWaiting = false;
+  private isWritePending = false;
 
   constructor(private readonly options: WriteQueueOptions) {
     this.writtenData = options.loadedData;
@@ -27,15 +27,15 @@ export class WriteQueue {
 
   /** Resolves when a write that includes every change so far has succeeded or failed. */
   enqueueWrite(): Promise<void> {
-    if (!this.isWriteWaiting) {
-      this.isWriteWaiting = true;
+    if (!this.isWritePending) {
+      this.isWritePending = true;
       this.lastWrite = this.lastWrite.then(() => this.runWrite());
     }
     return this.lastWrite;
   }
 
   private async runWrite(): Promise<void> {
-    this.isWriteWaiting = false;
+    this.isWritePending = false;
     const currentData = this.options.getCurrentData();
     try {
       await this.writeData(currentData);

@@ -2,7 +2,7 @@ import { queryRows, type SqlCommand, type SqlDatabase } from './SqlDatabase';
 import { NewerSchemaError } from './StorageRepo';
 
 /** The statements that raise the schema version by one. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Element `n` migrates from version `n` to `n + 1`. A released migration must never change. */
 export const MIGRATIONS: readonly Migration[] = [

@@ -1,7 +1,7 @@
 import type { Favourite, PatternList, PracticeProgress, StoredData } from '../types/storedData';
 import type { StoredTrick } from '../types/trick';
 
-export const PREFERENCE_KEYS = ['settings', 'generatorPrefs', 'draft'] as const;
+const PREFERENCE_KEYS = ['settings', 'generatorPrefs', 'draft'] as const;
 export type PreferenceKey = (typeof PREFERENCE_KEYS)[number];
 export type Preferences = Pick<StoredData, PreferenceKey>;
 
@@ -34,6 +34,7 @@ function diffRecords<Value>(
       insertedCount += previous.has(key) ? 0 : 1;
     }
   });
+  // The sizes show whether a key was deleted, which usually saves a second pass.
   if (current.size < previous.size + insertedCount) {
     previous.forEach((_record, key) => {
       if (!current.has(key)) {

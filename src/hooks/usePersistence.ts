@@ -22,7 +22,7 @@ export function usePersistence({ storageRepo, haptics }: Services): boolean {
     }
 
     startPersistence(storageRepo, reportProblem).then(() => setIsLoaded(true));
-    // The system may end a background app without notice, so each state change writes at once.
+    // The system can terminate a background app, so each AppState change flushes the writes.
     const subscription = AppState.addEventListener('change', flushWrites);
     return () => {
       subscription.remove();

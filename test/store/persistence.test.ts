@@ -71,8 +71,8 @@ const CHANGES: [string, () => unknown][] = [
   ['deleting a trick', () => trickActions.deleteTrick('trick-tower')],
   ['starring an unsaved trick', () => toggleFavourite(createReference('423'))],
   ['unstarring a trick', () => toggleFavourite({ trickId: 'trick-tower' })],
-  ['ticking a step', () => setStepDone('trick-wide', 'step-a', true)],
-  ['unticking a step', () => setStepDone('trick-tower', 'step-a', false)],
+  ['marking a step done', () => setStepDone('trick-wide', 'step-a', true)],
+  ['unmarking a step', () => setStepDone('trick-tower', 'step-a', false)],
   ['changing a setting', () => updateSettings({ defaultSpeed: 0.1 })],
   ['resetting the settings', resetSettings],
   ['emptying generator fields', () => setGeneratorPrefs(EMPTY_STORED_DATA.generatorPrefs)],
@@ -150,7 +150,7 @@ describe.each<[string, string, () => void]>([
     },
   ],
   [
-    'a damaged index page, which no query reads',
+    'a corrupt index page, which no query reads',
     'unreadable',
     () => {
       const bytes = file.current.readBytes();
@@ -163,9 +163,9 @@ describe.each<[string, string, () => void]>([
     'unreadable',
     () => file.current.executeScript("UPDATE preferences SET value_json = '{'"),
   ],
-])('a database with %s', (_name, expectedProblem, damageFile) => {
-  test('is reported, and stays byte for byte while the app runs from memory', async () => {
-    damageFile();
+])('a database with %s', (_name, expectedProblem, corruptFile) => {
+  test('is reported, and is not modified while the app runs from memory', async () => {
+    corruptFile();
     const originalBytes = file.current.readBytes();
     await restartApp();
     addList('In memory', ['441']);
