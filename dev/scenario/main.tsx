@@ -6,6 +6,7 @@ import { emulateFontScale } from './emulateFontScale';
 import { emulateKeyboardEvents } from './emulateKeyboardEvents';
 import { injectFault } from './injectFault';
 import { parseScenarioUrl } from './Scenario';
+import { takeDataSnapshot } from './takeDataSnapshot';
 
 const { data, fault, fontScale } = parseScenarioUrl(window.location.href);
 // A separate file, so that a scenario never replaces what a developer stored in the preview.
@@ -19,4 +20,5 @@ if (fontScale) {
   emulateFontScale(fontScale);
 }
 emulateKeyboardEvents();
+Object.assign(window, { takeDataSnapshot });
 renderPreview(fault ? injectFault(services, fault) : services);
