@@ -1,57 +1,19 @@
-import { getGreatestCommonDivisor } from '../getGreatestCommonDivisor';
-import { createBacktracking, type SearchOutcome, type SearchStage } from './backtracking';
-import { createCatchStage } from './catchStage';
-import { getMinHighestThrow } from './grid';
-import { createLaneStage } from './laneStage';
-import { createPatternWriter } from './patternWriter';
+// Lists patterns by depth-first search over a grid of turns (search/grid.ts defines the terms).
+//
+// There is one search for each highest throw, lowest first (search/highestThrowSearch.ts). Each
+// pattern that it finds is written in canonical form (search/patternWriter.ts). The search pauses
+// when a step's work budget is spent, so it reads no clock and is the same on every device.
+//
+// The tests compare the results with a brute-force enumeration that shares no code with this one.
+
 import { resolveSettings } from './resolveSettings';
-import { createSearchState, type SearchState } from './searchState';
-import { createTurnStage } from './turnStage';
-import { listTurns, type Turn } from './turns';
+import { getMinHighestThrow } from './search/grid';
+import { createHighestThrowSearch, type HighestThrowSearch } from './search/highestThrowSearch';
+import { createPatternWriter } from './search/patternWriter';
+import { createSearchState } from './search/searchState';
 import type { GeneratorPrefs, PatternSearch, SearchStep } from './types';
 
-const WORK_PER_STEP = 1500;
-
-/** The search for the patterns with one highest throw. */
-interface LevelSearch {
-  findNext(): SearchOutcome;
-  getProgress(): number;
-}
-
-/** The heights add up to `balls * rowCount`, and turns can change the sum only in certain steps. */
-function canReachHeightSum({ settings, grid }: SearchState, turns: Turn[]): boolean {
-  const baseSum = turns[0].heightSum;
-  const sumStep = turns.reduce(
-    (divisor, turn) => getGreatestCommonDivisor(divisor, turn.heightSum - baseSum),
-    0,
-  );
-  const difference = settings.balls * grid.rowCount - baseSum * grid.cellCount;
-  return difference === 0 || difference % sumStep === 0;
-}
-
-/** Returns `undefined` when no pattern can have `highestThrow`, in rows, as its highest throw. */
-function createLevelSearch(state: SearchState, highestThrow: number): LevelSearch | undefined {
-  const { settings, grid, budget } = state;
-  const turns = listTurns(settings, grid, highestThrow);
-  budget.remaining -= turns.length;
-  // The ground state has no hand with two props, and only a joining hold brings two together.
-  const needsJoiningHold = settings.multiplex && settings.groundOnly;
-  if (
-    !turns.some(turn => turn.heights.includes(highestThrow)) ||
-    !canReachHeightSum(state, turns) ||
-    (needsJoiningHold && !turns.some(turn => turn.hasJoiningHold))
-  ) {
-    return undefined;
-  }
-  budget.remaining -= turns.length * grid.rowCount;
-  const turnStage = createTurnStage(state, turns, highestThrow);
-  const stages: SearchStage[] = [turnStage];
-  if (grid.laneCount > 1) {
-    stages.push(createLaneStage(state, turns), createCatchStage(state));
-  }
-  const { findNext, getChoices } = createBacktracking(stages, grid.cellCount, budget);
-  return { findNext, getProgress: () => turnStage.getProgress(getChoices()) };
-}
+const WORK_UNITS_PER_STEP = 1500;
 
 /** Lists each pattern that meets `prefs` once, in order of the highest throw. */
 export function createPatternSearch(prefs: GeneratorPrefs): PatternSearch {
@@ -59,53 +21,50 @@ export function createPatternSearch(prefs: GeneratorPrefs): PatternSearch {
   const state = createSearchState(settings);
   const { grid, budget } = state;
   const writePattern = createPatternWriter(state);
-  const firstLevel = getMinHighestThrow(settings, grid);
-  const levelEnd = Math.floor(settings.maxThrow / grid.beatsPerRow) + 1;
-  // The stages prune nearly all repeats. The rest are rotations of a pattern whose turns repeat, and
-  // a held [22] built both as stacked props and around a joining hold.
+  const minHighestThrow = getMinHighestThrow(settings, grid);
+  const maxHighestThrow = Math.floor(settings.maxThrow / grid.beatsPerRow);
+  // The stages prune nearly all duplicates. The rest are rotations of a pattern whose turns repeat,
+  // and a held [22] built both as stacked props and around a joining hold.
   const foundSiteswaps = new Set<string>();
-  let level = firstLevel;
-  let levelSearch: LevelSearch | undefined;
+  let highestThrow = minHighestThrow;
+  let currentSearch: HighestThrowSearch | undefined;
   let progress = 0;
 
   function isDone(): boolean {
-    return level >= levelEnd || foundSiteswaps.size >= settings.limit;
+    return highestThrow > maxHighestThrow || foundSiteswaps.size >= settings.limit;
   }
 
-  function recordPattern(step: SearchStep): void {
-    const hasLaneStages = grid.laneCount > 1;
-    const groundMask = hasLaneStages ? state.groundMask : state.turnGroundMask;
-    const siteswap = writePattern(hasLaneStages ? state.cellTurns : state.chosenTurns, groundMask);
-    if (!foundSiteswaps.has(siteswap)) {
-      foundSiteswaps.add(siteswap);
-      step.siteswaps.push(siteswap);
-      step.groundStateFlags.push(groundMask !== 0);
-    }
-  }
-
+  /** Each highest throw has an equal share. */
   function getProgress(): number {
-    if (level >= levelEnd) {
+    if (highestThrow > maxHighestThrow) {
       return 1;
     }
-    return (level - firstLevel + (levelSearch?.getProgress() ?? 0)) / (levelEnd - firstLevel);
+    const finishedCount = highestThrow - minHighestThrow + (currentSearch?.getProgress() ?? 0);
+    return finishedCount / (maxHighestThrow - minHighestThrow + 1);
   }
 
   function runStep(): SearchStep {
-    const step: SearchStep = { siteswaps: [], groundStateFlags: [], progress, isDone: false };
-    budget.remaining = WORK_PER_STEP;
-    while (budget.remaining > 0 && !isDone()) {
-      levelSearch ??= createLevelSearch(state, level);
-      const outcome = levelSearch?.findNext() ?? 'exhausted';
-      if (outcome === 'found') {
-        recordPattern(step);
-      } else if (outcome === 'exhausted') {
-        level++;
-        levelSearch = undefined;
+    const siteswaps: string[] = [];
+    const groundStateFlags: boolean[] = [];
+    budget.unitsLeft = WORK_UNITS_PER_STEP;
+    while (budget.unitsLeft > 0 && !isDone()) {
+      currentSearch ??= createHighestThrowSearch(state, highestThrow);
+      const outcome = currentSearch?.findNextSolution() ?? 'exhausted';
+      if (outcome === 'exhausted') {
+        highestThrow++;
+        currentSearch = undefined;
+      } else if (outcome === 'found') {
+        const siteswap = writePattern();
+        if (!foundSiteswaps.has(siteswap)) {
+          foundSiteswaps.add(siteswap);
+          siteswaps.push(siteswap);
+          groundStateFlags.push(state.groundMask !== 0);
+        }
       }
     }
-    // A pause just after backtracking reports the start of the subtree that it has just passed.
+    // A pause just after backtracking reports the start of the subtree that it has just left.
     progress = Math.max(progress, getProgress());
-    return { ...step, progress, isDone: isDone() };
+    return { siteswaps, groundStateFlags, progress, isDone: isDone() };
   }
 
   return { runStep };

@@ -3,7 +3,7 @@ export const MAX_THROW_HEIGHT = 15;
 const SEPARATORS = /[\s,;./、]+/;
 const TWO_DIGIT_HEIGHT = /^1[0-5]$/;
 
-export interface ExcludedHeights {
+interface ExcludedHeights {
   /** Distinct heights in ascending order. */
   heights: number[];
   /** The first character that is neither a separator nor a height up to `MAX_THROW_HEIGHT`. */
@@ -20,6 +20,7 @@ export function readExcludedHeights(text: string): ExcludedHeights {
       continue;
     }
     for (const character of part) {
+      // The heights 0 to 9 and a to f are the digits of base 16.
       const height = parseInt(character, MAX_THROW_HEIGHT + 1);
       if (Number.isNaN(height)) {
         invalidCharacter ??= character;
@@ -28,5 +29,5 @@ export function readExcludedHeights(text: string): ExcludedHeights {
       }
     }
   }
-  return { heights: [...heights].sort((left, right) => left - right), invalidCharacter };
+  return { heights: [...heights].sort((first, second) => first - second), invalidCharacter };
 }

@@ -1,7 +1,7 @@
 import { MAX_THROW_HEIGHT, readExcludedHeights } from './readExcludedHeights';
 import type { GeneratorPrefs, GeneratorSettings, NumberFieldName } from './types';
 
-export interface NumberFieldRange {
+interface NumberFieldRange {
   min: number;
   max: number;
   defaultValue: number;

@@ -33,3 +33,10 @@ export interface SearchStep {
 export interface PatternSearch {
   runStep(): SearchStep;
 }
+
+/** Why a search has no results, and the change that removes that obstacle. */
+export interface NoResultCause {
+  message: string;
+  fixLabel: string;
+  fix: Partial<GeneratorPrefs>;
+}

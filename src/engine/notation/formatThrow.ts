@@ -43,3 +43,8 @@ export function joinThrows(parts: string[], jugglerCount: number): string {
   const spacedText = parts.join(' ');
   return jugglerCount > 1 ? spacedText : spacedText.replace(/ (?![xL])/g, '');
 }
+
+/** Joins the throws that one hand makes on one beat. Several get brackets, and none is a 0. */
+export function joinMultiplex(parts: string[], jugglerCount: number): string {
+  return parts.length > 1 ? `[${joinThrows(parts, jugglerCount)}]` : (parts[0] ?? '0');
+}

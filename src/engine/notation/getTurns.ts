@@ -1,4 +1,4 @@
-import { formatThrow, joinThrows } from './formatThrow';
+import { formatThrow, joinMultiplex } from './formatThrow';
 import { isHeldByDefault, type ThrowSchedule } from './hands';
 import type { Hand, NotationToken, Throw } from './types';
 
@@ -13,7 +13,7 @@ function formatHand(schedule: ThrowSchedule, beatIndex: number, throws: Throw[])
   const parts = throws.map(toss =>
     formatThrow(toss, schedule.jugglers, isHeldByDefault(schedule, beatIndex, toss)),
   );
-  return parts.length > 1 ? `[${joinThrows(parts, schedule.jugglers)}]` : (parts[0] ?? '0');
+  return joinMultiplex(parts, schedule.jugglers);
 }
 
 function getTurn(schedule: ThrowSchedule, jugglerIndex: number, beatIndex: number): Turn {

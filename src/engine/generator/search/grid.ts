@@ -1,12 +1,16 @@
-import type { GeneratorSettings } from './types';
+// The search represents every kind of pattern as a grid that repeats:
+//
+//   row    a beat on which throws are made; every second beat in a synchronous pattern
+//   lane   a juggler, or one hand of a juggler in a synchronous pattern
+//   cell   one lane on one row, at index `row * laneCount + lane`
+//   turn   what is thrown from a cell (see turns.ts)
+//
+// Heights in the search count rows, not beats.
+
+import type { GeneratorSettings } from '../types';
 
 const HELD_THROW_BEATS = 2;
 
-/**
- * The search sees every kind of pattern as a grid that repeats. A row is a beat on which throws
- * are made. A lane is a juggler, or one hand of a juggler when the pattern is synchronous. The
- * cell at index `row * laneCount + lane` holds one turn. Heights in the search count rows.
- */
 export interface Grid {
   rowCount: number;
   laneCount: number;

@@ -1,20 +1,22 @@
-// Ground masks for turns that have no lanes yet.
+// Computes ground masks (see groundMasks.ts) for turns that have no lanes yet.
 //
-// Only one question depends on lanes. In an asynchronous pattern a joining hold can share its hand
-// with a 1, which makes the hold the first prop and the 1 the second. Either therefore gets the
-// weaker of its two masks at first. Once both rows are chosen, as many as possible are taken to
-// share a hand, and the surplus gets the mask of a throw that does not.
+// A prop's mask depends on lanes in one case only. In an asynchronous multiplex pattern, a joining
+// hold and a 1 that land on the same row may or may not share a hand. If they do, the hold is that
+// hand's first prop and the 1 its second. Each therefore gets the union of its two possible masks.
+// Once both rows are chosen, as many as possible are assumed to share a hand, and the surplus gets
+// the mask of a prop that does not. The result never lacks a row; the catch stage makes it exact.
+
 import type { SearchState } from './searchState';
 import { isSecondProp, type Turn } from './turns';
 
-export interface TurnGroundFilter {
+interface TurnGroundFilter {
   /** Returns the mask that the turn at `cell` adds, once it and the later cells are chosen. */
-  getMask(cell: number, turnIndex: number): number;
-  /** Returns what later surplus masks read from the turns chosen for `cell` and the cells after. */
-  getPendingKey(cell: number): string;
+  getTurnMask(cell: number, turnIndex: number): number;
+  /** Returns the counts, over `cell` and the later cells, that surplus masks have yet to read. */
+  listStateValues(cell: number): number[];
 }
 
-function countSingleOnes({ heights, isStacked }: Turn): number {
+function countUnstackedOnes({ heights, isStacked }: Turn): number {
   return isStacked ? 0 : Number(heights[0] === 1) + Number(heights[1] === 1);
 }
 
@@ -23,11 +25,11 @@ function countJoiningHolds(turn: Turn): number {
 }
 
 export function createTurnGroundFilter(state: SearchState, turns: Turn[]): TurnGroundFilter {
-  const { settings, grid, chosenTurns } = state;
+  const { settings, grid, rowTurns } = state;
   const { rowCount, laneCount } = grid;
   const { allRows, getFirstPropMask, getSecondPropMask } = state.groundMasks;
   const canShareHand = settings.multiplex && !settings.sync;
-
+  /** By row and turn index. Each is computed on first use. */
   const turnMasks = new Array<number | undefined>(rowCount * turns.length).fill(undefined);
 
   function getSharedHandMask(landingRow: number): number {
@@ -45,31 +47,32 @@ export function createTurnGroundFilter(state: SearchState, turns: Turn[]): TurnG
     return mask;
   }
 
-  function sumRow(row: number, firstCell: number, count: (turn: Turn) => number): number {
+  /** Sums `countProps` over the cells of `row` from `firstCell` on. */
+  function sumRow(row: number, firstCell: number, countProps: (turn: Turn) => number): number {
     let sum = 0;
     const rowStart = (row % rowCount) * laneCount;
     for (let cell = Math.max(rowStart, firstCell); cell < rowStart + laneCount; cell++) {
-      sum += count(chosenTurns[cell]);
+      sum += countProps(rowTurns[cell]);
     }
     return sum;
   }
 
   /** Returns the mask for the joining holds of `row` and the 1s of the next row. */
   function getSurplusMask(row: number): number {
-    const surplus = sumRow(row, 0, countJoiningHolds) - sumRow(row + 1, 0, countSingleOnes);
+    const surplus = sumRow(row, 0, countJoiningHolds) - sumRow(row + 1, 0, countUnstackedOnes);
     if (surplus === 0) {
       return allRows;
     }
     return surplus > 0 ? getSecondPropMask(row + 2, 2) : getFirstPropMask(row + 2, 1);
   }
 
-  function getMask(cell: number, turnIndex: number): number {
+  function getTurnMask(cell: number, turnIndex: number): number {
     const lane = cell % laneCount;
     const row = (cell - lane) / laneCount;
-    let mask = (turnMasks[row * turns.length + turnIndex] ??= computeTurnMask(
-      row,
-      turns[turnIndex],
-    ));
+    const maskIndex = row * turns.length + turnIndex;
+    let mask = turnMasks[maskIndex] ?? computeTurnMask(row, turns[turnIndex]);
+    turnMasks[maskIndex] = mask;
+    // Rows are filled from the last lane down, so lane 0 completes one.
     if (canShareHand && lane === 0) {
       mask &= row < rowCount - 1 ? getSurplusMask(row) : allRows;
       mask &= row === 0 ? getSurplusMask(rowCount - 1) : allRows;
@@ -77,18 +80,19 @@ export function createTurnGroundFilter(state: SearchState, turns: Turn[]): TurnG
     return mask;
   }
 
-  function getPendingKey(cell: number): string {
+  function listStateValues(cell: number): number[] {
     if (!canShareHand) {
-      return '';
+      return [];
     }
     const row = Math.floor(cell / laneCount);
-    return String.fromCharCode(
+    const isRowComplete = cell % laneCount === 0;
+    return [
       sumRow(rowCount - 1, cell, countJoiningHolds),
-      sumRow(row, cell, countSingleOnes),
-      cell % laneCount === 0 ? 0 : sumRow(row, cell, countJoiningHolds),
-      cell % laneCount === 0 ? 0 : sumRow(row + 1, cell, countSingleOnes),
-    );
+      sumRow(row, cell, countUnstackedOnes),
+      isRowComplete ? 0 : sumRow(row, cell, countJoiningHolds),
+      isRowComplete ? 0 : sumRow(row + 1, cell, countUnstackedOnes),
+    ];
   }
 
-  return { getMask, getPendingKey };
+  return { getTurnMask, listStateValues };
 }

@@ -3,7 +3,7 @@ export const NO_CHOICE = -1;
 /** One pass over the grid's cells, which makes one choice per depth. */
 export interface SearchStage {
   /** Called each time the previous stage is complete, before the first choice. */
-  start?(): void;
+  startStage?(): void;
   /** Applies and returns the first viable choice from `minChoice` on, or returns `NO_CHOICE`. */
   applyNextChoice(depth: number, minChoice: number): number;
   undoChoice(depth: number, choice: number): void;
@@ -11,14 +11,14 @@ export interface SearchStage {
 
 /** Work left in the current step. One unit is about as much as one applied choice. */
 export interface WorkBudget {
-  remaining: number;
+  unitsLeft: number;
 }
 
 export type SearchOutcome = 'found' | 'paused' | 'exhausted';
 
-export interface Backtracking {
+interface Backtracking {
   /** Resumes until every stage is complete, the budget is spent or no choice is left. */
-  findNext(): SearchOutcome;
+  findNextSolution(): SearchOutcome;
   /** Returns the applied choices, from the first depth of the first stage on. */
   getChoices(): number[];
 }
@@ -34,10 +34,12 @@ export function createBacktracking(
   let choiceCount = 0;
   let minChoice = 0;
 
-  function findNext(): SearchOutcome {
-    while (budget.remaining-- > 0) {
+  function findNextSolution(): SearchOutcome {
+    while (budget.unitsLeft > 0) {
+      budget.unitsLeft--;
       const depth = choiceCount % depthsPerStage;
       const stageIndex = (choiceCount - depth) / depthsPerStage;
+      // After a solution the stack is full, and the search resumes by backtracking.
       const choice =
         choiceCount < maxChoiceCount
           ? stages[stageIndex].applyNextChoice(depth, minChoice)
@@ -49,7 +51,7 @@ export function createBacktracking(
           return 'found';
         }
         if (depth === depthsPerStage - 1) {
-          stages[stageIndex + 1].start?.();
+          stages[stageIndex + 1].startStage?.();
         }
       } else if (choiceCount === 0) {
         return 'exhausted';
@@ -63,5 +65,5 @@ export function createBacktracking(
     return 'paused';
   }
 
-  return { findNext, getChoices: () => choices.slice(0, choiceCount) };
+  return { findNextSolution, getChoices: () => choices.slice(0, choiceCount) };
 }

@@ -3,12 +3,14 @@
 // A prop that lands on row u from height h is part of the state before the rows u - h + 1 to u. So
 // each catch rules out, on its own, the rows before which its cell would hold the wrong number of
 // props, and the rows that no catch rules out are exactly those in the ground state.
+
 import type { Grid } from './grid';
 
 export interface GroundMasks {
   allRows: number;
-  /** For a hand's only prop or the one from higher up. Height 0 is an empty hand. */
+  /** For a hand's only prop, or the one of two from the greater height. Height 0 is an empty hand. */
   getFirstPropMask(landingRow: number, height: number): number;
+  /** The ground state has no hand with two props, so this clears every row during the flight. */
   getSecondPropMask(landingRow: number, height: number): number;
 }
 
@@ -18,22 +20,24 @@ export function createGroundMasks(balls: number, { rowCount, laneCount }: Grid):
   const fullRowCount = Math.floor(balls / laneCount);
   const usedRowCount = Math.ceil(balls / laneCount);
 
-  /** Clears the rows from `start` up to, but not including, `end` rows before `landingRow`. */
-  function clearRowsBefore(landingRow: number, start: number, end: number): number {
-    if (end <= start) {
+  /** Returns every row except `landingRow − offset`, for `startOffset` ≤ offset < `endOffset`. */
+  function getMaskWithoutRows(landingRow: number, startOffset: number, endOffset: number): number {
+    if (endOffset <= startOffset) {
       return allRows;
     }
-    const firstRow = (((landingRow - end + 1) % rowCount) + rowCount) % rowCount;
-    const rows = ((1 << Math.min(end - start, rowCount)) - 1) << firstRow;
-    return allRows & ~(rows | (rows >> rowCount));
+    const firstRow = (((landingRow - endOffset + 1) % rowCount) + rowCount) % rowCount;
+    const clearedRows = ((1 << Math.min(endOffset - startOffset, rowCount)) - 1) << firstRow;
+    // Bits past the last row wrap around to the first.
+    return allRows & ~(clearedRows | (clearedRows >> rowCount));
   }
 
   return {
     allRows,
+    // A low throw leaves a gap among the full rows, and a high one lands past the used rows.
     getFirstPropMask: (landingRow, height) =>
       height < fullRowCount
-        ? clearRowsBefore(landingRow, height, fullRowCount)
-        : clearRowsBefore(landingRow, usedRowCount, height),
-    getSecondPropMask: (landingRow, height) => clearRowsBefore(landingRow, 0, height),
+        ? getMaskWithoutRows(landingRow, height, fullRowCount)
+        : getMaskWithoutRows(landingRow, usedRowCount, height),
+    getSecondPropMask: (landingRow, height) => getMaskWithoutRows(landingRow, 0, height),
   };
 }

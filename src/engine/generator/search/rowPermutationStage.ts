@@ -1,19 +1,22 @@
+// The lane stage and the catch stage both put a row's `laneCount` items into its lanes, one cell at
+// each depth. This tries each distinct permutation once, and skips those that a relabelling maps to
+// one that the search also reaches. A choice is an item's index, which runs like the cell indices.
+
 import { NO_CHOICE, type SearchStage } from './backtracking';
 import { filterSymmetries, type Relabelling } from './relabellings';
 import type { SearchState } from './searchState';
 
-/** Says how the `laneCount` items of each row, indexed like the cells, may be put into its lanes. */
-export interface RowPermutationRules {
+interface RowPermutationRules {
   /** Prepares the items, and returns the relabellings that leave the earlier stages unchanged. */
-  start(): Relabelling[];
+  prepareItems(): Relabelling[];
   /** Items with equal keys are interchangeable. Keys must not increase within a row. */
   getItemKey(itemIndex: number, relabelling: Relabelling): number;
   /** Puts an item into `cell`, or returns false when that leads to no pattern. */
-  tryAssign(cell: number, itemIndex: number): boolean;
-  finish(symmetries: Relabelling[]): void;
+  tryAssignItem(cell: number, itemIndex: number): boolean;
+  /** Receives the relabellings that leave this stage's solution unchanged too. */
+  finishStage(symmetries: Relabelling[]): void;
 }
 
-/** Tries each distinct permutation of each row once, skipping relabellings of earlier ones. */
 export function createRowPermutationStage(
   { grid, relabellings, budget }: SearchState,
   rules: RowPermutationRules,
@@ -25,6 +28,7 @@ export function createRowPermutationStage(
   /** By row: the relabellings that leave all earlier rows unchanged. */
   const rowSymmetries: Relabelling[][] = [];
 
+  /** Interchangeable items are used in order, so an item is skipped while its equal is unused. */
   function isRepeatedItem(itemIndex: number): boolean {
     return (
       itemIndex % laneCount > 0 &&
@@ -33,8 +37,8 @@ export function createRowPermutationStage(
     );
   }
 
-  function finishRow(row: number): boolean {
-    budget.remaining -= rowSymmetries[row].length;
+  function tryFinishRow(row: number): boolean {
+    budget.unitsLeft -= rowSymmetries[row].length;
     const symmetries = filterSymmetries(rowSymmetries[row], laneCount, (lane, relabelling) =>
       rules.getItemKey(cellItems[row * laneCount + relabelling.oldLanes[lane]], relabelling),
     );
@@ -43,24 +47,25 @@ export function createRowPermutationStage(
     }
     rowSymmetries[row + 1] = symmetries;
     if (row === grid.rowCount - 1) {
-      rules.finish(symmetries);
+      rules.finishStage(symmetries);
     }
     return true;
   }
 
   function tryItem(cell: number, itemIndex: number): boolean {
-    budget.remaining--;
+    budget.unitsLeft--;
     cellItems[cell] = itemIndex;
     const isRowFull = (cell + 1) % laneCount === 0;
     return (
-      rules.tryAssign(cell, itemIndex) && (!isRowFull || finishRow(Math.floor(cell / laneCount)))
+      rules.tryAssignItem(cell, itemIndex) &&
+      (!isRowFull || tryFinishRow(Math.floor(cell / laneCount)))
     );
   }
 
   return {
-    start() {
-      budget.remaining -= cellCount;
-      rowSymmetries[0] = rules.start();
+    startStage() {
+      budget.unitsLeft -= cellCount;
+      rowSymmetries[0] = rules.prepareItems();
     },
     applyNextChoice(cell, minChoice) {
       const rowStart = cell - (cell % laneCount);

@@ -1,6 +1,10 @@
-import { createPatternFormatter, encodeCell, getTargetOffset } from './cellCodes';
+// A pattern can be written in one form for each rotation and relabelling. Its canonical form is the
+// one with the greatest cell codes, among those that start in the ground state when there are any.
+// The forms are compared one cell at a time, and each is dropped at its first smaller code.
+
+import { encodeCell, getTargetOffset } from './cellCodes';
+import { createPatternFormatter } from './patternFormatter';
 import type { SearchState } from './searchState';
-import type { Turn } from './turns';
 
 const COMPARISONS_PER_WORK_UNIT = 2;
 
@@ -30,26 +34,21 @@ function listRowForms({ grid, relabellings }: SearchState): Form[][] {
   );
 }
 
-/**
- * Returns a function that writes the finished pattern in its canonical form: the greatest of its
- * rotations and relabellings, among those that start in the ground state when there are any.
- */
-export function createPatternWriter(
-  state: SearchState,
-): (cellTurns: Turn[], groundMask: number) => string {
-  const { grid, targetLanes, budget } = state;
-  const { laneCount, cellCount } = grid;
-  const { allRows } = state.groundMasks;
-  const formatPattern = createPatternFormatter(grid);
+/** Returns a function that writes the finished pattern in `state` in its canonical form. */
+export function createPatternWriter(state: SearchState): () => string {
+  const { grid, cellTurns, targetLanes, budget } = state;
+  const { rowCount, laneCount, cellCount } = grid;
+  const formatCodes = createPatternFormatter(grid);
   const rowForms = listRowForms(state);
+  // Every call reuses these two arrays. Only the first `formCount` of `forms` are still candidates.
   const codes = new Array<number>(cellCount).fill(0);
-  /** The first `formCount` are the forms that have been greatest in every cell so far. */
   const forms = rowForms.flat();
 
-  function selectStartForms(groundMask: number): number {
+  /** Fills `forms` with those that start on a row of `rowMask`, and returns their number. */
+  function selectStartForms(rowMask: number): number {
     let formCount = 0;
-    for (let row = 0, rows = groundMask || allRows; rows > 0; row++, rows >>= 1) {
-      if (rows & 1) {
+    for (let row = 0; row < rowCount; row++) {
+      if (rowMask & (1 << row)) {
         const startForms = rowForms[row];
         for (let index = 0; index < startForms.length; index++) {
           forms[formCount++] = startForms[index];
@@ -59,15 +58,15 @@ export function createPatternWriter(
     return formCount;
   }
 
-  function encodeFormCell(cellTurns: Turn[], form: Form, cell: number): number {
+  function encodeFormCell(form: Form, cell: number): number {
     const lane = cell % laneCount;
     const { oldLane, targetOffsets } = form.laneSources[lane];
     const oldCell = (form.startCell + cell - lane + oldLane) % cellCount;
     return encodeCell(cellTurns[oldCell].heights, targetLanes[oldCell], targetOffsets);
   }
 
-  return (cellTurns, groundMask) => {
-    let formCount = selectStartForms(groundMask);
+  return function writePattern() {
+    let formCount = selectStartForms(state.groundMask || state.groundMasks.allRows);
     let comparisonCount = 0;
     for (let cell = 0; cell < cellCount; cell++) {
       let greatestCode = -1;
@@ -77,7 +76,7 @@ export function createPatternWriter(
         const code =
           laneCount === 1
             ? cellTurns[(form.startCell + cell) % cellCount].singleLaneCode
-            : encodeFormCell(cellTurns, form, cell);
+            : encodeFormCell(form, cell);
         if (code > greatestCode) {
           greatestCode = code;
           keptCount = 0;
@@ -90,7 +89,8 @@ export function createPatternWriter(
       formCount = keptCount;
       codes[cell] = greatestCode;
     }
-    budget.remaining -= Math.ceil(comparisonCount / COMPARISONS_PER_WORK_UNIT);
-    return formatPattern(codes, formCount > 1);
+    budget.unitsLeft -= Math.ceil(comparisonCount / COMPARISONS_PER_WORK_UNIT);
+    const isSymmetric = formCount > 1;
+    return formatCodes(codes, isSymmetric);
   };
 }

@@ -22,11 +22,11 @@ export function listRelabellings(grid: Grid): Relabelling[] {
   const { laneCount, jugglerCount, lanesPerJuggler } = grid;
   const lanes = Array.from({ length: laneCount }, (_, lane) => lane);
   return listPermutations(lanes.slice(0, jugglerCount)).flatMap(jugglerOrder =>
-    lanes.slice(0, lanesPerJuggler).map(handShift => {
+    lanes.slice(0, lanesPerJuggler).map(mirrorShift => {
       const newLanes = lanes.map(
         lane =>
           jugglerOrder[getJugglerIndex(grid, lane)] * lanesPerJuggler +
-          ((lane + handShift) % lanesPerJuggler),
+          ((lane + mirrorShift) % lanesPerJuggler),
       );
       return { newLanes, oldLanes: lanes.map(lane => newLanes.indexOf(lane)) };
     }),
@@ -44,7 +44,7 @@ export function filterSymmetries(
   getCellKey: (lane: number, relabelling: Relabelling) => number,
 ): Relabelling[] | undefined {
   const [identity] = symmetries;
-  const remaining = [identity];
+  const remainingSymmetries = [identity];
   for (let index = 1; index < symmetries.length; index++) {
     let difference = 0;
     for (let lane = 0; lane < laneCount && difference === 0; lane++) {
@@ -54,8 +54,8 @@ export function filterSymmetries(
       return undefined;
     }
     if (difference === 0) {
-      remaining.push(symmetries[index]);
+      remainingSymmetries.push(symmetries[index]);
     }
   }
-  return remaining;
+  return remainingSymmetries;
 }
