@@ -34,7 +34,7 @@ export const gradients = {
   screen: 'linear-gradient(180deg, #2B0E63 0%, #1B0B3B 55%, #150730 100%)',
   primary: 'linear-gradient(135deg, #8E3DF5 0%, #5B21D6 100%)',
   accent: 'linear-gradient(180deg, #FFE27F 0%, #FFC226 100%)',
-  featureCard: 'linear-gradient(135deg, #6A28C8 0%, #3A1585 100%)',
+  featureCard: 'linear-gradient(135deg, #6424C0 0%, #3A1585 100%)',
   halo: 'radial-gradient(closest-side, rgba(160, 90, 255, 0.5) 0%, rgba(160, 90, 255, 0) 100%)',
 } as const;
 
