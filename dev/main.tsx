@@ -4,4 +4,4 @@ import { createPreviewServices } from './previewServices';
 import { renderPreview } from './renderPreview';
 
 emulatePinchWithWheel();
-renderPreview(createPreviewServices(DATABASE_NAME));
+await renderPreview(createPreviewServices(DATABASE_NAME));

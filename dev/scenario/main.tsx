@@ -21,4 +21,4 @@ if (fontScale) {
 }
 emulateKeyboardEvents();
 Object.assign(window, { takeDataSnapshot });
-renderPreview(fault ? injectFault(services, fault) : services);
+await renderPreview(fault ? injectFault(services, fault) : services);
