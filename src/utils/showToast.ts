@@ -7,13 +7,19 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-const DURATION_MS_BY_TONE = { success: 4000, info: 5000, error: 8000 };
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
 
 export function showToast(content: ToastContent): void {
+  const needsResponse = content.tone === 'error' || content.action !== undefined;
   Toast.show({
-    type: 'message',
     props: content,
-    visibilityTime: DURATION_MS_BY_TONE[content.tone],
+    visibilityTime: needsResponse ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(content.message);
+  // Without `queue`, VoiceOver drops the message when a closing sheet moves its focus.
+  AccessibilityInfo.announceForAccessibilityWithOptions(content.message, { queue: true });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SaveSheet } from '../../src/components/SaveSheet/SaveSheet';
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { ServicesContext } from '../../src/hooks/useServices';
@@ -14,9 +15,11 @@ async function renderSheet(data: StoredData) {
   const onSelectList = jest.fn();
   setStoredData(data);
   await render(
-    <ServicesContext value={createFakeServices()}>
-      <SaveSheet isOpen onSelectList={onSelectList} onClose={jest.fn()} />
-    </ServicesContext>,
+    <GestureHandlerRootView>
+      <ServicesContext value={createFakeServices()}>
+        <SaveSheet isOpen onSelectList={onSelectList} onClose={jest.fn()} />
+      </ServicesContext>
+    </GestureHandlerRootView>,
   );
   return onSelectList;
 }

@@ -1,7 +1,8 @@
 // The library's own mock renders a closed modal's children, and the real one needs native layout.
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 
+export const BottomSheetFlatList = FlatList;
 export const BottomSheetScrollView = ScrollView;
 
 export function BottomSheetModalProvider({ children }: PropsWithChildren) {

@@ -1,15 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
 import ListVideo from 'lucide-react-native/icons/list-video';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { colors, sizes } from '../../constants/theme';
+import { useRef, useState, type ReactElement } from 'react';
+import { colors } from '../../constants/theme';
 import { selectLists, useListStore } from '../../store/listStore';
+import { setRecentList, useRecentListStore } from '../../store/recentListStore';
 import { selectTrickCount, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
 import { formatCount } from '../../utils/formatCount';
 import { NewListDialog } from '../ListNameDialog/ListNameDialog';
+import { Icon } from '../ui/Icon/Icon';
 import { MenuRow } from '../ui/MenuRow/MenuRow';
-import { Sheet } from '../ui/Sheet/Sheet';
+import { VirtualizedSheet } from '../ui/Sheet/VirtualizedSheet';
 
 interface ListOptionProps {
   list: PatternList;
@@ -26,14 +28,13 @@ function ListOption({ list, isCurrent, onPress }: ListOptionProps): ReactElement
       label={list.name}
       detail={detail}
       aria-label={`${list.name}, ${detail}`}
-      trailing={isCurrent && <Check size={sizes.icon} color={colors.accent} />}
+      trailing={isCurrent && <Icon icon={Check} color={colors.accent} />}
       onPress={onPress}
     />
   );
 }
 
 interface SaveSheetProps {
-  isOpen: boolean;
   title?: string;
   /** The list that already holds the trick. It is marked and comes first. */
   currentListId?: string;
@@ -42,58 +43,72 @@ interface SaveSheetProps {
   onClose: () => void;
 }
 
-/** Asks for a list, existing or new. The caller saves or moves the trick. */
-export function SaveSheet({
-  isOpen,
+function OpenSaveSheet({
   title = 'Save to list',
   currentListId,
   onSelectList,
   onClose,
 }: SaveSheetProps): ReactElement {
   const lists = useListStore(selectLists);
+  const recentListId = useRecentListStore(state => state.recentListId);
   const [isNamingList, setIsNamingList] = useState(false);
   // The rows stay tappable while the sheet slides out.
-  const canSelectRef = useRef(false);
+  const isClosedRef = useRef(false);
 
-  useEffect(() => {
-    canSelectRef.current = isOpen;
-  }, [isOpen]);
+  function closeSheet(): void {
+    isClosedRef.current = true;
+    onClose();
+  }
 
   function selectList(listId: string): void {
-    setIsNamingList(false);
-    if (canSelectRef.current) {
-      canSelectRef.current = false;
-      onClose();
+    if (!isClosedRef.current) {
+      closeSheet();
+      setRecentList(listId);
       onSelectList(listId);
     }
   }
 
-  const orderedLists = [
+  const orderedLists = new Set([
     ...lists.filter(list => list.id === currentListId),
-    ...lists.filter(list => list.id !== currentListId),
-  ];
+    ...lists.filter(list => list.id === recentListId),
+    ...lists,
+  ]);
 
   return (
     <>
-      <Sheet isOpen={isOpen} title={title} onClose={onClose}>
-        <MenuRow
-          icon={Plus}
-          label="New list"
-          color={colors.accent}
-          onPress={() => setIsNamingList(canSelectRef.current)}
-        />
-        {orderedLists.map(list => (
-          <ListOption
-            key={list.id}
-            list={list}
-            isCurrent={list.id === currentListId}
-            onPress={() => selectList(list.id)}
+      <VirtualizedSheet
+        title={title}
+        pinnedRow={
+          <MenuRow
+            icon={Plus}
+            label="New list"
+            aria-label="New list"
+            detail={lists.length === 0 ? 'Name a list, and this trick goes into it' : undefined}
+            color={colors.accent}
+            onPress={() => setIsNamingList(true)}
           />
-        ))}
-      </Sheet>
+        }
+        items={Array.from(orderedLists)}
+        renderItem={({ item }) => (
+          <ListOption
+            list={item}
+            isCurrent={item.id === currentListId}
+            onPress={() => selectList(item.id)}
+          />
+        )}
+        onClose={closeSheet}
+      />
       {isNamingList && (
         <NewListDialog onCreate={selectList} onCancel={() => setIsNamingList(false)} />
       )}
     </>
   );
+}
+
+/** Asks for a list, existing or new. The caller saves or moves the trick. */
+export function SaveSheet({
+  isOpen,
+  ...sheetProps
+}: SaveSheetProps & { isOpen: boolean }): ReactElement | null {
+  return isOpen ? <OpenSaveSheet {...sheetProps} /> : null;
 }

@@ -4,7 +4,7 @@ import { colors, gradients, radii, shadows, sizes, spacing } from '../../../cons
 export const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
-    paddingHorizontal: spacing.section,
+    paddingHorizontal: spacing.screenEdge,
     paddingVertical: spacing.small,
     flexDirection: 'row',
     alignItems: 'center',

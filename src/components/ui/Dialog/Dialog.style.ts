@@ -1,5 +1,17 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../../constants/theme';
+
+const MIN_WINDOW_HEIGHT = 568;
+const TOP_SHARE_OF_EXTRA_HEIGHT = 0.3;
+
+/** Starts at the top of the smallest phone, where a prompt just fits above the keyboard. */
+export function getPromptPosition(windowHeight: number): ViewStyle {
+  const extraHeight = Math.max(0, windowHeight - MIN_WINDOW_HEIGHT);
+  return {
+    justifyContent: 'flex-start',
+    paddingTop: spacing.small + TOP_SHARE_OF_EXTRA_HEIGHT * extraHeight,
+  };
+}
 
 export const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
@@ -7,13 +19,14 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.screenEdge,
+    paddingHorizontal: spacing.screenEdge,
+    paddingTop: spacing.small,
+    paddingBottom: spacing.small,
   },
-  aboveKeyboard: { justifyContent: 'flex-start', paddingTop: '16%' },
   dialog: {
     width: '100%',
     maxWidth: 380,
-    gap: spacing.large,
+    gap: spacing.medium,
     padding: spacing.screenEdge,
     borderRadius: radii.overlay,
     borderWidth: 1,
@@ -24,5 +37,5 @@ export const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   title: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium, marginTop: spacing.tiny },
-  button: { flexGrow: 1, minWidth: 104 },
+  button: { flexGrow: 1, minWidth: 104, paddingHorizontal: spacing.medium },
 });

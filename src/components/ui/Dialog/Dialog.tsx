@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../constants/theme';
-import { AppText } from '../AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
 import { Button } from '../Button/Button';
+import { DoubleTapGuard } from '../DoubleTapGuard/DoubleTapGuard';
+import { Entrance } from '../Entrance/Entrance';
 import { IconBubble } from '../IconBubble/IconBubble';
-import { styles } from './Dialog.style';
+import { getPromptPosition, styles } from './Dialog.style';
 
 export interface DialogProps {
   icon: LucideIcon;
@@ -24,7 +26,10 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** A modal question. It is visible while it is mounted. */
+/**
+ * A modal question. It is visible while it is mounted. The native modal does not animate, because
+ * iOS ignores a presentation or dismissal that starts during the animation of another.
+ */
 export function Dialog({
   icon,
   title,
@@ -39,26 +44,41 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // On iOS the modal decides the orientation, which must not turn a portrait screen behind it.
+  const [isLandscape] = useState(width > height);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={isLandscape ? ['portrait', 'landscape'] : ['portrait']}
+      aria-label={title}
       onRequestClose={onCancel}
       onShow={onShow}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onCancel}
+        style={styles.scrim}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={{ marginTop: top, marginBottom: bottom }}
-          contentContainerStyle={[styles.scrollContent, isAboveKeyboard && styles.aboveKeyboard]}
+          contentContainerStyle={[
+            styles.scrollContent,
+            isAboveKeyboard && getPromptPosition(height),
+          ]}
         >
-          <View style={styles.dialog}>
+          <Entrance style={styles.dialog}>
             <View style={styles.titleRow}>
               <IconBubble icon={icon} color={isDestructive ? colors.error : colors.accent} />
-              <AppText variant="heading" role="heading" style={styles.title}>
+              <AppText
+                variant="heading"
+                role="heading"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </AppText>
             </View>
@@ -78,9 +98,10 @@ export function Dialog({
                 style={styles.button}
               />
             </View>
-          </View>
+          </Entrance>
         </ScrollView>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

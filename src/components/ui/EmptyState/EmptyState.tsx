@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { colors } from '../../../constants/theme';
-import { AppText } from '../AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
 import { Entrance } from '../Entrance/Entrance';
 import { styles } from './EmptyState.style';
 
 const ICON_SIZE = 48;
+/** In a shorter window, measured in unscaled text, the artwork shrinks to keep the button in view. */
+const MIN_FULL_SIZE_HEIGHT = 600;
 
 interface EmptyStateProps {
   icon?: LucideIcon;
@@ -28,15 +30,22 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_HEIGHT;
   return (
     <Entrance style={styles.container}>
-      <View style={styles.artwork} aria-hidden>
+      <View style={[styles.artwork, isCompact && styles.compactArtwork]} aria-hidden>
         <View style={styles.halo} />
         <View style={styles.tile}>
           {Icon ? <Icon size={ICON_SIZE} color={iconColor} strokeWidth={1.6} /> : illustration}
         </View>
       </View>
-      <AppText variant="heading" role="heading" style={styles.text}>
+      <AppText
+        variant="heading"
+        role="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.text}
+      >
         {title}
       </AppText>
       {message !== undefined && (

@@ -4,11 +4,12 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../../constants/theme';
-import { AppText } from '../AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Header.style';
 
-const MAX_HEADER_FONT_SCALE = 1.3;
+/** A longer title is set smaller, so that a name of 40 characters fits on a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface StackHeaderProps {
   title: string;
@@ -24,10 +25,10 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.centeredTitles}>
         <AppText
-          variant="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'row' : 'heading'}
           role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.centeredText}
         >
           {title}
@@ -37,6 +38,7 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
             variant="detail"
             color={colors.textSecondary}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.centeredText}
           >
             {subtitle}
@@ -62,7 +64,7 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
         variant="title"
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.tabTitle}
       >
         {title}

@@ -9,7 +9,7 @@ export function SheetProvider({ children }: PropsWithChildren): ReactElement {
   const isCovered = useSheetStore(state => state.visibleSheetCount > 0);
   return (
     <BottomSheetModalProvider>
-      <View collapsable={false} aria-hidden={isCovered} style={styles.screens}>
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         {children}
       </View>
     </BottomSheetModalProvider>

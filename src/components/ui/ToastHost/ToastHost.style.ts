@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  area: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     width: '90%',
     maxWidth: 420,
@@ -12,10 +14,10 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.large,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.borderStrong,
-    backgroundColor: colors.overlaySurface,
+    backgroundColor: colors.background,
     boxShadow: shadows.overlay,
   },
+  hidden: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.medium, fontSize: 15, lineHeight: 20 },
   action: {
     minWidth: sizes.touchTarget,

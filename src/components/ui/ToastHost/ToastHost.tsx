@@ -1,45 +1,47 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { colors, sizes, spacing } from '../../../constants/theme';
-import type { ToastContent } from '../../../utils/showToast';
-import { AppText } from '../AppText/AppText';
-import { SpringPressable } from '../SpringPressable/SpringPressable';
-import { TONES } from '../StatusMessage/tones';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { spacing } from '../../../constants/theme';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
+import { useToastAnchorStore } from '../../../store/toastAnchorStore';
+import { MessageToast } from './MessageToast';
 import { styles } from './ToastHost.style';
 
-function MessageToast({
-  props: { tone, message, action },
-  isVisible,
-}: ToastConfigParams<ToastContent>): ReactElement {
-  const { icon: Icon, color } = TONES[tone];
+/** The tab bar with its raised button, or a screen's row of buttons, above the safe area. */
+const BOTTOM_BAR_HEIGHT = 82;
+const SLIDE_DURATION_MS = 200;
 
-  function runAction(): void {
-    Toast.hide();
-    action?.onPress();
-  }
+// The library renders the default type with empty props until the first message.
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) =>
+    'message' in props && <MessageToast {...props} isVisible={isVisible} />,
+};
+
+/**
+ * Displays the messages of `showToast` above the bottom controls or the keyboard. The library fixes
+ * its offset when a toast appears and avoids only the iOS keyboard, so its parent positions it.
+ */
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const anchorHeight = useToastAnchorStore(state => state.anchorHeight);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
+  const marginBottom = isKeyboardVisible ? 0 : (anchorHeight ?? bottom + BOTTOM_BAR_HEIGHT);
 
   return (
-    <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon size={sizes.icon} color={color} />
-      <AppText style={styles.message}>{message}</AppText>
-      {action && (
-        <SpringPressable pressedScale={0.9} onPress={runAction} style={styles.action}>
-          <AppText variant="row" color={colors.accent}>
-            {action.label}
-          </AppText>
-        </SpringPressable>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <View style={[styles.area, { marginBottom }]}>
+        <Toast
+          type="message"
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={spacing.small}
+          avoidKeyboard={false}
+          animationConfig={{ type: 'timing', duration }}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
-}
-
-const TOAST_CONFIG: ToastConfig = { message: params => <MessageToast {...params} /> };
-
-/** Displays the messages of `showToast`. */
-export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  // The offset leaves the header's buttons uncovered.
-  return <Toast config={TOAST_CONFIG} topOffset={top + sizes.touchTarget + spacing.section} />;
 }

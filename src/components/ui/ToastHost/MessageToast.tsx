@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors } from '../../../constants/theme';
+import { hideToast, type ToastContent } from '../../../utils/showToast';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
+import { SpringPressable } from '../SpringPressable/SpringPressable';
+import { TONES } from '../StatusMessage/tones';
+import { styles } from './ToastHost.style';
+
+interface MessageToastProps extends ToastContent {
+  /** The library keeps a hidden toast mounted and transparent. */
+  isVisible: boolean;
+}
+
+export function MessageToast({
+  tone,
+  message,
+  action,
+  isVisible,
+}: MessageToastProps): ReactElement {
+  const { icon, color } = TONES[tone];
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View
+      role="alert"
+      aria-hidden={!isVisible}
+      style={[styles.toast, { borderColor: color }, !isVisible && styles.hidden]}
+    >
+      <Icon icon={icon} color={color} />
+      <AppText
+        numberOfLines={4}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {action && (
+        <SpringPressable
+          pressedScale={0.9}
+          disabled={!isVisible}
+          onPress={runAction}
+          style={styles.action}
+        >
+          <AppText variant="row" color={colors.accent} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+            {action.label}
+          </AppText>
+        </SpringPressable>
+      )}
+    </View>
+  );
+}
