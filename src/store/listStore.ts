@@ -9,7 +9,7 @@ type ListState = Pick<StoredData, 'listsById'>;
 
 export const useListStore = create<ListState>(() => ({ listsById: new Map() }));
 
-/** Returns the lists in the order of their creation. */
+/** Returns the lists in the user's order. */
 export const selectLists = memoizeByIdentity(({ listsById }: ListState): readonly PatternList[] =>
   Array.from(listsById.values()).sort((left, right) => left.order - right.order),
 );
@@ -49,6 +49,14 @@ export function renameList(listId: string, name: string): void {
   const list = getList(listId);
   if (list && !getListNameError(name, listId)) {
     putList({ ...list, name: cleanName(name) });
+  }
+}
+
+export function moveListToTop(listId: string): void {
+  const list = getList(listId);
+  const [firstList] = selectLists(useListStore.getState());
+  if (list && list !== firstList) {
+    putList({ ...list, order: firstList.order - 1 });
   }
 }
 

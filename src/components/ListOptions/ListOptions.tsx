@@ -1,7 +1,9 @@
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { colors } from '../../constants/theme';
+import { moveListToTop } from '../../store/listStore';
 import { deleteList } from '../../store/trickActions';
 import { selectTrickCount, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
@@ -13,12 +15,18 @@ import { Sheet } from '../ui/Sheet/Sheet';
 
 interface ListOptionsProps {
   list: PatternList;
+  canMoveToTop?: boolean;
   isOpen: boolean;
   onClose: () => void;
 }
 
 /** The menu of a list, and the dialogs that rename and delete it. */
-export function ListOptions({ list, isOpen, onClose }: ListOptionsProps): ReactElement {
+export function ListOptions({
+  list,
+  canMoveToTop = false,
+  isOpen,
+  onClose,
+}: ListOptionsProps): ReactElement {
   const trickCount = useTrickStore(state => selectTrickCount(state, list.id));
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
 
@@ -36,6 +44,11 @@ export function ListOptions({ list, isOpen, onClose }: ListOptionsProps): ReactE
     deleteList(list.id);
   }
 
+  function moveToTop(): void {
+    onClose();
+    moveListToTop(list.id);
+  }
+
   const consequence =
     trickCount === 0
       ? `“${list.name}” has no tricks in it.`
@@ -45,6 +58,7 @@ export function ListOptions({ list, isOpen, onClose }: ListOptionsProps): ReactE
     <>
       <Sheet isOpen={isOpen} title={list.name} onClose={onClose}>
         <MenuRow icon={Pencil} label="Rename list" onPress={() => openDialog('rename')} />
+        {canMoveToTop && <MenuRow icon={ArrowUpToLine} label="Move to top" onPress={moveToTop} />}
         <MenuRow
           icon={Trash}
           label="Delete list"

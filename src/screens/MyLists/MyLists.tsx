@@ -95,7 +95,12 @@ export function MyLists(): ReactElement {
         }
       />
       {listMenu.item && (
-        <ListOptions list={listMenu.item} isOpen={listMenu.isOpen} onClose={listMenu.closeMenu} />
+        <ListOptions
+          list={listMenu.item}
+          canMoveToTop={listMenu.item.id !== lists[0]?.id}
+          isOpen={listMenu.isOpen}
+          onClose={listMenu.closeMenu}
+        />
       )}
       {isNamingList && (
         <NewListDialog
