@@ -1,6 +1,8 @@
-import type { CharacterRange, SiteswapError } from './types';
+import { formatLimit } from './limits';
+import { mapErrorToSource, type NormalizedText } from './normalizeText';
+import type { CharacterRange, ParseFailure, SiteswapError } from './types';
 
-/** Unwinds a recursive-descent parser. Each public entry point converts it to a result value. */
+/** Unwinds a recursive-descent parser. `runParser` converts it to a result value. */
 export class ParseError extends Error {
   readonly details: SiteswapError;
 
@@ -18,17 +20,34 @@ export function throwLimitError(message: string, start: number, end = start + 1)
   throw new ParseError('limit', message, [{ start, end }]);
 }
 
-/** Returns the result of `parse(text)`, or the failure that its `ParseError` describes. */
-export function catchParseError<Result>(
-  parse: (text: string) => Result,
+/** Returns the failure for a `text` that is longer than `maxLength`. `subject` starts the message. */
+export function createLengthFailure(
+  subject: string,
   text: string,
-): Result | { isValid: false; error: SiteswapError } {
+  maxLength: number,
+): ParseFailure {
+  const message = `${subject} can be at most ${formatLimit(maxLength)} characters long.`;
+  const ranges = [{ start: maxLength, end: text.length }];
+  return { isValid: false, error: { code: 'limit', message, ranges } };
+}
+
+/** Returns the result of `parse`, with the ranges of any error mapped to the text as typed. */
+export function runParser<Result extends { isValid: true }>(
+  parse: (text: string) => Result | ParseFailure,
+  normalized: NormalizedText,
+): Result | ParseFailure {
+  let error: SiteswapError;
   try {
-    return parse(text);
-  } catch (error) {
-    if (error instanceof ParseError) {
-      return { isValid: false, error: error.details };
+    const result = parse(normalized.text);
+    if (result.isValid) {
+      return result;
     }
-    throw error;
+    error = result.error;
+  } catch (thrownError) {
+    if (!(thrownError instanceof ParseError)) {
+      throw thrownError;
+    }
+    error = thrownError.details;
   }
+  return { isValid: false, error: mapErrorToSource(error, normalized) };
 }

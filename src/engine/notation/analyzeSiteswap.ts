@@ -1,10 +1,12 @@
-import { expandSyntaxTree } from './expandSyntaxTree';
-import { findCollision } from './findCollision';
-import { formatLimit, MAX_PROP_COUNT, MAX_SITESWAP_LENGTH } from './limits';
+// Typed text -> cleaned notation -> syntax tree -> throws by beat -> the average and collision tests.
+// The tree has the totals after `*` and `^`, so oversized patterns are refused before expansion.
+
+import { MAX_PROP_COUNT, MAX_SITESWAP_LENGTH } from './limits';
 import { normalizeSiteswap } from './normalizeSiteswap';
-import { mapErrorToSource } from './normalizeText';
-import { catchParseError, throwLimitError } from './ParseError';
-import { parseSiteswap } from './parseSiteswap';
+import { createLengthFailure, runParser, throwLimitError } from './ParseError';
+import { expandSyntaxTree } from './siteswap/expandSyntaxTree';
+import { findCollision } from './siteswap/findCollision';
+import { parseSiteswap } from './siteswap/parseSiteswap';
 import type { SiteswapAnalysis, SiteswapError } from './types';
 
 function createAverageError(heightSum: number, period: number, text: string): SiteswapError {
@@ -42,17 +44,12 @@ function validateNotation(notation: string): SiteswapAnalysis {
 /** Parses and validates `text` as typed. Error ranges index `text`. */
 export function analyzeSiteswap(text: string): SiteswapAnalysis {
   if (text.length > MAX_SITESWAP_LENGTH) {
-    const message = `A siteswap can be at most ${formatLimit(MAX_SITESWAP_LENGTH)} characters long.`;
-    const ranges = [{ start: MAX_SITESWAP_LENGTH, end: text.length }];
-    return { isValid: false, error: { code: 'limit', message, ranges } };
+    return createLengthFailure('A siteswap', text, MAX_SITESWAP_LENGTH);
   }
   const normalized = normalizeSiteswap(text);
   if (normalized.text === '') {
     const message = 'Type a siteswap, such as 531.';
     return { isValid: false, error: { code: 'empty', message, ranges: [] } };
   }
-  const analysis = catchParseError(validateNotation, normalized.text);
-  return analysis.isValid
-    ? analysis
-    : { isValid: false, error: mapErrorToSource(analysis.error, normalized) };
+  return runParser(validateNotation, normalized);
 }

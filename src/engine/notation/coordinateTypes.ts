@@ -1,4 +1,4 @@
-import type { SiteswapError } from './types';
+import type { ParseFailure } from './types';
 
 /** Centimetres from the hands' rest position: x outward on that hand's side, y forward, z up. */
 export interface HandPoint {
@@ -32,5 +32,4 @@ export interface Coordinates {
   body?: BodyEntry[][];
 }
 
-export type CoordinatesAnalysis =
-  { isValid: true; coordinates: Coordinates } | { isValid: false; error: SiteswapError };
+export type CoordinatesAnalysis = { isValid: true; coordinates: Coordinates } | ParseFailure;

@@ -17,6 +17,7 @@ function hasMirroredHalves(turns: Turn[]): boolean {
 /** True when the second of two mirrored halves is written differently, unlike in `531531`. */
 function hasDistinctHalves(turns: Turn[]): boolean {
   const { hand, beatIndex } = turns[turns.length / 2];
+  // Even beats belong to the hand that starts, so the other hand needs an `R` or `L` there.
   const needsHandPrefix = hand !== undefined && beatIndex % 2 === 0;
   return needsHandPrefix || turns.some(turn => turn.text !== turn.mirroredText);
 }

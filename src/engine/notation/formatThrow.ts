@@ -1,5 +1,7 @@
-import { HEIGHT_CHARACTERS } from './parseThrows';
 import type { BounceKind, Throw } from './types';
+
+/** The index of a character is its height. */
+export const HEIGHT_CHARACTERS = '0123456789abcdefghijklmnopqrstuvwxyz';
 
 const BOUNCE_SUFFIXES: Record<BounceKind, string> = {
   lift: '',

@@ -22,7 +22,8 @@ function getTurn(schedule: ThrowSchedule, jugglerIndex: number, beatIndex: numbe
   const leftThrows = throws.filter(toss => toss.fromHand === 'L');
   const rightThrows = throws.filter(toss => toss.fromHand === 'R');
   const height = Math.max(0, ...throws.map(toss => toss.height));
-  if (leftThrows.length > 0 !== rightThrows.length > 0) {
+  const isAsync = throws.length > 0 && (leftThrows.length === 0 || rightThrows.length === 0);
+  if (isAsync) {
     const text = formatHand(schedule, beatIndex, throws);
     return { text, mirroredText: text, beatIndex, beatCount: 1, height, hand: throws[0].fromHand };
   }

@@ -17,7 +17,9 @@ export function createByHand<Value>(createValue: (hand: Hand) => Value): Record<
 
 /** An odd height changes hands, and `x` reverses that. */
 export function getTargetHand(fromHand: Hand, height: number, cross: boolean): Hand {
-  return (height % 2 === 1) === cross ? fromHand : OPPOSITE_HAND[fromHand];
+  const isOdd = height % 2 === 1;
+  const changesHands = cross ? !isOdd : isOdd;
+  return changesHands ? OPPOSITE_HAND[fromHand] : fromHand;
 }
 
 export function mirrorThrow(toss: Throw): Throw {
@@ -46,8 +48,8 @@ export function getSlotIndex(
   hand: Hand,
 ): number {
   const isSwapped = swapsHandsOnRepeat && beatIndex % (2 * period) >= period;
-  const handIndex = (hand === 'R') === isSwapped ? 0 : 1;
-  return ((beatIndex % period) * jugglers + jugglerIndex) * 2 + handIndex;
+  const isRightHand = hand === (isSwapped ? 'L' : 'R');
+  return ((beatIndex % period) * jugglers + jugglerIndex) * 2 + (isRightHand ? 1 : 0);
 }
 
 /** True when a throw with no `H` or `T` is held: a 1, or a 2 whose hand is idle on the next beat. */

@@ -16,3 +16,5 @@ export const MAX_PASTED_LENGTH = 20000;
 export function formatLimit(limit: number): string {
   return String(limit).replace(/\B(?=(\d{3})+$)/g, ',');
 }
+
+export const THROW_LIMIT_MESSAGE = `The animation must repeat within ${formatLimit(MAX_LOOP_THROW_COUNT)} throws and holds.`;

@@ -1,5 +1,6 @@
 import { normalizeText, type NormalizedText } from './normalizeText';
 
+/** Text that does not match needs neither `normalizeText` nor a change of case. */
 const UNNORMALIZED_TEXT = /[^0-9a-zBFHLRT()[\]{}<>|,!*^/ ]|^[BFHT ]| {2}| $/;
 /** `L` and `R` are excluded because they name the starting hand. */
 const LEADING_CAPITAL_HEIGHT = /^[A-KM-QS-Z]/;

@@ -43,7 +43,9 @@ export function normalizeText(typedText: string): Required<NormalizedText> {
   const sourceIndices: number[] = [];
   let previousCharacter = ' ';
   for (let index = 0; index < typedText.length; index++) {
-    for (const character of normalizeCharacter(typedText[index])) {
+    const replacement = normalizeCharacter(typedText[index]);
+    for (let offset = 0; offset < replacement.length; offset++) {
+      const character = replacement[offset];
       if (character !== ' ' || previousCharacter !== ' ') {
         characters.push(character);
         sourceIndices.push(index);
@@ -70,6 +72,6 @@ export function mapErrorToSource(
       ? { start: sourceIndices[start], end: sourceIndices[end - 1] + 1 }
       : { start, end };
   };
-  const ranges = error.ranges.map(mapRange).sort((left, right) => left.start - right.start);
+  const ranges = error.ranges.map(mapRange).sort((first, second) => first.start - second.start);
   return { ...error, ranges };
 }

@@ -1,15 +1,17 @@
-import type { BodyEntry, Coordinates, CoordinatesAnalysis } from './coordinateTypes';
-import { formatLimit, MAX_COORDINATES_LENGTH } from './limits';
-import { mapErrorToSource, normalizeText } from './normalizeText';
+// Typed text -> `hands=` and `body=` sections -> tokens with repeats expanded -> tokens by juggler and
+// beat -> entries.
+
+import { groupTokens, type BeatTokens } from './coordinates/groupTokens';
 import {
   DEFAULT_REST_HEIGHT,
   parseBodyEntries,
   parseHandEntry,
-  splitJugglers,
-  type BeatTokens,
-} from './parseCoordinateEntries';
-import { catchParseError, throwSyntaxError } from './ParseError';
-import { tokenizeCoordinates } from './tokenizeCoordinates';
+} from './coordinates/parseCoordinateEntries';
+import { tokenizeCoordinates } from './coordinates/tokenizeCoordinates';
+import type { BodyEntry, Coordinates, CoordinatesAnalysis } from './coordinateTypes';
+import { MAX_COORDINATES_LENGTH } from './limits';
+import { normalizeText } from './normalizeText';
+import { createLengthFailure, runParser, throwSyntaxError } from './ParseError';
 
 type Sections = Partial<Record<keyof Coordinates, BeatTokens[][]>>;
 
@@ -34,7 +36,7 @@ function parseSections(text: string): Sections {
       throwSyntaxError(`Give ${key}= only once.`, start, range.end);
     }
     const tokens = tokenizeCoordinates(text, { start: valueStart, end: range.end });
-    sections[key] = splitJugglers(tokens, range);
+    sections[key] = groupTokens(tokens, range);
   }
   return sections;
 }
@@ -71,13 +73,7 @@ function parseNormalizedCoordinates(text: string): CoordinatesAnalysis {
 /** Parses `hands=...;body=...` as typed. Error ranges index `text`. */
 export function parseCoordinates(text: string): CoordinatesAnalysis {
   if (text.length > MAX_COORDINATES_LENGTH) {
-    const message = `Coordinates can be at most ${formatLimit(MAX_COORDINATES_LENGTH)} characters long.`;
-    const ranges = [{ start: MAX_COORDINATES_LENGTH, end: text.length }];
-    return { isValid: false, error: { code: 'limit', message, ranges } };
+    return createLengthFailure('Coordinates', text, MAX_COORDINATES_LENGTH);
   }
-  const normalized = normalizeText(text);
-  const analysis = catchParseError(parseNormalizedCoordinates, normalized.text);
-  return analysis.isValid
-    ? analysis
-    : { isValid: false, error: mapErrorToSource(analysis.error, normalized) };
+  return runParser(parseNormalizedCoordinates, normalizeText(text));
 }

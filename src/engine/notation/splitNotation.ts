@@ -1,5 +1,5 @@
-import { parseSiteswap } from './parseSiteswap';
-import type { SyntaxNode, ThrowNode } from './syntaxTree';
+import { parseSiteswap } from './siteswap/parseSiteswap';
+import type { SyntaxNode, ThrowNode } from './siteswap/syntaxTree';
 import type { ParsedPattern } from './types';
 
 export interface NotationSpan {

@@ -1,12 +1,14 @@
+// Collects other readings of the text and small edits of its throws, and offers the first valid ones.
+
 import { analyzeSiteswap } from './analyzeSiteswap';
-import { expandSyntaxTree } from './expandSyntaxTree';
 import { MAX_SITESWAP_LENGTH } from './limits';
-import { listRewrites } from './listRewrites';
-import { listThrowEdits } from './listThrowEdits';
 import { normalizeSiteswap } from './normalizeSiteswap';
 import { normalizeText } from './normalizeText';
-import { parseSiteswap } from './parseSiteswap';
-import { MULTI_DIGIT_LIST } from './throwUnexpectedCharacter';
+import { MULTI_DIGIT_LIST } from './siteswap/commonMistakes';
+import { expandSyntaxTree } from './siteswap/expandSyntaxTree';
+import { parseSiteswap } from './siteswap/parseSiteswap';
+import { listRewrites } from './suggestions/listRewrites';
+import { listThrowEdits } from './suggestions/listThrowEdits';
 
 const MAX_SUGGESTION_COUNT = 3;
 /** The number of throws and characters that the validation of all throw edits may process. */
@@ -23,7 +25,7 @@ function listEditsWithinBudget(text: string): string[] {
 }
 
 function findValidNotation(candidates: string[], invalidText: string): string | undefined {
-  for (const candidate of candidates.filter(text => text !== invalidText)) {
+  for (const candidate of new Set(candidates.filter(text => text !== invalidText))) {
     const analysis = analyzeSiteswap(candidate);
     if (analysis.isValid) {
       return analysis.pattern.notation;

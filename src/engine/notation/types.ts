@@ -47,8 +47,12 @@ export interface SiteswapError {
   ranges: CharacterRange[];
 }
 
-export type SiteswapAnalysis =
-  { isValid: true; pattern: ParsedPattern } | { isValid: false; error: SiteswapError };
+export interface ParseFailure {
+  isValid: false;
+  error: SiteswapError;
+}
+
+export type SiteswapAnalysis = { isValid: true; pattern: ParsedPattern } | ParseFailure;
 
 /** One turn of one juggler as displayed: a throw, a multiplex or a synchronous pair. */
 export interface NotationToken {

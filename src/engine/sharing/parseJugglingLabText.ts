@@ -1,20 +1,18 @@
+// Reads Juggling Lab's `pattern=531;hands=...` settings, as plain text or as the query of a link.
+
 import type { Movement } from '../../types/trick';
-import {
-  createFailure,
-  createResult,
-  listSiteswapReadings,
-  removeProseAfterCoordinates,
-  SEVERAL_TRICKS_WARNING,
-} from './readValues';
+import { listSiteswapReadings, removeProseAfterCoordinates } from './removeProse';
+import { createFailure, createResult, SEVERAL_TRICKS_WARNING } from './results';
 import type { SharedTextResult } from './types';
 
+/** Captures any opening delimiter, and the query. */
 const LINK = /([(<"]?)(?:https?:\/\/)?(?:www\.)?jugglinglab\.org\/anim\/?\?([^\s#"]*)/gi;
 const CLOSING_DELIMITER = /[)>][.,!?]?$/;
 const PATTERN_KEY = /\b(?:pattern|hss|jml)\s?=/i;
 const LEADING_SETTING = /^\s*(?:[a-z]+\s?=|\S*jugglinglab\.org)/i;
 /** A value ends at a semicolon, a line break, or a space before the next key. */
 const SETTING = /\b([a-z][a-z_]{0,30})\s?=([^;\r\n]*?)(?=[;\r\n]|$|\s[a-z]{1,30}=)/gi;
-const READ_KEYS = ['pattern', 'title', 'hands', 'body'];
+const SUPPORTED_KEYS = ['pattern', 'title', 'hands', 'body'];
 /** These change what the pattern is, so ignoring them would animate a different trick. */
 const MESSAGES_BY_UNSUPPORTED_KEY = {
   hss: 'That pattern uses a hand siteswap (hss=), which Throwlight cannot show.',
@@ -50,7 +48,7 @@ function parseSettings(text: string, hasMoreTricks: boolean): SharedTextResult {
   if (hasMoreTricks || matches.filter(([, key]) => /^pattern$/i.test(key)).length > 1) {
     warnings.push(SEVERAL_TRICKS_WARNING);
   }
-  const skippedKeys = Array.from(settings.keys()).filter(key => !READ_KEYS.includes(key));
+  const skippedKeys = Array.from(settings.keys()).filter(key => !SUPPORTED_KEYS.includes(key));
   if (skippedKeys.length > 0) {
     warnings.push(`Settings skipped: ${skippedKeys.slice(0, MAX_NAMED_KEY_COUNT).join(', ')}.`);
   }
@@ -69,8 +67,11 @@ function decodeQuery(query: string): string | undefined {
   }
 }
 
-function parseLink([, opening, query]: RegExpMatchArray, hasMoreLinks: boolean): SharedTextResult {
-  const isBracketed = opening === '(' || opening === '<';
+function parseLink(
+  [, openingDelimiter, query]: RegExpMatchArray,
+  hasMoreLinks: boolean,
+): SharedTextResult {
+  const isBracketed = openingDelimiter === '(' || openingDelimiter === '<';
   const settingsText = decodeQuery(isBracketed ? query.replace(CLOSING_DELIMITER, '') : query);
   if (settingsText === undefined) {
     return createFailure('That link is damaged or cut short. Copy the whole link and try again.');

@@ -5,64 +5,24 @@ import { HAND_PRESETS, type HandPreset, type Movement } from '../../types/trick'
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
 import { normalizeText } from '../notation/normalizeText';
 import {
-  createFailure,
-  createResult,
-  listSiteswapReadings,
-  quoteValue,
-  removeProseAfterCoordinates,
-  SEVERAL_TRICKS_WARNING,
-} from './readValues';
+  getLinePrefix,
+  isAtLineStart,
+  listFieldLines,
+  listFields,
+  listValueLines,
+  type Field,
+} from './labelledFields';
+import { listSiteswapReadings, removeProseAfterCoordinates } from './removeProse';
+import { createFailure, createResult, quoteValue, SEVERAL_TRICKS_WARNING } from './results';
 import type { SharedTextResult } from './types';
 
-interface Field {
-  label: string;
-  start: number;
-  valueStart: number;
-  /** The text from the label to the next label. */
-  value: string;
-}
-
-/** Asterisks are the bold markup of chat apps. */
-const LABEL = /(trick|siteswap|hands|custom)\*{0,2}\s?[:：]\*{0,2}/gi;
 const LINE_BREAK = /\r\n?|[\u2028\u2029]/g;
-const ESCAPED_LINE_BREAK = /(?:\\r)?\\n/;
-/** What can precede a label that starts a line: quoting, bold markup and direction marks. */
-const LINE_PREFIX = /^[\s>*\u200b-\u200f]*$/;
-const QUOTE_PREFIX = /^[\s>]+/;
+/** The quoting of the next line, in a message whose line breaks became spaces. */
 const QUOTE_SUFFIX = /(?:\s>{1,4}){1,4}$/;
+const ESCAPED_LINE_BREAK_SUFFIX = /(?:(?:\\r)?\\n[> ]{0,8}){1,2}$/;
 const COORDINATES_LINE = /^(?:(?:hands|body) ?=|[tc]?\(-?\d)/i;
 /** The number of `Siteswap:` labels, each followed by another label, that fit in a name. */
 const MAX_LABELS_IN_NAME = 4;
-
-function listFields(text: string): Field[] {
-  const matches = Array.from(text.matchAll(LABEL));
-  return matches.map((match, index) => {
-    const valueStart = match.index + match[0].length;
-    const value = text.slice(valueStart, matches[index + 1]?.index);
-    return { label: match[1].toLowerCase(), start: match.index, valueStart, value };
-  });
-}
-
-function getLinePrefix(text: string, { start }: Field): string {
-  return text.slice(text.lastIndexOf('\n', start) + 1, start);
-}
-
-function isAtLineStart(text: string, field: Field): boolean {
-  return LINE_PREFIX.test(getLinePrefix(text, field));
-}
-
-/** Returns the unquoted lines of `value` up to the first blank one. Mail apps wrap long lines. */
-function listValueLines(value: string): string[] {
-  const lines = value
-    .split('\n')
-    .map((line, index) => (index === 0 ? line : line.replace(QUOTE_PREFIX, '')).trim());
-  const blankIndex = lines.findIndex((line, index) => index > 0 && /^\**$/.test(line));
-  return blankIndex < 0 ? lines : lines.slice(0, blankIndex);
-}
-
-function listFieldLines({ value }: Field): string[] {
-  return listValueLines(value.split(ESCAPED_LINE_BREAK).join('\n').trimStart());
-}
 
 function readFirstWord(field: Field): string {
   const { text } = normalizeText(listFieldLines(field)[0]);
@@ -74,7 +34,8 @@ function readPreset(field: Field | undefined): HandPreset | undefined {
   return HAND_PRESETS.find(preset => preset === word);
 }
 
-function listReadings(field: Field, nextField: Field | undefined): string[] {
+/** Before `Hands:`, a wrapped siteswap continues on the next lines. */
+function listFieldReadings(field: Field, nextField: Field | undefined): string[] {
   const lines = listFieldLines(field);
   const firstLineReadings = listSiteswapReadings(lines[0].replace(QUOTE_SUFFIX, ''));
   return nextField?.label === 'hands' ? [lines.join(' '), ...firstLineReadings] : firstLineReadings;
@@ -86,7 +47,7 @@ function findSiteswapIndex(text: string, fields: Field[]): number {
   const lastOfRunIndices = indices.filter(index => fields[index + 1]?.label !== 'siteswap');
   const isComplete = (index: number): boolean =>
     readPreset(fields[index + 1]) !== undefined ||
-    analyzeSiteswap(listReadings(fields[index], fields[index + 1])[0]).isValid;
+    analyzeSiteswap(listFieldReadings(fields[index], fields[index + 1])[0]).isValid;
   return (
     indices.find(index => isAtLineStart(text, fields[index])) ??
     lastOfRunIndices.slice(0, MAX_LABELS_IN_NAME + 1).find(isComplete) ??
@@ -97,9 +58,8 @@ function findSiteswapIndex(text: string, fields: Field[]): number {
 /** Returns the label that introduces the name: on the nearest line, and not a word of a sentence. */
 function findNameField(text: string, precedingFields: Field[]): Field | undefined {
   const nameFields = precedingFields.filter(({ label }) => label === 'trick');
-  const lastField = nameFields[nameFields.length - 1];
-  const lineStart = lastField && text.lastIndexOf('\n', lastField.start);
-  const lineFields = nameFields.filter(({ start }) => start > lineStart);
+  const lastLineStart = nameFields[nameFields.length - 1]?.lineStart;
+  const lineFields = nameFields.filter(({ lineStart }) => lineStart === lastLineStart);
   const isLabel = (field: Field): boolean =>
     text[field.start] === 'T' || isAtLineStart(text, field);
   return lineFields.find(isLabel) ?? lineFields[0];
@@ -112,7 +72,7 @@ function readName(text: string, nameField: Field, nextField: Field): string {
     return isAtLineStart(text, nextField) ? lines.join(' ').trim() : lines[0];
   }
   const isQuoted = />\s*$/.test(getLinePrefix(text, nameField));
-  const name = value.trim().replace(/(?:(?:\\r)?\\n[> ]{0,8}){1,2}$/, '');
+  const name = value.trim().replace(ESCAPED_LINE_BREAK_SUFFIX, '');
   return (isQuoted ? name.replace(QUOTE_SUFFIX, '') : name).trim();
 }
 
@@ -170,5 +130,5 @@ export function parseLabelledText(pastedText: string): SharedTextResult | undefi
   const name =
     nameField && readName(text, nameField, hasLeadingHands ? previousField : siteswapField);
   const trickFields = name ? { name, ...movement } : movement;
-  return createResult(listReadings(siteswapField, laterFields[0]), trickFields, warnings);
+  return createResult(listFieldReadings(siteswapField, laterFields[0]), trickFields, warnings);
 }

@@ -5,7 +5,7 @@ import {
   startsWithJugglingLabText,
 } from './parseJugglingLabText';
 import { containsLabelledTrick, parseLabelledText } from './parseLabelledText';
-import { createFailure, createResult } from './readValues';
+import { createFailure, createResult } from './results';
 import type { SharedTextResult } from './types';
 
 const NO_TRICK_MESSAGE =

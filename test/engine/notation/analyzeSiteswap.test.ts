@@ -142,6 +142,7 @@ describe.each([
   ['8 deep', (count: number) => `${'('.repeat(count)}3${')'.repeat(count)}`, 8],
   ['99 high', (count: number) => `{${count}}`, 99],
   ['100 props', (count: number) => `[${'1'.repeat(count)}]`, 100],
+  ['20,000 throws', (count: number) => `([${'1'.repeat(count)}]^1000)`, 20],
   ['8 jugglers', (count: number) => `<${Array(count).fill('3').join('|')}>`, 8],
   ['9 times', (count: number) => `5${'B'.repeat(count)}`, 9],
 ])('the limit of %s', (messagePart, createText, limit) => {

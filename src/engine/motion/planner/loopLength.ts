@@ -1,7 +1,12 @@
 import { getGreatestCommonDivisor } from '../../getGreatestCommonDivisor';
 import type { Coordinates } from '../../notation/coordinateTypes';
 import { getHandPeriod } from '../../notation/hands';
-import { formatLimit, MAX_LOOP_BEAT_COUNT, MAX_LOOP_THROW_COUNT } from '../../notation/limits';
+import {
+  formatLimit,
+  MAX_LOOP_BEAT_COUNT,
+  MAX_LOOP_THROW_COUNT,
+  THROW_LIMIT_MESSAGE,
+} from '../../notation/limits';
 import type { ParsedPattern } from '../../notation/types';
 
 /** Returns the least common multiple of the lengths of the pattern and of the sequences in use. */
@@ -23,7 +28,7 @@ export function getLoopLimitMessage(
   }
   const periodThrowCount = pattern.beats.reduce((count, throws) => count + throws.length, 0);
   if (periodThrowCount * (loopBeatCount / pattern.period) > MAX_LOOP_THROW_COUNT) {
-    return `The animation must repeat within ${formatLimit(MAX_LOOP_THROW_COUNT)} throws and holds.`;
+    return THROW_LIMIT_MESSAGE;
   }
   return undefined;
 }

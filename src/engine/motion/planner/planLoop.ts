@@ -10,7 +10,7 @@
 import type { Movement } from '../../../types/trick';
 import type { Coordinates } from '../../notation/coordinateTypes';
 import { parseCoordinates } from '../../notation/parseCoordinates';
-import type { Hand, ParsedPattern, SiteswapError } from '../../notation/types';
+import type { Hand, ParsedPattern, ParseFailure } from '../../notation/types';
 import type { BodyTrack, Flight } from '../timelineTypes';
 import { computeTossEndpoints } from './computeTossEndpoints';
 import { createBodyTrack } from './createBodyTrack';
@@ -35,8 +35,7 @@ export interface LoopPlan {
   jugglers: JugglerPlan[];
 }
 
-type LoopPlanResult =
-  { isValid: true; loop: LoopPlan; warnings: string[] } | { isValid: false; error: SiteswapError };
+type LoopPlanResult = { isValid: true; loop: LoopPlan; warnings: string[] } | ParseFailure;
 
 /** Written sequences are reused cyclically when there are more jugglers than sequences. */
 function getJugglerSequence<Entry>(

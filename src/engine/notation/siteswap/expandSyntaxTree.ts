@@ -4,10 +4,11 @@ import {
   isHeldByDefault,
   OPPOSITE_HAND,
   type ThrowSchedule,
-} from './hands';
-import { throwSyntaxError } from './ParseError';
+} from '../hands';
+import { MAX_LOOP_THROW_COUNT, THROW_LIMIT_MESSAGE } from '../limits';
+import { throwLimitError, throwSyntaxError } from '../ParseError';
+import type { Hand, Throw } from '../types';
 import type { HandNode, SequenceNode, SyntaxNode, SyntaxTree, ThrowNode } from './syntaxTree';
-import type { Hand, Throw } from './types';
 
 /** A throw of the expanded pattern with the text that it came from. */
 export interface ScheduledThrow {
@@ -19,6 +20,7 @@ export interface ScheduledThrow {
 }
 
 export interface Expansion extends ThrowSchedule {
+  /** In order of juggler, then of beat. */
   scheduledThrows: ScheduledThrow[];
 }
 
@@ -36,6 +38,9 @@ interface Traversal {
   pendingHandNode: HandNode | undefined;
 }
 
+/** A longer number would fill the error message. */
+const MAX_QUOTED_JUGGLER_NUMBER = 999;
+
 function getTargetJuggler({ expansion, jugglerIndex }: Traversal, node: ThrowNode): number {
   const { passTarget } = node;
   if (passTarget === undefined) {
@@ -45,7 +50,8 @@ function getTargetJuggler({ expansion, jugglerIndex }: Traversal, node: ThrowNod
     return (jugglerIndex + 1) % expansion.jugglers;
   }
   if (passTarget < 0 || passTarget >= expansion.jugglers) {
-    const subject = passTarget < 999 ? `juggler ${passTarget + 1}` : 'such juggler';
+    const subject =
+      passTarget < MAX_QUOTED_JUGGLER_NUMBER ? `juggler ${passTarget + 1}` : 'such juggler';
     const message = `There is no ${subject}. Digits straight after p name the juggler who catches.`;
     throwSyntaxError(message, node.start, node.end);
   }
@@ -78,6 +84,9 @@ function addThrows(traversal: Traversal, nodes: ThrowNode[], fromHand: Hand): vo
     expansion.beats[beatIndex].push(toss);
     expansion.scheduledThrows.push({ beatIndex, toss, node, catchSlotIndex: 0 });
   }
+  if (expansion.scheduledThrows.length > MAX_LOOP_THROW_COUNT) {
+    throwLimitError(THROW_LIMIT_MESSAGE, nodes[0].start, nodes[nodes.length - 1].end);
+  }
   traversal.pendingHandNode = undefined;
 }
 
@@ -90,9 +99,8 @@ function checkNoPendingHand({ pendingHandNode }: Traversal): void {
 
 function setNextHand(traversal: Traversal, node: HandNode): void {
   checkNoPendingHand(traversal);
-  const isOddBeat = traversal.beatIndex % 2 === 1;
-  traversal.evenBeatHand =
-    isOddBeat === traversal.isMirrored ? node.hand : OPPOSITE_HAND[node.hand];
+  const hand = traversal.isMirrored ? OPPOSITE_HAND[node.hand] : node.hand;
+  traversal.evenBeatHand = traversal.beatIndex % 2 === 0 ? hand : OPPOSITE_HAND[hand];
   traversal.pendingHandNode = node;
 }
 
@@ -142,7 +150,11 @@ function expandNode(traversal: Traversal, node: SyntaxNode): void {
       break;
     case 'sequence':
       for (let repeatIndex = 0; repeatIndex < node.repeatCount; repeatIndex++) {
-        (node.hasMirroredRepeat ? expandMirroredSequence : expandChildren)(traversal, node);
+        if (node.hasMirroredRepeat) {
+          expandMirroredSequence(traversal, node);
+        } else {
+          expandChildren(traversal, node);
+        }
       }
       break;
   }

@@ -1,8 +1,16 @@
-import { formatHeight } from './formatThrow';
-import { MULTI_DIGIT_LIST, SUPERSCRIPT_DIGIT } from './throwUnexpectedCharacter';
-import type { SiteswapError } from './types';
+// Guesses what a mistyped text was meant to be. The guesses need not be valid.
 
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+import { formatHeight } from '../formatThrow';
+import {
+  MULTI_DIGIT_LIST,
+  SUPERSCRIPT_DIGIT,
+  SUPERSCRIPT_DIGITS,
+} from '../siteswap/commonMistakes';
+import type { SiteswapError } from '../types';
+
+const SUPERSCRIPT_NUMBER = new RegExp(`[${SUPERSCRIPT_DIGITS}]+`, 'g');
+/** A bracketed part, a multiplex or a throw, followed by `^` and a count. */
+const UNBRACKETED_REPEAT = /(\([^()]*\)!?|\[[^[\]]*\]|[0-9a-z]x?[BFHLT]*)\^(\d+) ?/g;
 const CLOSING_BRACKETS: Record<string, string | undefined> = {
   '(': ')',
   '[': ']',
@@ -13,11 +21,11 @@ const CLOSING_BRACKETS: Record<string, string | undefined> = {
 /** `5³1` and `5^3 1` become `(5^3)1`; `(531)^3` becomes `(531^3)`. */
 function rewriteRepeats(text: string): string {
   return text
-    .replace(/[⁰¹²³⁴-⁹]+/g, digits => {
+    .replace(SUPERSCRIPT_NUMBER, digits => {
       const count = Array.from(digits, digit => SUPERSCRIPT_DIGITS.indexOf(digit)).join('');
       return `^${count} `;
     })
-    .replace(/(\([^()]*\)!?|\[[^[\]]*\]|[0-9a-z]x?[BFHLT]*)\^(\d+) ?/g, (_, repeated, count) => {
+    .replace(UNBRACKETED_REPEAT, (_, repeated, count) => {
       const isGroup = repeated.startsWith('(') && !repeated.includes(',');
       return `(${isGroup ? repeated.slice(1, -1) : repeated}^${count})`;
     });
@@ -58,9 +66,12 @@ function listSyntaxRewrites(text: string, { ranges: [{ start, end }] }: Siteswap
     // One juggler's sequence lacks a beat.
     text.replace(/(?!^<)(.)\|/, '$1 3|'),
     text.replace(/(?!^<)(.)>$/, '$1 3>'),
+    // A modifier is separated from its throw.
     text.replace(/ (?=[BFHT])/g, ''),
+    // A list of throws is in brackets, or a juggler's throws have commas.
     text.replace(/^\((.*,.*,.*)\)$/, '$1'),
     text.startsWith('<') ? text.replace(/ ?, ?/g, ' ') : text,
+    // Some characters do not belong: foreign ones, the marked modifiers, or all marked ones.
     text.replace(/[^0-9a-zA-Z()[\]{}<>|,!*^ ]/g, ''),
     replaceErrorRange(text.slice(start, end).replace(/[BFHLT]|p\d+/g, '')),
     replaceErrorRange(''),
@@ -77,8 +88,10 @@ export function listRewrites(text: string, error: SiteswapError): string[][] {
   }
   return [
     error.code === 'syntax' ? listSyntaxRewrites(text, error) : [],
+    // A pair lacks its brackets, or a pattern its star.
     /^[^,()]+,[^,()]+$/.test(text) ? [`(${text})`] : [],
     /[x(]/i.test(text) ? [`${text}*`] : [],
+    // A bounce is in lower case, or a height in upper case.
     [text.replace(/\db+h?[lf]?/g, bounce => bounce.toUpperCase())],
     [text.toLowerCase()],
   ];

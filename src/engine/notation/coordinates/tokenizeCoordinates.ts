@@ -1,14 +1,14 @@
-import { getCodePointText, skipSpace, type Cursor } from './cursor';
+import { getCodePointText, skipSpace, type Cursor } from '../cursor';
 import {
   formatLimit,
   MAX_COORDINATE_TOKEN_COUNT,
   MAX_COORDINATE_VALUE,
   MAX_LOOP_BEAT_COUNT,
   MAX_NESTING_DEPTH,
-} from './limits';
-import { throwLimitError, throwSyntaxError } from './ParseError';
-import { parseRepeatCount } from './parseRepeatCount';
-import type { CharacterRange } from './types';
+} from '../limits';
+import { throwLimitError, throwSyntaxError } from '../ParseError';
+import { parseRepeatCount } from '../parseRepeatCount';
+import type { CharacterRange } from '../types';
 
 export interface CoordinateToken extends CharacterRange {
   kind: 'point' | 'gap' | 'throwMark' | 'catchMark' | 'beatEnd' | 'jugglerEnd';
@@ -70,10 +70,13 @@ function parseBrackets(cursor: Cursor, depth: number): CoordinateToken[] {
     throwSyntaxError(UNCLOSED_MESSAGE, start);
   }
   const content = cursor.text.slice(start + 1, closingIndex);
-  if (content === '' || /^[^(]*\d/.test(content)) {
-    return content.includes('(')
-      ? throwSyntaxError(UNCLOSED_MESSAGE, start)
-      : [parsePoint(cursor, closingIndex)];
+  // In a group, a digit can only follow a further opening bracket.
+  const isPoint = content === '' || /^[^(]*\d/.test(content);
+  if (isPoint) {
+    if (content.includes('(')) {
+      throwSyntaxError(UNCLOSED_MESSAGE, start);
+    }
+    return [parsePoint(cursor, closingIndex)];
   }
   if (depth === MAX_NESTING_DEPTH) {
     throwLimitError(`Repeats can be nested at most ${MAX_NESTING_DEPTH} deep.`, start);
@@ -90,13 +93,13 @@ function parseBrackets(cursor: Cursor, depth: number): CoordinateToken[] {
   return tokens;
 }
 
-function appendBrackets(tokens: CoordinateToken[], cursor: Cursor, depth: number): void {
+function appendBracketedTokens(tokens: CoordinateToken[], cursor: Cursor, depth: number): void {
   const start = cursor.index;
   const group = parseBrackets(cursor, depth);
   const repeatCount = parseRepeatCount(cursor, '((10)(32).)^3');
   if (tokens.length + Math.max(group.length, 1) * repeatCount > MAX_COORDINATE_TOKEN_COUNT) {
-    const limits = `${formatLimit(MAX_LOOP_BEAT_COUNT)} beats and ${formatLimit(MAX_COORDINATE_TOKEN_COUNT)} points and marks`;
-    throwLimitError(`Coordinates can repeat to at most ${limits}.`, start, cursor.index);
+    const limitsClause = `${formatLimit(MAX_LOOP_BEAT_COUNT)} beats and ${formatLimit(MAX_COORDINATE_TOKEN_COUNT)} points and marks`;
+    throwLimitError(`Coordinates can repeat to at most ${limitsClause}.`, start, cursor.index);
   }
   for (let index = 0; index < group.length * repeatCount; index++) {
     tokens.push(group[index % group.length]);
@@ -117,9 +120,10 @@ function parseTokens(cursor: Cursor, depth: number): CoordinateToken[] {
     const character = cursor.text[cursor.index];
     const kind = KINDS_BY_CHARACTER[character];
     if (kind) {
-      tokens.push({ kind, values: [], start: cursor.index, end: ++cursor.index });
+      tokens.push({ kind, values: [], start: cursor.index, end: cursor.index + 1 });
+      cursor.index++;
     } else if (character === '(') {
-      appendBrackets(tokens, cursor, depth);
+      appendBracketedTokens(tokens, cursor, depth);
     } else if (IGNORED_CHARACTERS.includes(character)) {
       cursor.index++;
     } else {

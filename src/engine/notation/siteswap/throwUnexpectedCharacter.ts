@@ -1,9 +1,7 @@
-import { getCodePointText, type Cursor } from './cursor';
-import { throwSyntaxError } from './ParseError';
+import { getCodePointText, type Cursor } from '../cursor';
+import { throwSyntaxError } from '../ParseError';
+import { MULTI_DIGIT_LIST, SUPERSCRIPT_DIGIT } from './commonMistakes';
 
-/** A list of decimal heights of which at least one has two digits, as in `10,8,6`. */
-export const MULTI_DIGIT_LIST = /^(?=.*\d\d)\d\d?(?:[ ,-]+\d\d?)+$/;
-export const SUPERSCRIPT_DIGIT = /[⁰¹²³⁴-⁹]/;
 const BOUNCE_MESSAGE = 'A bounce goes straight after its throw, as in 3B, 3BF or 5BBHL.';
 
 const MESSAGES_BY_CHARACTER: Record<string, string | undefined> = {

@@ -1,4 +1,4 @@
-import type { BounceKind, CharacterRange, Hand } from './types';
+import type { BounceKind, CharacterRange, Hand } from '../types';
 
 /** A throw as written. Its range indexes the cleaned notation. */
 export interface ThrowNode extends CharacterRange {

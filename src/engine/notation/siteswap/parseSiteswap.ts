@@ -1,12 +1,16 @@
+// A recursive-descent parser for this grammar. parseThrows.ts has the rule for `throws`.
+//
 // sequence = (hand | throws | pair | group | passing)* "*"?
+// hand     = "R" | "L"
 // pair     = "(" throws "," throws ")" "!"?
 // group    = "(" sequence ("^" integer)? ")"
 // passing  = "<" sequence ("|" sequence)* ">"
 
-import { consumeCharacter, skipSpace, type Cursor } from './cursor';
-import { formatLimit, MAX_BEAT_COUNT, MAX_JUGGLER_COUNT, MAX_NESTING_DEPTH } from './limits';
-import { ParseError, throwLimitError, throwSyntaxError } from './ParseError';
-import { parseRepeatCount } from './parseRepeatCount';
+import { consumeCharacter, skipSpace, type Cursor } from '../cursor';
+import { formatLimit, MAX_BEAT_COUNT, MAX_JUGGLER_COUNT, MAX_NESTING_DEPTH } from '../limits';
+import { ParseError, throwLimitError, throwSyntaxError } from '../ParseError';
+import { parseRepeatCount } from '../parseRepeatCount';
+import type { CharacterRange } from '../types';
 import { parseThrows, skipSeparators } from './parseThrows';
 import type {
   PairNode,
@@ -17,7 +21,6 @@ import type {
   ThrowNode,
 } from './syntaxTree';
 import { throwUnexpectedCharacter } from './throwUnexpectedCharacter';
-import type { CharacterRange } from './types';
 
 interface Parser extends Cursor {
   depth: number;
@@ -47,8 +50,11 @@ function checkBeatCount(beatCount: number, start: number, end: number): void {
 }
 
 function consumeClosingBracket(parser: Parser, bracket: ')' | '>', openingIndex: number): void {
-  const next = skipSeparators(parser);
-  if (next === undefined || (parser.isInsidePassing && bracket === ')' && '|>'.includes(next))) {
+  const nextCharacter = skipSeparators(parser);
+  if (
+    nextCharacter === undefined ||
+    (parser.isInsidePassing && bracket === ')' && '|>'.includes(nextCharacter))
+  ) {
     const message = `This ${parser.text[openingIndex]} needs a ${bracket} to close it.`;
     throwSyntaxError(message, openingIndex);
   }
@@ -67,14 +73,14 @@ function isAtPair({ text, index }: Cursor): boolean {
 }
 
 function parsePairHand(parser: Parser, pairStart: number): ThrowNode[] {
-  const next = skipSpace(parser);
-  if (next === undefined || next === ',' || next === ')') {
+  const nextCharacter = skipSpace(parser);
+  if (nextCharacter === undefined || nextCharacter === ',' || nextCharacter === ')') {
     throwSyntaxError(PAIR_MESSAGE, pairStart, parser.index + 1);
   }
   const start = parser.index;
   const throws = parseThrows(parser, parser.isInsidePassing);
-  const following = skipSeparators(parser);
-  if (following !== undefined && /[0-9a-z[{]/.test(following)) {
+  const followingCharacter = skipSeparators(parser);
+  if (followingCharacter !== undefined && /[0-9a-z[{]/.test(followingCharacter)) {
     throwSyntaxError(PAIR_MESSAGE, start, parser.index + 1);
   }
   return throws;
@@ -119,8 +125,8 @@ function checkEqualLengths(sequences: SequenceNode[], ranges: CharacterRange[]):
   const { beatCount } = sequences[0];
   const index = sequences.findIndex(sequence => sequence.beatCount !== beatCount);
   if (index >= 0) {
-    const counts = `juggler 1 has ${beatCount} and juggler ${index + 1} has ${sequences[index].beatCount}`;
-    const message = `Each juggler needs the same number of beats, but ${counts}.`;
+    const countsClause = `juggler 1 has ${beatCount} and juggler ${index + 1} has ${sequences[index].beatCount}`;
+    const message = `Each juggler needs the same number of beats, but ${countsClause}.`;
     throw new ParseError('syntax', message, [ranges[index]]);
   }
 }
@@ -151,13 +157,14 @@ function parsePassing(parser: Parser): PassingNode {
   checkEqualLengths(jugglerSequences, ranges);
   parser.jugglerCount ||= jugglerSequences.length;
   if (jugglerSequences.length !== parser.jugglerCount) {
-    const counts = `the first has ${parser.jugglerCount} and this one has ${jugglerSequences.length}`;
-    const message = `Each < > needs the same number of jugglers, but ${counts}.`;
+    const countsClause = `the first has ${parser.jugglerCount} and this one has ${jugglerSequences.length}`;
+    const message = `Each < > needs the same number of jugglers, but ${countsClause}.`;
     throwSyntaxError(message, start, parser.index);
   }
   return { kind: 'passing', beatCount: jugglerSequences[0].beatCount, heightSum, jugglerSequences };
 }
 
+/** Parses a node that belongs to one juggler: a pair, a hand or a turn of single throws. */
 function parseJugglerNode(parser: Parser, character: string): SyntaxNode {
   if (character === '(') {
     return parsePair(parser);
@@ -188,19 +195,22 @@ function parseSequence(parser: Parser): SequenceNode {
   const children: SyntaxNode[] = [];
   let beatCount = 0;
   let heightSum = 0;
-  let next = skipSeparators(parser);
-  while (next !== undefined && !SEQUENCE_TERMINATORS.includes(next)) {
-    const child = parseNode(parser, next);
+  let nextCharacter = skipSeparators(parser);
+  while (nextCharacter !== undefined && !SEQUENCE_TERMINATORS.includes(nextCharacter)) {
+    const child = parseNode(parser, nextCharacter);
     children.push(child);
     beatCount += child.beatCount;
     heightSum += child.heightSum;
-    next = skipSeparators(parser);
+    nextCharacter = skipSeparators(parser);
   }
-  const hasMirroredRepeat = next === '*';
+  const hasMirroredRepeat = nextCharacter === '*';
   if (hasMirroredRepeat) {
     const starIndex = parser.index++;
-    next = skipSeparators(parser);
-    if (beatCount === 0 || (next !== undefined && !SEQUENCE_TERMINATORS.includes(next))) {
+    nextCharacter = skipSeparators(parser);
+    if (
+      beatCount === 0 ||
+      (nextCharacter !== undefined && !SEQUENCE_TERMINATORS.includes(nextCharacter))
+    ) {
       throwUnexpectedCharacter({ text: parser.text, index: starIndex });
     }
     beatCount *= 2;

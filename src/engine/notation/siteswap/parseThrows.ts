@@ -1,12 +1,15 @@
-import { consumeCharacter, consumeInteger, skipSpace, type Cursor } from './cursor';
-import { MAX_BOUNCE_COUNT, MAX_HEIGHT } from './limits';
-import { throwLimitError, throwSyntaxError } from './ParseError';
+// throws    = throw | "[" throw+ "]"
+// throw     = height "x"? ("p" integer?)? modifier?
+// height    = [0-9a-z] | "{" integer "}"
+// modifier  = "B"+ ("H"? [LF])? | "F" | "H" | "T"
+
+import { consumeCharacter, consumeInteger, skipSpace, type Cursor } from '../cursor';
+import { HEIGHT_CHARACTERS } from '../formatThrow';
+import { MAX_BOUNCE_COUNT, MAX_HEIGHT } from '../limits';
+import { throwLimitError, throwSyntaxError } from '../ParseError';
+import type { BounceKind } from '../types';
 import type { ThrowNode } from './syntaxTree';
 import { throwUnexpectedCharacter } from './throwUnexpectedCharacter';
-import type { BounceKind } from './types';
-
-/** The index of a character is its height. */
-export const HEIGHT_CHARACTERS = '0123456789abcdefghijklmnopqrstuvwxyz';
 
 /** The cursor is past the character at `start`. */
 function parseBracedHeight(cursor: Cursor, start: number): number {

@@ -1,11 +1,11 @@
 // An unbalanced pattern has slots (beat, juggler, hand) with more catches than throws, and slots
 // with fewer. Each edit redirects throws from the first kind to the second, or exchanges two throws.
 
-import type { Expansion, ScheduledThrow } from './expandSyntaxTree';
-import { countSurplusCatches } from './findCollision';
-import { formatThrow } from './formatThrow';
-import { getSlotIndex, getTargetHand } from './hands';
-import type { ThrowNode } from './syntaxTree';
+import { formatThrow } from '../formatThrow';
+import { getSlotIndex, getTargetHand } from '../hands';
+import type { Expansion, ScheduledThrow } from '../siteswap/expandSyntaxTree';
+import { countSurplusCatches } from '../siteswap/findCollision';
+import type { ThrowNode } from '../siteswap/syntaxTree';
 
 interface Replacement {
   node: ThrowNode;
@@ -30,6 +30,9 @@ const MAX_EXCHANGE_DISTANCE = 4;
 /** Costs are in units of one step in height. */
 const MODIFIER_COST = 0.9;
 const EXCHANGE_COST = 1.5;
+const EXCHANGE_COST_PER_BEAT = 0.1;
+/** Heights that differ by a period land on the same beat. These are the nearest, lower and higher. */
+const PERIOD_OFFSETS = [0, -1, 1, -2];
 
 /** Returns the ways in which one throw can land in the slot at `slotIndex`. */
 function listRedirections(
@@ -42,11 +45,12 @@ function listRedirections(
   const catchBeatIndex = Math.floor(slotIndex / 2 / jugglers);
   const beatOffset = (catchBeatIndex - ((beatIndex + toss.height) % period) + period) % period;
   const redirections: Redirection[] = [];
-  for (const periodOffset of [0, -1, 1, -2]) {
+  for (const periodOffset of PERIOD_OFFSETS) {
     const height = toss.height + beatOffset + periodOffset * period;
     const toHand = getTargetHand(toss.fromHand, height, toss.cross);
-    const isSameHand = getSlotIndex(expansion, beatIndex + height, toJuggler, toHand) === slotIndex;
-    const cross = toss.cross === isSameHand;
+    const reachesSlot =
+      getSlotIndex(expansion, beatIndex + height, toJuggler, toHand) === slotIndex;
+    const cross = reachesSlot ? toss.cross : !toss.cross;
     const modifierCount = Number(cross !== toss.cross) + Number(toJuggler !== toss.toJuggler);
     if (height >= 0) {
       redirections.push({
@@ -73,7 +77,7 @@ function createGreedyEdit(
     const [cheapest] = deficitSlotIndices
       .filter(slotIndex => surpluses[slotIndex] < 0)
       .flatMap(slotIndex => listRedirections(expansion, arrival, slotIndex))
-      .sort((left, right) => left.cost - right.cost);
+      .sort((first, second) => first.cost - second.cost);
     if (cheapest && surpluses[catchSlotIndex] > 0) {
       surpluses[catchSlotIndex]--;
       surpluses[cheapest.slotIndex]++;
@@ -96,25 +100,32 @@ function listExchanges(expansion: Expansion, arrivals: ScheduledThrow[], text: s
           { node: arrival.node, text: getText(other.node) },
           { node: other.node, text: getText(arrival.node) },
         ],
-        cost: EXCHANGE_COST + Math.abs(other.beatIndex - arrival.beatIndex) / 10,
+        cost:
+          EXCHANGE_COST + Math.abs(other.beatIndex - arrival.beatIndex) * EXCHANGE_COST_PER_BEAT,
       }));
   });
 }
 
 function applyEdit(text: string, { replacements }: Edit): string {
   return [...replacements]
-    .sort((left, right) => right.node.start - left.node.start)
+    .sort((first, second) => second.node.start - first.node.start)
     .reduce((editedText, { node, text: throwText }) => {
-      const rest = editedText.slice(node.end);
+      const followingText = editedText.slice(node.end);
       // Digits after a `p` would be read as a juggler number.
-      const separator = /p\d*$/.test(throwText) && /^\d/.test(rest) ? ' ' : '';
-      return editedText.slice(0, node.start) + throwText + separator + rest;
+      const separator = /p\d*$/.test(throwText) && /^\d/.test(followingText) ? ' ' : '';
+      return editedText.slice(0, node.start) + throwText + separator + followingText;
     }, text);
 }
 
 /** Returns `text` with throws changed or exchanged, nearest first, for the caller to validate. */
 export function listThrowEdits(expansion: Expansion, text: string, maxCount: number): string[] {
   const surpluses = countSurplusCatches(expansion);
+  // One written throw can fill several slots only when `*` or `^` repeats it.
+  const hasRepeats = /[*^]/.test(text);
+  const surplusCount = surpluses.reduce((count, surplus) => count + Math.max(surplus, 0), 0);
+  if (surplusCount > MAX_CANDIDATE_COUNT && !hasRepeats) {
+    return [];
+  }
   // Later throws come first, because the last throw typed is the likeliest mistake.
   const arrivals = expansion.scheduledThrows
     .filter(scheduled => surpluses[scheduled.catchSlotIndex] > 0)
@@ -124,13 +135,9 @@ export function listThrowEdits(expansion: Expansion, text: string, maxCount: num
     .flatMap((surplus, slotIndex) => (surplus < 0 ? [slotIndex] : []))
     .slice(0, MAX_CANDIDATE_COUNT);
 
-  // One written throw can fill several slots only when `*` or `^` repeats it.
-  const hasRepeats =
-    new Set(expansion.scheduledThrows.map(({ node }) => node)).size <
-    expansion.scheduledThrows.length;
   const singleChanges = (deficitSlotIndices.length === 1 || hasRepeats ? arrivals : [])
     .flatMap(arrival =>
-      deficitSlotIndices.flatMap(slot => listRedirections(expansion, arrival, slot)),
+      deficitSlotIndices.flatMap(slotIndex => listRedirections(expansion, arrival, slotIndex)),
     )
     .map(redirection => ({ replacements: [redirection], cost: redirection.cost }));
   const multipleChanges = [arrivals, [...arrivals].reverse()]
@@ -142,8 +149,7 @@ export function listThrowEdits(expansion: Expansion, text: string, maxCount: num
     heightSum % expansion.period === 0 ? listExchanges(expansion, arrivals, text) : [];
 
   return [...singleChanges, ...exchanges, ...multipleChanges]
-    .map((edit, index) => ({ edit, index }))
-    .sort((left, right) => left.edit.cost - right.edit.cost || left.index - right.index)
+    .sort((first, second) => first.cost - second.cost)
     .slice(0, maxCount)
-    .map(({ edit }) => applyEdit(text, edit));
+    .map(edit => applyEdit(text, edit));
 }

@@ -1,6 +1,6 @@
+import { getSlotIndex } from '../hands';
+import type { SiteswapError } from '../types';
 import type { Expansion, ScheduledThrow } from './expandSyntaxTree';
-import { getSlotIndex } from './hands';
-import type { SiteswapError } from './types';
 
 const MAX_NAMED_THROW_COUNT = 5;
 
