@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { toggleFavourite } from '../store/favouriteActions';
 import { selectFavourites, useFavouriteStore } from '../store/favouriteStore';
 import { selectIdentifiedTrick, type IdentifiedTrick } from '../store/trickLookup';
@@ -27,10 +27,13 @@ export function useFavourite(reference: TrickReference): FavouriteControl {
   };
 }
 
-/** Returns the starred tricks, newest first. An id that the catalog lacks is skipped. */
+/**
+ * Returns the starred tricks, newest first, and skips an id that the catalog lacks. A change is
+ * rendered in the background.
+ */
 export function useFavouriteTricks(): IdentifiedTrick[] {
-  const favourites = useFavouriteStore(selectFavourites);
-  const trickState = useTrickStore();
+  const favourites = selectFavourites(useDeferredValue(useFavouriteStore()));
+  const trickState = useDeferredValue(useTrickStore());
   return useMemo(
     () => favourites.flatMap(({ trickId }) => selectIdentifiedTrick(trickState, { trickId }) ?? []),
     [favourites, trickState],

@@ -64,14 +64,9 @@ export function TrickRow({
             ))}
           <View style={styles.detailRow}>
             {!isNamedByNotation && (
-              <>
-                <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
-                  {trick.siteswap}
-                </AppText>
-                <AppText variant="detail" color={colors.textSecondary}>
-                  ·
-                </AppText>
-              </>
+              <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
+                {trick.siteswap}
+              </AppText>
             )}
             <AppText
               variant="detail"
@@ -79,7 +74,7 @@ export function TrickRow({
               numberOfLines={1}
               style={styles.details}
             >
-              {details}
+              {isNamedByNotation ? details : `· ${details}`}
             </AppText>
           </View>
           {footer}

@@ -1,6 +1,7 @@
 import type { TrickContent } from '../../types/trick';
+import { catalog } from '../catalogQueries';
 
-export type SearchableTrick = TrickContent & { aliases?: string[] };
+export type SearchableTrick = TrickContent & { aliases?: string[]; categoryId?: string };
 
 /** The normalised text of one trick. "Compact" text has no spaces, so `yoyo` equals `yo-yo`. */
 export interface SearchEntry<Trick extends SearchableTrick> {
@@ -10,7 +11,9 @@ export interface SearchEntry<Trick extends SearchableTrick> {
   compactAliases: string;
   /** Each word of the name after a space. */
   nameWords: string;
-  /** Each word of the name and the aliases after a space. */
+  /** `nameWords`, then the words of the aliases. */
+  nameAndAliasWords: string;
+  /** `nameAndAliasWords`, then the words of the category, and "passing" for several jugglers. */
   allWords: string;
   /** The compact siteswap twice, so that it contains each of its rotations. */
   doubledNotation: string;
@@ -41,23 +44,30 @@ export function removeSpaces(text: string): string {
   return text.replaceAll(' ', '');
 }
 
+const wordsByCategoryId = new Map<string | undefined, string>(
+  catalog.categories.map(({ id, name }) => [id, ` ${normalizeSearchText(name)}`]),
+);
+
 export function createSearchEntry<Trick extends SearchableTrick>(trick: Trick): SearchEntry<Trick> {
   const name = normalizeSearchText(trick.name);
   const nameWords = ` ${name}`;
   let compactAliases = ALIAS_DELIMITER;
-  let allWords = nameWords;
+  let nameAndAliasWords = nameWords;
   for (const alias of trick.aliases ?? []) {
     const normalizedAlias = normalizeSearchText(alias);
     compactAliases += removeSpaces(normalizedAlias) + ALIAS_DELIMITER;
-    allWords += ` ${normalizedAlias}`;
+    nameAndAliasWords += ` ${normalizedAlias}`;
   }
   const notation = removeSpaces(trick.siteswap.toLowerCase());
+  const categoryWords = wordsByCategoryId.get(trick.categoryId) ?? '';
+  const passingWord = notation.includes('|') ? ' passing' : '';
   return {
     trick,
     doubledNotation: notation + notation,
     compactName: removeSpaces(name),
     compactAliases,
     nameWords,
-    allWords,
+    nameAndAliasWords,
+    allWords: nameAndAliasWords + categoryWords + passingWord,
   };
 }

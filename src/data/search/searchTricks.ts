@@ -35,6 +35,7 @@ const RANK = {
   aliasWords: 6,
   substring: 7,
   notationFragment: 8,
+  categoryWords: 9,
 };
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine'.split(' ');
@@ -72,7 +73,10 @@ function getNameRank(entry: SearchEntry<SearchableTrick>, query: Query): number 
   if (hasAllPrefixes(entry.nameWords, wordPrefixes)) {
     return RANK.nameWords;
   }
-  return hasAllPrefixes(entry.allWords, wordPrefixes) ? RANK.aliasWords : RANK.substring;
+  if (hasAllPrefixes(entry.nameAndAliasWords, wordPrefixes)) {
+    return RANK.aliasWords;
+  }
+  return isSubstring ? RANK.substring : RANK.categoryWords;
 }
 
 function getNotationRank(
@@ -96,7 +100,7 @@ function createNameQuery(normalizedText: string): Query {
   };
 }
 
-/** Finds the tricks whose name, alias or siteswap matches `queryText`. */
+/** Finds the tricks whose name, alias, category or siteswap matches `queryText`. */
 export function searchTricks<Trick extends SearchableTrick>(
   entries: readonly SearchEntry<Trick>[],
   queryText: string,

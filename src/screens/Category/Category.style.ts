@@ -3,6 +3,7 @@ import { gradients, spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
   list: { flex: 1 },
+  filters: { marginBottom: spacing.medium },
   creditCard: {
     flexDirection: 'row',
     alignItems: 'center',

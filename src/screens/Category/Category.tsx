@@ -11,6 +11,7 @@ import { colors } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 import { styles } from './Category.style';
+import { FilterChips } from './FilterChips';
 import { useCategory } from './useCategory';
 
 function CreditCard({ credit }: { credit: string }): ReactElement {
@@ -25,7 +26,7 @@ function CreditCard({ credit }: { credit: string }): ReactElement {
 }
 
 export function Category({ route }: RootScreenProps<'Category'>): ReactElement {
-  const { name, credit, tricks } = useCategory(route.params);
+  const { name, credit, filters, filterIndex, setFilterIndex, tricks } = useCategory(route.params);
   return (
     <Screen>
       <StackHeader
@@ -35,7 +36,18 @@ export function Category({ route }: RootScreenProps<'Category'>): ReactElement {
       <Entrance style={styles.list}>
         <TrickBrowser
           tricks={tricks}
-          ListHeaderComponent={credit === undefined ? undefined : <CreditCard credit={credit} />}
+          ListHeaderComponent={
+            <>
+              {credit !== undefined && <CreditCard credit={credit} />}
+              {filters.length > 1 && (
+                <FilterChips
+                  filters={filters}
+                  selectedIndex={filterIndex}
+                  onSelect={setFilterIndex}
+                />
+              )}
+            </>
+          }
         />
       </Entrance>
     </Screen>

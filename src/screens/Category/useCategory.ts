@@ -1,25 +1,38 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { getCategory, getCategoryTricks, getCollectionTricks } from '../../data/catalogQueries';
 import { COLLECTIONS } from '../../data/collections';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { CatalogTrick } from '../../types/catalog';
+import { createTrickFilters, type TrickFilter } from './trickFilters';
 
-interface CategoryModel {
+type CategoryParams = RootStackParamList['Category'];
+
+interface CategoryContent {
   name: string;
   /** Present for a collection. */
   credit?: string;
+  filters: TrickFilter[];
+}
+
+interface CategoryModel extends CategoryContent {
+  filterIndex: number;
+  setFilterIndex: (filterIndex: number) => void;
+  /** Trails `filterIndex` while the rows render. */
   tricks: CatalogTrick[];
 }
 
-export function useCategory(params: RootStackParamList['Category']): CategoryModel {
-  return useMemo(
-    () =>
-      'collectionId' in params
-        ? { ...COLLECTIONS[params.collectionId], tricks: getCollectionTricks(params.collectionId) }
-        : {
-            name: getCategory(params.categoryId)?.name ?? '',
-            tricks: getCategoryTricks(params.categoryId),
-          },
-    [params],
-  );
+function getCategoryContent(params: CategoryParams): CategoryContent {
+  if ('collectionId' in params) {
+    const filters = createTrickFilters(getCollectionTricks(params.collectionId));
+    return { ...COLLECTIONS[params.collectionId], filters };
+  }
+  const filters = createTrickFilters(getCategoryTricks(params.categoryId));
+  return { name: getCategory(params.categoryId)?.name ?? '', filters };
+}
+
+export function useCategory(params: CategoryParams): CategoryModel {
+  const content = useMemo(() => getCategoryContent(params), [params]);
+  const [filterIndex, setFilterIndex] = useState(0);
+  const { tricks } = content.filters[useDeferredValue(filterIndex)];
+  return { ...content, filterIndex, setFilterIndex, tricks };
 }

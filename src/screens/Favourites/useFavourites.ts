@@ -12,7 +12,6 @@ const MIN_UNSTAR_INTERVAL_MS = 400;
 
 interface FavouritesModel {
   tricks: IdentifiedTrick[];
-  openTrick: (trick: IdentifiedTrick) => void;
   unstarTrick: (trick: IdentifiedTrick) => void;
   openLibrary: () => void;
 }
@@ -22,11 +21,6 @@ export function useFavourites(): FavouritesModel {
   const { haptics } = useServices();
   const tricks = useFavouriteTricks();
   const lastUnstarTimeRef = useRef(-Infinity);
-
-  const openTrick = useCallback(
-    (trick: IdentifiedTrick) => navigation.navigate('Animation', { trickId: trick.id }),
-    [navigation],
-  );
 
   const unstarTrick = useCallback(
     (trick: IdentifiedTrick) => {
@@ -50,5 +44,5 @@ export function useFavourites(): FavouritesModel {
     navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
   }
 
-  return { tricks, openTrick, unstarTrick, openLibrary };
+  return { tricks, unstarTrick, openLibrary };
 }

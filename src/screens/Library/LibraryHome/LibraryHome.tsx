@@ -20,18 +20,25 @@ import { styles } from './LibraryHome.style';
 
 const FIRST_CATEGORY_ENTRANCE_INDEX = 2;
 
-function Shortcuts(): ReactElement {
+function FavouritesShortcut(): ReactElement {
   const navigation = useNavigation();
   const favouriteCount = useFavouriteTricks().length;
+  return (
+    <ShortcutCard
+      icon={<IconBubble icon={Star} color={colors.accent} isIconFilled />}
+      title="Favourites"
+      detail={formatCount(favouriteCount, 'trick')}
+      onPress={() => navigation.navigate('Favourites')}
+    />
+  );
+}
+
+function Shortcuts(): ReactElement {
+  const navigation = useNavigation();
   const classicCount = getCollectionTricks('jugglemaster').length;
   return (
     <Entrance index={1} style={styles.grid}>
-      <ShortcutCard
-        icon={<IconBubble icon={Star} color={colors.accent} isIconFilled />}
-        title="Favourites"
-        detail={formatCount(favouriteCount, 'trick')}
-        onPress={() => navigation.navigate('Favourites')}
-      />
+      <FavouritesShortcut />
       <ShortcutCard
         icon={<IconBubble icon={WandSparkles} color={colors.info} />}
         title="Generator"

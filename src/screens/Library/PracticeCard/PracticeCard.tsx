@@ -6,6 +6,7 @@ import { PatternPreview } from '../../../components/canvas/PatternPreview';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
 import { Entrance } from '../../../components/ui/Entrance/Entrance';
+import { Icon } from '../../../components/ui/Icon/Icon';
 import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { colors } from '../../../constants/theme';
 import { useTrickAnalysis } from '../../../hooks/useTrickAnalysis';
@@ -43,7 +44,7 @@ function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactE
           <AppText variant="label" color={counts ? colors.text : colors.accent}>
             {footerText}
           </AppText>
-          {!counts && <ArrowRight size={ARROW_SIZE} color={colors.accent} />}
+          {!counts && <Icon icon={ArrowRight} size={ARROW_SIZE} color={colors.accent} />}
         </View>
       </View>
       <View aria-hidden style={styles.preview}>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { requireCatalogTrick } from '../../../data/catalogQueries';
 import { usePracticeProgress } from '../../../hooks/usePracticeProgress';
 import { selectRecentProgress, usePracticeStore } from '../../../store/practiceStore';
@@ -15,16 +16,22 @@ export interface PracticeCardModel {
   counts?: { doneCount: number; stepCount: number };
 }
 
-/** Describes the goal last practised, or the cascade before any. Returns undefined while loading. */
-export function usePracticeCard(): PracticeCardModel | undefined {
-  const isCatalogProfiled = useBackgroundProfiling();
+/** Skips progress whose goal the catalog lacks. */
+function useLastGoal(): IdentifiedTrick | undefined {
   const recentProgress = usePracticeStore(selectRecentProgress);
-  const lastGoal = useTrickStore(state => {
+  return useTrickStore(state => {
     const selectGoal = (trickId: string): IdentifiedTrick | undefined =>
       selectIdentifiedTrick(state, { trickId });
     const lastProgress = recentProgress.find(({ targetTrickId }) => selectGoal(targetTrickId));
     return lastProgress && selectGoal(lastProgress.targetTrickId);
   });
+}
+
+/** Describes the goal last practised, or the cascade before any. Returns undefined while loading. */
+export function usePracticeCard(): PracticeCardModel | undefined {
+  const isCatalogProfiled = useBackgroundProfiling();
+  // A tick on a later screen must not wait for the animation of another goal.
+  const lastGoal = useDeferredValue(useLastGoal());
   const progress = usePracticeProgress(isCatalogProfiled ? lastGoal : undefined);
   if (lastGoal && !isCatalogProfiled) {
     return undefined;

@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon/Icon';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { TextField } from '../../../components/ui/TextField/TextField';
-import { colors, sizes } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
 import { styles } from './SearchField.style';
 
 interface SearchFieldProps {
@@ -31,7 +32,7 @@ export function SearchField({ query, onChangeQuery, onFocus }: SearchFieldProps)
         style={[styles.input, query !== '' && styles.clearableInput]}
       />
       <View aria-hidden style={styles.searchIcon}>
-        <Search size={sizes.icon} color={colors.textPlaceholder} />
+        <Icon icon={Search} color={colors.textPlaceholder} />
       </View>
       {query !== '' && (
         <IconButton

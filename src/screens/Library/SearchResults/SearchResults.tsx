@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TrickBrowser } from '../../../components/TrickBrowser/TrickBrowser';
 import { TrickRow } from '../../../components/TrickRow/TrickRow';
@@ -13,7 +13,7 @@ import { searchTricks } from '../../../data/search/searchTricks';
 import { useTrickStore } from '../../../store/trickStore';
 import type { UnsavedTrick } from '../../../types/trick';
 import { formatCount } from '../../../utils/formatCount';
-import { selectSearchEntries } from '../selectSearchEntries';
+import { selectSearchEntries } from '../searchEntries';
 import { styles } from './SearchResults.style';
 
 function AnimateRow({ siteswap }: { siteswap: string }): ReactElement {
@@ -60,7 +60,8 @@ export const SearchResults = memo(function SearchResultsContent({
 }: {
   query: string;
 }): ReactElement {
-  const entries = useTrickStore(selectSearchEntries);
+  // A trick that is stored on a later screen must not wait for this search.
+  const entries = selectSearchEntries(useDeferredValue(useTrickStore()));
   const { tricks, pattern } = useMemo(() => searchTricks(entries, query), [entries, query]);
 
   const animateRow = pattern && <AnimateRow siteswap={pattern.notation} />;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { TrickRow } from '../../../components/TrickRow/TrickRow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
+import { Icon } from '../../../components/ui/Icon/Icon';
 import { colors } from '../../../constants/theme';
 import type { TrickContent } from '../../../types/trick';
 import { PLAY_ICON_SIZE, styles } from './StepCard.style';
@@ -26,7 +27,11 @@ export function StepCard({ trick, badge, children, onPress }: StepCardProps): Re
         onPress={onPress}
         style={styles.row}
         accessory={
-          <Play size={PLAY_ICON_SIZE} color={isMarked ? colors.accent : colors.textPlaceholder} />
+          <Icon
+            icon={Play}
+            size={PLAY_ICON_SIZE}
+            color={isMarked ? colors.accent : colors.textPlaceholder}
+          />
         }
       />
       {children}

@@ -1,7 +1,8 @@
 import { tricksByDifficulty } from '../../data/catalogQueries';
 import { createSearchEntry, type SearchEntry } from '../../data/search/searchEntry';
+import { scheduleSteps } from '../../store/scheduleSteps';
 import { isUserOwnedTrick, type IdentifiedTrick } from '../../store/trickLookup';
-import type { TrickState } from '../../store/trickStore';
+import { useTrickStore, type TrickState } from '../../store/trickStore';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
 
 const getSearchEntry = memoizeByIdentity(createSearchEntry<IdentifiedTrick>);
@@ -13,3 +14,15 @@ export const selectSearchEntries = memoizeByIdentity(
     return [...userTricks, ...tricksByDifficulty].map(getSearchEntry);
   },
 );
+
+/** Caches the entries in short tasks, which run while the keyboard opens. */
+export function prepareSearchEntries(): void {
+  const pendingTricks = [...useTrickStore.getState().tricksById.values(), ...tricksByDifficulty];
+  scheduleSteps(() => {
+    const trick = pendingTricks.pop();
+    if (trick) {
+      getSearchEntry(trick);
+    }
+    return pendingTricks.length === 0;
+  });
+}

@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
-
-export const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenEdge },
-  item: { marginBottom: spacing.medium },
-});
