@@ -9,6 +9,7 @@ import {
   recordFrames,
   toggleViewAid,
 } from './support/canvas';
+import { writeClipboard } from './support/editor';
 import { doubleTapPoint, getCenter } from './support/touch';
 
 const SHARED_MESSAGE = 'Trick: Half box\nSiteswap: 441\nHands: reverse';
@@ -18,11 +19,6 @@ async function typeText(page: Page, fieldName: string, text: string): Promise<vo
   await getField(page, fieldName).tap();
   await page.keyboard.press('ControlOrMeta+a');
   await page.keyboard.type(text);
-}
-
-async function writeClipboard(page: Page, text: string): Promise<void> {
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await page.evaluate(value => navigator.clipboard.writeText(value), text);
 }
 
 async function followOneBall(page: Page): Promise<void> {
@@ -163,9 +159,9 @@ test('notation keys insert at the caret, and typing continues after them', async
   await typeText(page, 'Siteswap', '23');
   await page.keyboard.press('Home');
 
-  await tapButton(page, 'Insert [');
+  await tapButton(page, 'Insert opening square bracket');
   await page.keyboard.type('43');
-  await tapButton(page, 'Insert ]');
+  await tapButton(page, 'Insert closing square bracket');
 
   await expect(getField(page, 'Siteswap')).toHaveValue('[43]23');
 });
@@ -217,6 +213,26 @@ test('with the height that a keyboard leaves, the field, its message and the key
 
   await expect(getField(page, 'Siteswap')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('land on the same beat')).toBeInViewport({ ratio: 1 });
-  await expect(getButton(page, 'Insert [')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Insert opening square bracket')).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'Use 534')).toBeInViewport({ ratio: 1 });
+});
+
+test('a field that gains the focus under an open keyboard is scrolled into view with its error', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+
+  await getField(page, 'Name').fill('a'.repeat(61));
+
+  await expect(page.getByText('A name can have up to 60 characters.')).toBeInViewport({ ratio: 1 });
+});
+
+test('the coordinates stay in view when a starting point lengthens them', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByRole('radio', { name: 'Custom' }).tap();
+
+  await tapButton(page, 'Mills Mess');
+
+  await expect(page.getByText('The coordinates are ready.')).toBeVisible();
+  await expect(getButton(page, 'Insert full stop')).toBeInViewport({ ratio: 1 });
 });

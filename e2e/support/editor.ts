@@ -12,3 +12,8 @@ export async function openPattern(page: Page, siteswap: string, name = ''): Prom
   await typeNewTrick(page, siteswap, name);
   await tapButton(page, 'Preview');
 }
+
+export async function writeClipboard(page: Page, text: string): Promise<void> {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(value => navigator.clipboard.writeText(value), text);
+}

@@ -4,6 +4,10 @@ import type { EditorDraft, StoredData } from '../types/storedData';
 
 export const useDraftStore = create<Pick<StoredData, 'draft'>>(() => ({ draft: EMPTY_DRAFT }));
 
+export function getDraft(): EditorDraft {
+  return useDraftStore.getState().draft;
+}
+
 export function updateDraft(changedFields: Partial<EditorDraft>): void {
   useDraftStore.setState(({ draft }) => ({ draft: { ...draft, ...changedFields } }));
 }

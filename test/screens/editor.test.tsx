@@ -1,46 +1,57 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { EMPTY_DRAFT } from '../../src/constants/storedDefaults';
-import { updateDraft, useDraftStore } from '../../src/store/draftStore';
-import { putFavourite } from '../../src/store/favouriteStore';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { EMPTY_DRAFT, EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
+import { getDraft, updateDraft } from '../../src/store/draftStore';
 import { createList } from '../../src/store/listStore';
-import { saveTrickToList } from '../../src/store/trickActions';
-import { getTrickById } from '../../src/store/trickLookup';
-import { useTrickStore } from '../../src/store/trickStore';
+import { setStoredData } from '../../src/store/storedData';
 import type { EditorDraft } from '../../src/types/storedData';
-import { renderApp } from '../support/renderApp';
-import { addList, createReference } from '../support/storeHelpers';
-import { getButton, openMyLists, pressButton, typeText } from '../support/uiHelpers';
+import { getStoredTricks, saveToWarmups } from '../support/editorHelpers';
+import { renderRoute } from '../support/renderRoute';
+import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
-const getDraft = () => useDraftStore.getState().draft;
-const getStoredTricks = () => Array.from(useTrickStore.getState().tricksById.values());
+function openEditor(draftFields: Partial<EditorDraft> = {}) {
+  setStoredData(EMPTY_STORED_DATA);
+  createList('Warmups');
+  updateDraft(draftFields);
+  return renderRoute('Editor');
+}
 
-async function openEditor(draftFields: Partial<EditorDraft> = {}) {
-  const services = await renderApp();
-  await act(() => {
-    createList('Warmups');
-    updateDraft(draftFields);
+async function selectText(label: string, start: number, end: number) {
+  const nativeEvent = { selection: { start, end } };
+  await fireEvent(screen.getByLabelText(label), 'selectionChange', { nativeEvent });
+}
+
+describe('a notation key', () => {
+  test('replaces the selection', async () => {
+    await openEditor({ siteswap: '4552' });
+    await selectText('Siteswap', 1, 3);
+
+    await pressButton('Insert comma');
+
+    expect(getDraft().siteswap).toBe('4,2');
   });
-  await pressButton('New trick');
-  return services;
-}
 
-async function saveToWarmups() {
-  await pressButton('Save');
-  await pressButton(/^Warmups, /);
-}
+  test('inserts after the previous key when no selection event has come between them', async () => {
+    await openEditor({ siteswap: '3' });
+    await selectText('Siteswap', 0, 0);
 
-/** Stores the trick "Tower" and opens it in the Editor, over a draft with `draftFields`. */
-async function editStoredTrick(draftFields: Partial<EditorDraft> = {}) {
-  await renderApp();
-  await act(() => {
-    saveTrickToList(createReference('531', { name: 'Tower' }), addList('Warmups').listId);
-    updateDraft(draftFields);
+    await pressButton('Insert opening angle bracket');
+    await pressButton('Insert vertical bar');
+
+    expect(getDraft().siteswap).toBe('<|3');
   });
-  await openMyLists();
-  await pressButton(/^Warmups, /);
-  await pressButton(/^Tower, /);
-  await pressButton('Edit');
-}
+
+  test('inserts at the end of a pasted siteswap', async () => {
+    const { clipboard } = await openEditor({ siteswap: '531' });
+    await selectText('Siteswap', 1, 1);
+    clipboard.readText.mockResolvedValue('(4,4)');
+    await pressButton('Paste');
+
+    await pressButton('Insert asterisk');
+
+    expect(getDraft().siteswap).toBe('(4,4)*');
+  });
+});
 
 test('names the limit for a valid siteswap whose loop has too many throws', async () => {
   await openEditor({ siteswap: `([${'1'.repeat(21)}]^1000)` });
@@ -102,6 +113,13 @@ describe('custom hands', () => {
     expect(getDraft().customHands).toBe('(10)(32,-200).');
   });
 
+  test('a point that is out of reach gets a warning instead of the success message', async () => {
+    await openEditor({ siteswap: '3', handPreset: 'custom', customHands: '(300)(10).' });
+
+    expect(screen.getByText(/out of reach/)).toBeOnTheScreen();
+    expect(screen.queryByText('The coordinates are ready.')).toBeNull();
+  });
+
   test('a loop past the limit disables Save', async () => {
     await openEditor({ siteswap: '(3^998)', handPreset: 'custom', customHands: '((10)(32).)^7' });
 
@@ -148,6 +166,17 @@ test('a guide example replaces the siteswap, and Undo restores it', async () => 
   expect(getDraft().siteswap).toBe('97531');
 });
 
+test('text that was typed before an Undo gets an Undo of its own', async () => {
+  await openEditor({ siteswap: '423' });
+  await pressButton('Clear draft');
+  await typeText('Siteswap', '97531');
+
+  await pressButton('Undo');
+  await pressButton('Undo');
+
+  expect(getDraft().siteswap).toBe('97531');
+});
+
 describe('pasting', () => {
   const draftFields = { name: 'Mine', siteswap: '532', handPreset: 'windmill' } as const;
 
@@ -184,6 +213,24 @@ describe('pasting', () => {
     expect(getDraft()).toMatchObject(draftFields);
   });
 
+  test('a trick in a field closes the keyboard, which covers Save', async () => {
+    await openEditor();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await typeText('Siteswap', 'Trick: Shower\nSiteswap: 51\nHands: normal');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('an empty clipboard gets a message', async () => {
+    const { clipboard } = await openEditor();
+    clipboard.readText.mockResolvedValue('');
+
+    await pressButton('Paste');
+
+    expect(screen.getByText(/nothing to paste/)).toBeOnTheScreen();
+  });
+
   test('a clipboard failure gets a message', async () => {
     const { clipboard } = await openEditor();
     clipboard.readText.mockRejectedValue(new Error('Permission denied'));
@@ -192,71 +239,4 @@ describe('pasting', () => {
 
     expect(screen.getByText(/clipboard could not be read/)).toBeOnTheScreen();
   });
-});
-
-describe('editing a stored trick', () => {
-  test('Save overwrites it', async () => {
-    await editStoredTrick();
-
-    await typeText('Siteswap', '441');
-    await saveToWarmups();
-
-    expect(getStoredTricks()).toMatchObject([{ name: 'Tower', siteswap: '441' }]);
-  });
-
-  test('a pasted trick is saved beside it', async () => {
-    await editStoredTrick();
-
-    await typeText('Name', 'Trick: Shower Siteswap: 51 Hands: normal');
-    await saveToWarmups();
-
-    expect(getStoredTricks().map(({ name }) => name)).toEqual(['Tower', 'Shower']);
-  });
-
-  test('leaving without a change leaves no draft', async () => {
-    await editStoredTrick();
-
-    await pressButton('Back');
-
-    expect(getDraft()).toEqual(EMPTY_DRAFT);
-  });
-
-  test('opening it again continues the unsaved changes', async () => {
-    await editStoredTrick();
-    await typeText('Siteswap', '44');
-
-    await pressButton('Back');
-    await pressButton('Edit');
-
-    expect(screen.getByLabelText('Siteswap')).toHaveDisplayValue('44');
-  });
-
-  test.each([
-    ['Keep draft', '7'],
-    ['Replace', '531'],
-  ])('over an unsaved draft, "%s" leaves the siteswap %s', async (answer, siteswap) => {
-    await editStoredTrick({ siteswap: '7' });
-    expect(getDraft().siteswap).toBe('7');
-
-    await pressButton(answer);
-
-    expect(screen.getByLabelText('Siteswap')).toHaveDisplayValue(siteswap);
-  });
-});
-
-test('Edit copy saves a new user trick with the movement of the bundled one', async () => {
-  const millsMess = getTrickById('mills-mess')!;
-  await renderApp();
-  await act(() => {
-    createList('Warmups');
-    putFavourite({ trickId: millsMess.id, addedAt: '2027-01-01T00:00:00.000Z' });
-  });
-  await pressButton(/^Favourites/);
-  await pressButton(/^Mills Mess, /);
-  await pressButton('Edit copy');
-
-  await saveToWarmups();
-
-  const { name, siteswap, customHands } = millsMess;
-  expect(getStoredTricks()).toMatchObject([{ name, siteswap, customHands, source: 'user' }]);
 });

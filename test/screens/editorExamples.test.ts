@@ -1,14 +1,14 @@
 import { analyzeTrick } from '../../src/engine/analyzeTrick';
 import {
   COORDINATES_GUIDE,
-  FIRST_SITESWAPS,
+  STARTER_SITESWAPS,
   SITESWAP_GUIDE,
   STARTING_POINTS,
 } from '../../src/screens/Editor/examples';
 
 const ANIMATED = { isValid: true, warnings: [] };
 
-test.each([...FIRST_SITESWAPS, ...SITESWAP_GUIDE.map(({ example }) => example)])(
+test.each([...STARTER_SITESWAPS, ...SITESWAP_GUIDE.map(({ example }) => example)])(
   'the example %s animates',
   siteswap => {
     expect(analyzeTrick({ siteswap, handPreset: 'normal' })).toMatchObject(ANIMATED);

@@ -1,4 +1,5 @@
-import { findPastedText, splitMarkedText } from '../../src/screens/Editor/textEdits';
+import { splitMarkedText } from '../../src/screens/Editor/NotationField/splitMarkedText';
+import { findPastedText } from '../../src/screens/Editor/textEdits';
 
 describe('findPastedText', () => {
   test.each([

@@ -1,23 +1,22 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import { Dialog } from '../../components/ui/Dialog/Dialog';
+import { useDraftStore } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
 import { getDraftContent, isDraftEmpty } from './draftContent';
 
 interface ReplaceDraftDialogProps {
-  draft: EditorDraft;
   pendingDraft: EditorDraft;
   onReplace: () => void;
   onKeep: () => void;
 }
 
 export function ReplaceDraftDialog({
-  draft,
   pendingDraft,
   onReplace,
   onKeep,
 }: ReplaceDraftDialogProps): ReactElement {
-  const draftName = getDraftContent(draft).name || 'Untitled';
+  const draftName = useDraftStore(state => getDraftContent(state.draft).name) || 'Untitled';
   const texts = isDraftEmpty(pendingDraft)
     ? {
         title: 'Start a new trick?',

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
 import { AppText } from '../../components/ui/AppText/AppText';
@@ -7,22 +7,19 @@ import { colors } from '../../constants/theme';
 import type { ParsedPattern } from '../../engine/notation/types';
 import { formatCount } from '../../utils/formatCount';
 import { applySiteswapExample } from './applyExample';
+import { DraftActions } from './DraftActions/DraftActions';
 import { styles } from './Editor.style';
 import { SITESWAP_GUIDE } from './examples';
 import { GuideSheet } from './GuideSheet/GuideSheet';
 import { NotationField, type TextSize } from './NotationField/NotationField';
+import { SITESWAP_KEYS } from './NotationKeys/keys';
 import type { DraftAnalysis } from './useDraftAnalysis';
 import { useDraftField } from './useDraftField';
-import type { FieldScrollProps } from './useFieldScroll';
+import { Warnings } from './Warnings';
 
-const KEY_CHARACTERS = Array.from('[](),x*<|>pBFHL!^{}');
+const GUIDE_TITLE = 'Notation guide';
 const MAX_LARGE_TEXT_LENGTH = 11;
 const MAX_MEDIUM_TEXT_LENGTH = 32;
-
-interface SiteswapSectionProps {
-  analysis: DraftAnalysis;
-  scrollProps: FieldScrollProps;
-}
 
 function getTextSize({ length }: string): TextSize {
   if (length <= MAX_LARGE_TEXT_LENGTH) {
@@ -48,37 +45,37 @@ function CleanedNotation({ notation }: { notation: string }): ReactElement {
   );
 }
 
-export function SiteswapSection({ analysis, scrollProps }: SiteswapSectionProps): ReactElement {
+export const SiteswapSection = memo(function SiteswapSectionContent({
+  analysis: { siteswap, handPreset, pattern, siteswapError, warnings },
+}: {
+  analysis: DraftAnalysis;
+}): ReactElement {
   const field = useDraftField('siteswap');
   const [isGuideOpen, setIsGuideOpen] = useState(false);
-  const { siteswapAnalysis, loopError, warnings } = analysis;
-  const typedText = field.inputProps.value;
-  const pattern = siteswapAnalysis.isValid && !loopError ? siteswapAnalysis.pattern : undefined;
 
   return (
     <>
       <NotationField
         label="Siteswap"
+        actions={<DraftActions />}
         placeholder="e.g. 531"
+        emptyMessage="Type a siteswap, or paste a shared trick."
         field={field}
-        scrollProps={scrollProps}
-        textSize={getTextSize(typedText)}
-        keyCharacters={KEY_CHARACTERS}
-        error={siteswapAnalysis.isValid ? loopError : siteswapAnalysis.error}
-        guideLabel="Notation guide"
+        textSize={getTextSize(field.inputProps.value)}
+        keys={SITESWAP_KEYS}
+        error={siteswapError}
+        guideLabel={GUIDE_TITLE}
         onOpenGuide={() => setIsGuideOpen(true)}
       >
         {pattern && <StatusMessage tone="success" message={describePattern(pattern)} />}
-        {pattern && pattern.notation !== typedText.trim() && (
+        {pattern && pattern.notation !== siteswap.trim() && (
           <CleanedNotation notation={pattern.notation} />
         )}
-        {warnings.map(warning => (
-          <StatusMessage key={warning} tone="info" message={warning} />
-        ))}
+        {handPreset !== 'custom' && <Warnings warnings={warnings} />}
       </NotationField>
       <GuideSheet
         isOpen={isGuideOpen}
-        title="Notation guide"
+        title={GUIDE_TITLE}
         entries={SITESWAP_GUIDE}
         renderExample={example => <SiteswapText siteswap={example} />}
         onSelectExample={applySiteswapExample}
@@ -86,4 +83,4 @@ export function SiteswapSection({ analysis, scrollProps }: SiteswapSectionProps)
       />
     </>
   );
-}
+});

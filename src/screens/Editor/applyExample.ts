@@ -1,4 +1,4 @@
-import { updateDraft, useDraftStore } from '../../store/draftStore';
+import { getDraft, updateDraft } from '../../store/draftStore';
 import { COORDINATES_GUIDE, SITESWAP_GUIDE, STARTING_POINTS } from './examples';
 import { replaceDraftWithUndo } from './replaceDraftWithUndo';
 
@@ -8,13 +8,14 @@ const EXAMPLE_TEXTS = [
 ];
 const DEFAULT_SITESWAP = '3';
 
-function isOwnText(text: string): boolean {
+function isTypedByUser(text: string): boolean {
   return text.trim() !== '' && !EXAMPLE_TEXTS.includes(text);
 }
 
 export function applySiteswapExample(siteswap: string): void {
-  if (isOwnText(useDraftStore.getState().draft.siteswap)) {
-    replaceDraftWithUndo(draft => ({ ...draft, siteswap }), 'Siteswap replaced.');
+  const draft = getDraft();
+  if (isTypedByUser(draft.siteswap)) {
+    replaceDraftWithUndo({ ...draft, siteswap }, 'Siteswap replaced.');
   } else {
     updateDraft({ siteswap });
   }
@@ -25,10 +26,10 @@ export function applyCoordinatesExample(
   customHands: string,
   suitedSiteswap = DEFAULT_SITESWAP,
 ): void {
-  const { draft } = useDraftStore.getState();
+  const draft = getDraft();
   const siteswap = draft.siteswap.trim() === '' ? suitedSiteswap : draft.siteswap;
-  if (isOwnText(draft.customHands)) {
-    replaceDraftWithUndo(() => ({ ...draft, siteswap, customHands }), 'Coordinates replaced.');
+  if (isTypedByUser(draft.customHands)) {
+    replaceDraftWithUndo({ ...draft, siteswap, customHands }, 'Coordinates replaced.');
   } else {
     updateDraft({ siteswap, customHands });
   }

@@ -1,6 +1,12 @@
 import { normalizeSiteswap } from '../../engine/notation/normalizeSiteswap';
 import type { SharedTrick } from '../../engine/sharing/types';
-import { getStoredTrickName, hasDefaultName } from '../../store/textRules';
+import {
+  cleanName,
+  getDescriptionError,
+  getStoredTrickName,
+  getTrickNameError,
+  hasDefaultName,
+} from '../../store/textRules';
 import { hasSameContent } from '../../store/trickLookup';
 import type { EditorDraft } from '../../types/storedData';
 import type { TrickContent, TrickReference } from '../../types/trick';
@@ -30,6 +36,15 @@ export function getDraftReference(draft: EditorDraft): TrickReference {
 
 export function isDraftEmpty({ name, siteswap, description, customHands }: EditorDraft): boolean {
   return [name, siteswap, description, customHands].every(text => text.trim() === '');
+}
+
+/** An empty name is no error, because the siteswap becomes the name. */
+export function getDraftNameError(name: string): string | undefined {
+  return cleanName(name) === '' ? undefined : getTrickNameError(name);
+}
+
+export function hasTextError({ name, description }: EditorDraft): boolean {
+  return (getDraftNameError(name) ?? getDescriptionError(description)) !== undefined;
 }
 
 export function hasDraftContent(draft: EditorDraft, trick: TrickContent): boolean {

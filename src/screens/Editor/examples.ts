@@ -11,7 +11,7 @@ export interface StartingPoint {
   siteswap: string;
 }
 
-export const FIRST_SITESWAPS = ['3', '531', '(4,2x)*'];
+export const STARTER_SITESWAPS = ['531', '(4,2x)*', '<3p|3p>'];
 
 export const SITESWAP_GUIDE: GuideEntry[] = [
   {

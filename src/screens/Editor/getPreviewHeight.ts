@@ -2,15 +2,17 @@ const HEIGHT_FRACTION = 0.28;
 /** One row of suggestions without thumbnails. */
 const MIN_HEIGHT = 54;
 const MAX_HEIGHT = 260;
-/** The siteswap field with its label, message and keys. */
-const SITESWAP_SECTION_HEIGHT = 196;
+/** The siteswap input and its keys, with their margins. */
+const CONTROLS_HEIGHT = 124;
+/** The input's message at the default text size. Larger text also takes more lines. */
+const MESSAGE_HEIGHT = 52;
 
-/** `availableHeight` lies between the header and the buttons, or the keyboard when it is open. */
+/**
+ * `availableHeight` lies between the header and the buttons, or the keyboard when it is open.
+ * Returns 0 when the siteswap field needs all of it.
+ */
 export function getPreviewHeight(availableHeight: number, fontScale: number): number {
-  const height = Math.min(
-    availableHeight * HEIGHT_FRACTION,
-    availableHeight - SITESWAP_SECTION_HEIGHT * fontScale,
-    MAX_HEIGHT,
-  );
-  return Math.round(Math.max(height, MIN_HEIGHT));
+  const spareHeight = availableHeight - CONTROLS_HEIGHT - MESSAGE_HEIGHT * fontScale ** 2;
+  const height = Math.min(availableHeight * HEIGHT_FRACTION, spareHeight, MAX_HEIGHT);
+  return height < MIN_HEIGHT ? 0 : Math.round(height);
 }

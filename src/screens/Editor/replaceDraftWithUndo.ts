@@ -1,24 +1,23 @@
-import { replaceDraft, useDraftStore } from '../../store/draftStore';
+import { getDraft, replaceDraft } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
 import { showToast } from '../../utils/showToast';
 import { isDraftEmpty } from './draftContent';
 
 /** Replaces the draft and shows `message`, with Undo when the previous draft held any text. */
 export function replaceDraftWithUndo(
-  createNextDraft: (draft: EditorDraft) => EditorDraft,
+  nextDraft: EditorDraft,
   message: string,
   tone: 'success' | 'info' = 'success',
 ): void {
-  const previousDraft = useDraftStore.getState().draft;
-  const nextDraft = createNextDraft(previousDraft);
+  const previousDraft = getDraft();
   replaceDraft(nextDraft);
 
   function undoReplacement(): void {
-    if (useDraftStore.getState().draft === nextDraft) {
+    if (getDraft() === nextDraft) {
       replaceDraft(previousDraft);
     } else {
       // The user has typed since, and that text gets an Undo of its own.
-      replaceDraftWithUndo(() => previousDraft, 'Earlier draft restored.');
+      replaceDraftWithUndo(previousDraft, 'Earlier draft restored.');
     }
   }
 

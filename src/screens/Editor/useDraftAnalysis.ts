@@ -1,48 +1,61 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/shallow';
 import { buildTimeline } from '../../engine/motion/buildTimeline';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
 import { parseCoordinates } from '../../engine/notation/parseCoordinates';
-import type { SiteswapAnalysis, SiteswapError } from '../../engine/notation/types';
+import type { ParsedPattern, SiteswapError } from '../../engine/notation/types';
+import { useDraftStore } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
-import type { Movement } from '../../types/trick';
 
-interface MovementAnalysis {
-  /** Present when both the siteswap and the coordinates are valid. */
+type DraftPattern = Pick<EditorDraft, 'siteswap' | 'handPreset' | 'customHands'>;
+
+interface Validation {
+  /** Present unless there is a `siteswapError`. */
+  pattern?: ParsedPattern;
+  /** Present when there is neither error. */
   timeline?: Timeline;
+  siteswapError?: SiteswapError;
   coordinatesError?: SiteswapError;
-  /** A valid siteswap whose loop is past a limit even without coordinates. */
-  loopError?: SiteswapError;
   warnings: string[];
 }
 
-export interface DraftAnalysis extends MovementAnalysis {
-  siteswapAnalysis: SiteswapAnalysis;
-}
+/** The validation of a draft's pattern, with the values that were validated. */
+export type DraftAnalysis = DraftPattern & Validation;
 
-function analyzeMovement(siteswapAnalysis: SiteswapAnalysis, movement: Movement): MovementAnalysis {
-  if (siteswapAnalysis.isValid) {
-    const result = buildTimeline(siteswapAnalysis.pattern, movement);
-    if (result.isValid) {
-      return { timeline: result.timeline, warnings: result.warnings };
-    }
-    return movement.handPreset === 'custom'
-      ? { coordinatesError: result.error, warnings: [] }
-      : { loopError: result.error, warnings: [] };
+function validatePattern({ siteswap, handPreset, customHands }: DraftPattern): Validation {
+  const isCustom = handPreset === 'custom';
+  const siteswapResult = analyzeSiteswap(siteswap);
+  if (!siteswapResult.isValid) {
+    const coordinatesResult = isCustom ? parseCoordinates(customHands) : undefined;
+    const coordinatesError =
+      coordinatesResult?.isValid === false ? coordinatesResult.error : undefined;
+    return { siteswapError: siteswapResult.error, coordinatesError, warnings: [] };
   }
-  const result =
-    movement.handPreset === 'custom' ? parseCoordinates(movement.customHands ?? '') : undefined;
-  return { coordinatesError: result?.isValid === false ? result.error : undefined, warnings: [] };
+  const { pattern } = siteswapResult;
+  const result = buildTimeline(pattern, { handPreset, customHands });
+  if (result.isValid) {
+    return { pattern, timeline: result.timeline, warnings: result.warnings };
+  }
+  // Without coordinates, the only error is a siteswap whose loop exceeds a limit.
+  return isCustom
+    ? { pattern, coordinatesError: result.error, warnings: [] }
+    : { siteswapError: result.error, warnings: [] };
 }
 
-/** Validates the pattern of a draft. Typing a name or description rebuilds nothing. */
-export function useDraftAnalysis({
-  siteswap,
-  handPreset,
-  customHands,
-}: EditorDraft): DraftAnalysis {
-  return useMemo(() => {
-    const siteswapAnalysis = analyzeSiteswap(siteswap);
-    return { siteswapAnalysis, ...analyzeMovement(siteswapAnalysis, { handPreset, customHands }) };
-  }, [siteswap, handPreset, customHands]);
+/**
+ * Validates the draft's pattern in a background render that the next keystroke interrupts, so the
+ * result can be a few frames older than the draft.
+ */
+export function useDraftAnalysis(): DraftAnalysis {
+  const draftPattern = useDeferredValue(
+    useDraftStore(
+      useShallow(({ draft: { siteswap, handPreset, customHands } }) => ({
+        siteswap,
+        handPreset,
+        customHands,
+      })),
+    ),
+  );
+  return useMemo(() => ({ ...draftPattern, ...validatePattern(draftPattern) }), [draftPattern]);
 }

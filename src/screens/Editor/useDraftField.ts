@@ -1,5 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type {
+  AppTextInputProps,
+  TextInputHandle,
+} from '../../components/ui/AppTextInput/AppTextInput';
 import type { CharacterRange } from '../../engine/notation/types';
 import { updateDraft, useDraftStore } from '../../store/draftStore';
 import { findPastedText, replaceRange } from './textEdits';
@@ -8,36 +11,62 @@ import { usePaste } from './usePaste';
 type DraftFieldName = 'name' | 'siteswap' | 'customHands';
 
 export interface DraftField {
-  inputProps: Pick<TextInputProps, 'onChangeText' | 'onSelectionChange' | 'selection'> & {
-    value: string;
-  };
-  /** Replaces the selection and puts the caret after `insertion`. */
+  inputProps: AppTextInputProps & { value: string };
+  /** Replaces the selection, puts the caret after `insertion` and focuses the input. */
   insertText: (insertion: string) => void;
+}
+
+function createCaret(index: number): CharacterRange {
+  return { start: index, end: index };
 }
 
 /** Binds a text input to one field of the draft, and reads a trick that is pasted into it. */
 export function useDraftField(fieldName: DraftFieldName): DraftField {
   const value = useDraftStore(state => state.draft[fieldName]);
   const { pasteText } = usePaste();
-  const selectionRef = useRef<CharacterRange>({ start: value.length, end: value.length });
+  const inputRef = useRef<TextInputHandle>(null);
+  const selectionRef = useRef(createCaret(value.length));
   const editedValueRef = useRef(value);
   // The selection is controlled for one render only, so that it never opposes the user's own.
   const [requestedSelection, setRequestedSelection] = useState<CharacterRange>();
 
-  useEffect(() => setRequestedSelection(undefined), [requestedSelection]);
-
+  // Focusing reports the native selection, so it has to follow the commit that sets the selection.
   useEffect(() => {
-    const isChangedElsewhere = value !== editedValueRef.current;
-    if (isChangedElsewhere) {
+    if (requestedSelection) {
+      inputRef.current?.focus();
+      setRequestedSelection(undefined);
+    }
+  }, [requestedSelection]);
+
+  // When code replaces the text, iOS moves the caret without an event, so the caret is set here.
+  useEffect(() => {
+    if (value !== editedValueRef.current) {
       editedValueRef.current = value;
-      selectionRef.current = { start: value.length, end: value.length };
+      selectionRef.current = createCaret(value.length);
+      if (inputRef.current?.isFocused()) {
+        setRequestedSelection(selectionRef.current);
+      }
     }
   }, [value]);
 
-  function setValue(nextValue: string): void {
-    editedValueRef.current = nextValue;
-    updateDraft({ [fieldName]: nextValue });
-  }
+  const setValue = useCallback(
+    (nextValue: string) => {
+      editedValueRef.current = nextValue;
+      updateDraft({ [fieldName]: nextValue });
+    },
+    [fieldName],
+  );
+
+  const insertText = useCallback(
+    (insertion: string) => {
+      const text = editedValueRef.current;
+      const caretIndex = Math.min(selectionRef.current.start, text.length) + insertion.length;
+      setValue(replaceRange(text, selectionRef.current, insertion));
+      selectionRef.current = createCaret(caretIndex);
+      setRequestedSelection(selectionRef.current);
+    },
+    [setValue],
+  );
 
   function changeText(nextValue: string): void {
     const pastedText = findPastedText(value, nextValue, selectionRef.current);
@@ -48,16 +77,9 @@ export function useDraftField(fieldName: DraftFieldName): DraftField {
     }
   }
 
-  function insertText(insertion: string): void {
-    const text = editedValueRef.current;
-    const caretIndex = Math.min(selectionRef.current.start, text.length) + insertion.length;
-    setValue(replaceRange(text, selectionRef.current, insertion));
-    selectionRef.current = { start: caretIndex, end: caretIndex };
-    setRequestedSelection(selectionRef.current);
-  }
-
   return {
     inputProps: {
+      ref: inputRef,
       value,
       selection: requestedSelection,
       onChangeText: changeText,

@@ -1,14 +1,16 @@
 import { useLayoutEffect, useState } from 'react';
 import { EMPTY_DRAFT } from '../../constants/storedDefaults';
 import type { EditorParams } from '../../navigation/routes';
-import { clearDraft, replaceDraft, updateDraft, useDraftStore } from '../../store/draftStore';
+import { clearDraft, getDraft, replaceDraft, updateDraft } from '../../store/draftStore';
 import { getStoredTrick } from '../../store/trickStore';
 import type { EditorDraft } from '../../types/storedData';
 import { showToast } from '../../utils/showToast';
 import { createDraft, hasDraftContent, isDraftEmpty } from './draftContent';
 
 interface OpenedTrick {
-  /** The trick that is waiting for permission to replace the draft. */
+  /** False in the first render, when the store still holds the previous draft. */
+  isDraftLoaded: boolean;
+  /** The trick that replaces the draft if the user confirms. */
   pendingDraft: EditorDraft | undefined;
   acceptPendingDraft: () => void;
   rejectPendingDraft: () => void;
@@ -33,10 +35,12 @@ function hasUnsavedChanges(draft: EditorDraft): boolean {
 
 /** Loads the trick that `params` names into the draft, and asks first if that would lose work. */
 export function useOpenedTrick(params: EditorParams): OpenedTrick {
+  const [isDraftLoaded, setIsDraftLoaded] = useState(false);
   const [pendingDraft, setPendingDraft] = useState<EditorDraft>();
 
   useLayoutEffect(() => {
-    const { draft } = useDraftStore.getState();
+    setIsDraftLoaded(true);
+    const draft = getDraft();
     // A new trick continues the draft, unless saving that would overwrite a stored trick.
     if (!params && draft.editedTrickId === undefined) {
       return;
@@ -57,13 +61,14 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
     }
     return () => {
       // A trick that was opened and left unchanged is not work in progress.
-      if (params && hasDraftContent(useDraftStore.getState().draft, openedDraft)) {
+      if (params && hasDraftContent(getDraft(), openedDraft)) {
         clearDraft();
       }
     };
   }, [params]);
 
   return {
+    isDraftLoaded,
     pendingDraft,
     acceptPendingDraft: () => {
       if (pendingDraft) {

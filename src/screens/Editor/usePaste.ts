@@ -1,5 +1,7 @@
+import { Keyboard } from 'react-native';
 import { containsSharedText, parseSharedText } from '../../engine/sharing/parseSharedText';
 import { useServices } from '../../hooks/useServices';
+import { getDraft } from '../../store/draftStore';
 import { showToast } from '../../utils/showToast';
 import { applySharedTrick } from './draftContent';
 import { replaceDraftWithUndo } from './replaceDraftWithUndo';
@@ -19,6 +21,11 @@ export function usePaste(): Paste {
   }
 
   function pasteText(text: string): void {
+    // Both platforms return '' for an empty clipboard, and iOS also when the user denies access.
+    if (text.trim() === '') {
+      showFailure('There is nothing to paste. Copy a shared trick or a siteswap first.');
+      return;
+    }
     const result = parseSharedText(text);
     if (!result.isValid) {
       showFailure(result.error.message);
@@ -28,8 +35,11 @@ export function usePaste(): Paste {
     // A bare siteswap says nothing about the hands, so the chosen preset stays.
     const isBare =
       trick.name === undefined && trick.handPreset === 'normal' && !containsSharedText(text);
+    const draft = getDraft();
+    // The keyboard would cover the Preview and Save buttons.
+    Keyboard.dismiss();
     replaceDraftWithUndo(
-      draft => (isBare ? { ...draft, siteswap: trick.siteswap } : applySharedTrick(draft, trick)),
+      isBare ? { ...draft, siteswap: trick.siteswap } : applySharedTrick(draft, trick),
       ['Trick pasted.', ...warnings].join(' '),
       warnings.length > 0 ? 'info' : 'success',
     );

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import { clearDraft, useDraftStore } from '../../store/draftStore';
+import { clearDraft, getDraft } from '../../store/draftStore';
 import { getList } from '../../store/listStore';
 import { saveEditedTrick, saveTrickToList } from '../../store/trickActions';
-import { useTrickStore } from '../../store/trickStore';
 import type { StoredTrick } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
 import { getDraftContent, getDraftReference } from './draftContent';
+import { useEditedTrick } from './useEditedTrick';
 
 interface SaveDraft {
   /** The stored trick that saving overwrites. */
@@ -18,11 +18,10 @@ interface SaveDraft {
 export function useSaveDraft(): SaveDraft {
   const navigation = useNavigation();
   const reportSave = useSaveFeedback();
-  const editedTrickId = useDraftStore(state => state.draft.editedTrickId);
-  const editedTrick = useTrickStore(state => state.tricksById.get(editedTrickId ?? ''));
+  const editedTrick = useEditedTrick();
 
   function saveDraftToList(listId: string): void {
-    const { draft } = useDraftStore.getState();
+    const draft = getDraft();
     const savedTrickId = editedTrick
       ? saveEditedTrick(editedTrick.id, getDraftContent(draft), listId)
       : saveTrickToList(getDraftReference(draft), listId);

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { colors } from '../../../constants/theme';
 import { AppText } from '../AppText/AppText';
+import { Icon } from '../Icon/Icon';
 import { SpringPressable, type SpringPressableProps } from '../SpringPressable/SpringPressable';
 import { styles } from './Chip.style';
 
@@ -22,7 +23,7 @@ export function Chip({ label, isChecked, style, ...pressableProps }: ChipProps):
       {...pressableProps}
       style={[styles.chip, isChecked && styles.checked, style]}
     >
-      {isChecked && <Check size={CHECK_SIZE} color={colors.text} />}
+      {isChecked && <Icon icon={Check} size={CHECK_SIZE} color={colors.text} />}
       <AppText variant="label" style={styles.label}>
         {label}
       </AppText>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, fonts, radii, spacing, typography } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   field: { gap: spacing.small },
@@ -11,12 +11,7 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.field,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
   },
-  notation: { fontFamily: fonts.notation },
-  multiline: { textAlignVertical: 'top' },
   focused: { borderColor: colors.textPlaceholder },
   invalid: { borderColor: colors.error },
 });

@@ -4,19 +4,25 @@ import { colors, fonts, radii, sizes, spacing } from '../../../constants/theme';
 const SINGLE_LINE_HEIGHT = 54;
 /** Two lines of a message, so that the keys stay still while the message changes. */
 const MESSAGE_HEIGHT = 52;
+/** The notation font's ascent and descent in em. */
+const FONT_LINE_HEIGHT = 1.32;
 
-function createTextSize(fontSize: number, lineHeight: number): TextStyle {
-  return { fontSize, lineHeight, paddingVertical: (SINGLE_LINE_HEIGHT - lineHeight) / 2 };
+// `lineHeight` would misalign the marks, because Android applies it to a `Text` but not to text
+// that is typed with the password layout.
+function createTextSize(fontSize: number): TextStyle {
+  const lineHeight = Math.round(fontSize * FONT_LINE_HEIGHT);
+  return { fontSize, paddingVertical: (SINGLE_LINE_HEIGHT - lineHeight) / 2 };
 }
 
 export const textSizes = StyleSheet.create({
-  large: { ...createTextSize(26, 34), letterSpacing: 2 },
-  medium: createTextSize(20, 28),
-  small: createTextSize(16, 24),
+  large: { ...createTextSize(26), letterSpacing: 2 },
+  medium: createTextSize(20),
+  small: createTextSize(16),
 });
 
 export const styles = StyleSheet.create({
-  label: { marginBottom: spacing.small },
+  labelRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  label: { flex: 1, marginBottom: spacing.small },
   box: {
     flexDirection: 'row',
     borderRadius: radii.control,
@@ -24,14 +30,15 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   layers: { flex: 1 },
-  text: { fontFamily: fonts.notation, paddingLeft: spacing.large, paddingRight: 0 },
+  text: {
+    fontFamily: fonts.notation,
+    paddingLeft: spacing.large,
+    paddingRight: 0,
+    includeFontPadding: false,
+  },
   markLayer: { color: 'transparent' },
   mark: { backgroundColor: `${colors.error}66` },
-  input: {
-    ...StyleSheet.absoluteFill,
-    color: colors.text,
-    textAlignVertical: 'top',
-  },
+  input: StyleSheet.absoluteFill,
   guideButton: { margin: (SINGLE_LINE_HEIGHT - sizes.touchTarget) / 2 },
   messages: {
     minHeight: MESSAGE_HEIGHT,

@@ -10,4 +10,5 @@ export const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.control,
   },
+  pressed: { backgroundColor: colors.primary },
 });

@@ -1,28 +1,33 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
-import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
 import { ScrollRow } from '../../../components/ui/ScrollRow/ScrollRow';
+import type { NotationKey } from './keys';
 import { styles } from './NotationKeys.style';
 
 interface NotationKeysProps {
-  characters: string[];
+  keys: NotationKey[];
   onPressKey: (character: string) => void;
 }
 
-export function NotationKeys({ characters, onPressKey }: NotationKeysProps): ReactElement {
+/** Like a keyboard's, these keys highlight at once instead of springing. */
+export const NotationKeys = memo(function NotationKeysContent({
+  keys,
+  onPressKey,
+}: NotationKeysProps): ReactElement {
   return (
     <ScrollRow>
-      {characters.map(character => (
-        <SpringPressable
+      {keys.map(({ character, spokenName }) => (
+        <Pressable
           key={character}
-          aria-label={`Insert ${character}`}
-          pressedScale={0.88}
-          style={styles.key}
+          role="button"
+          aria-label={`Insert ${spokenName}`}
+          style={({ pressed }) => [styles.key, pressed && styles.pressed]}
           onPress={() => onPressKey(character)}
         >
           <AppText variant="notation">{character}</AppText>
-        </SpringPressable>
+        </Pressable>
       ))}
     </ScrollRow>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
@@ -18,7 +18,10 @@ interface PresetPickerProps {
   onSelect: (preset: HandPreset) => void;
 }
 
-export function PresetPicker({ selectedPreset, onSelect }: PresetPickerProps): ReactElement {
+export const PresetPicker = memo(function PresetPickerContent({
+  selectedPreset,
+  onSelect,
+}: PresetPickerProps): ReactElement {
   return (
     <View role="radiogroup" aria-label="Hands" style={styles.track}>
       {HAND_PRESETS.map(preset => {
@@ -43,4 +46,4 @@ export function PresetPicker({ selectedPreset, onSelect }: PresetPickerProps): R
       })}
     </View>
   );
-}
+});

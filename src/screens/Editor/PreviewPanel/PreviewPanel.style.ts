@@ -1,25 +1,28 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
+/** The panel's height does not grow with the text size. */
+export const MAX_PANEL_FONT_SCALE = 1.2;
+
 export const styles = StyleSheet.create({
-  panel: { marginHorizontal: spacing.screenEdge, padding: 0, overflow: 'hidden' },
-  centered: {
-    flex: 1,
-    alignItems: 'center',
+  panel: {
+    marginHorizontal: spacing.screenEdge,
+    marginBottom: spacing.small,
+    padding: 0,
+    overflow: 'hidden',
+  },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.small },
+  message: { textAlign: 'center', paddingHorizontal: spacing.small },
+  tileScroll: { flexGrow: 0, alignSelf: 'stretch' },
+  tiles: {
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.small,
     paddingHorizontal: spacing.small,
   },
-  centeredText: { textAlign: 'center' },
-  tiles: {
-    flexDirection: 'row',
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    gap: spacing.small,
-  },
   tile: {
-    flexShrink: 1,
     minWidth: 76,
+    maxWidth: 220,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -31,4 +34,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tileText: { maxWidth: '100%' },
+  changedText: { color: colors.accent },
 });

@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PatternPreview } from '../../../components/canvas/PatternPreview';
 import { AppText } from '../../../components/ui/AppText/AppText';
@@ -7,64 +7,66 @@ import { Card } from '../../../components/ui/Card/Card';
 import { IconBubble } from '../../../components/ui/IconBubble/IconBubble';
 import { colors } from '../../../constants/theme';
 import { suggestSiteswaps } from '../../../engine/notation/suggestSiteswaps';
-import { updateDraft } from '../../../store/draftStore';
-import { FIRST_SITESWAPS } from '../examples';
+import { STARTER_SITESWAPS } from '../examples';
 import type { DraftAnalysis } from '../useDraftAnalysis';
-import { PatternTiles } from './PatternTiles';
-import { styles } from './PreviewPanel.style';
+import { getChangeExcerpt } from './getChangeExcerpt';
+import { PatternTiles, type PatternTile } from './PatternTiles';
+import { MAX_PANEL_FONT_SCALE, styles } from './PreviewPanel.style';
 
 const MIN_ILLUSTRATED_HEIGHT = 110;
 
+const STARTER_TILES = STARTER_SITESWAPS.map(siteswap => createTile(siteswap, siteswap));
+
 interface PreviewPanelProps {
-  typedSiteswap: string;
   analysis: DraftAnalysis;
   height: number;
 }
 
-function setSiteswap(siteswap: string): void {
-  updateDraft({ siteswap });
+function createTile(typedText: string, siteswap: string): PatternTile {
+  return { siteswap, ...getChangeExcerpt(typedText, siteswap) };
 }
 
-function PanelContent({ typedSiteswap, analysis, height }: PreviewPanelProps): ReactElement {
-  const { siteswapAnalysis, timeline } = analysis;
-  const { isValid } = siteswapAnalysis;
-  const suggestions = useMemo(
-    () => (isValid ? [] : suggestSiteswaps(typedSiteswap)),
-    [isValid, typedSiteswap],
+function PanelContent({ analysis, height }: PreviewPanelProps): ReactElement {
+  const { siteswap, siteswapError, timeline } = analysis;
+  const suggestionTiles = useMemo(
+    () => (siteswapError ? suggestSiteswaps(siteswap) : []).map(text => createTile(siteswap, text)),
+    [siteswapError, siteswap],
   );
   if (timeline) {
     return <PatternPreview timeline={timeline} />;
   }
-  const isEmpty = !isValid && siteswapAnalysis.error.code === 'empty';
-  if (isEmpty || suggestions.length > 0) {
+  if (siteswapError?.code === 'empty') {
     return (
-      <PatternTiles
-        title={isEmpty ? 'Start with one of these' : 'Did you mean'}
-        siteswaps={isEmpty ? FIRST_SITESWAPS : suggestions}
-        panelHeight={height}
-        onSelect={setSiteswap}
-      />
+      <PatternTiles title="Start with one of these" tiles={STARTER_TILES} panelHeight={height} />
     );
+  }
+  if (suggestionTiles.length > 0) {
+    return <PatternTiles title="Did you mean" tiles={suggestionTiles} panelHeight={height} />;
   }
   return (
     <View style={styles.centered}>
       {height >= MIN_ILLUSTRATED_HEIGHT && (
         <IconBubble icon={EyeOff} color={colors.textSecondary} />
       )}
-      <AppText variant="detail" color={colors.textSecondary} style={styles.centeredText}>
-        {isValid && !analysis.loopError
-          ? 'Finish the coordinates to watch it.'
-          : 'Finish the pattern to watch it.'}
+      <AppText
+        variant="detail"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+        style={styles.message}
+      >
+        {`Finish the ${siteswapError ? 'pattern' : 'coordinates'} to watch it.`}
       </AppText>
     </View>
   );
 }
 
 /** The animation while the draft is valid, and patterns to tap while it is not. */
-export function PreviewPanel(props: PreviewPanelProps): ReactElement {
+export const PreviewPanel = memo(function PreviewPanelContent(
+  props: PreviewPanelProps,
+): ReactElement {
   return (
     <Card style={[styles.panel, { height: props.height }]}>
       <PanelContent {...props} />
     </Card>
   );
-}
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
+import { Button } from '../../components/ui/Button/Button';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { getDraft, useDraftStore } from '../../store/draftStore';
+import { getDraftReference, hasTextError } from './draftContent';
+import { styles } from './Editor.style';
+import { useSaveDraft } from './useSaveDraft';
+
+/** Preview and Save. They are hidden while the keyboard is open, which leaves room for the form. */
+export const EditorFooter = memo(function EditorFooterContent({
+  isPatternValid,
+}: {
+  isPatternValid: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { editedTrick, saveDraftToList } = useSaveDraft();
+  const isTextValid = useDraftStore(state => !hasTextError(state.draft));
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const paddingBottom = useBottomPadding();
+  const [isChoosingList, setIsChoosingList] = useState(false);
+
+  return (
+    <>
+      {!isKeyboardVisible && (
+        <View style={[styles.footer, { paddingBottom }]}>
+          <Button
+            label="Preview"
+            icon={Play}
+            variant="secondary"
+            disabled={!isPatternValid}
+            style={styles.footerButton}
+            onPress={() => navigation.navigate('Animation', getDraftReference(getDraft()))}
+          />
+          <Button
+            label="Save"
+            disabled={!isPatternValid || !isTextValid}
+            style={styles.footerButton}
+            onPress={() => setIsChoosingList(true)}
+          />
+        </View>
+      )}
+      <SaveSheet
+        isOpen={isChoosingList}
+        currentListId={editedTrick?.listId}
+        onSelectList={saveDraftToList}
+        onClose={() => setIsChoosingList(false)}
+      />
+    </>
+  );
+});

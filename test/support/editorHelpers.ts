@@ -1,0 +1,11 @@
+import { useTrickStore } from '../../src/store/trickStore';
+import { pressButton } from './uiHelpers';
+
+export function getStoredTricks() {
+  return Array.from(useTrickStore.getState().tricksById.values());
+}
+
+export async function saveToWarmups(buttonName = 'Save'): Promise<void> {
+  await pressButton(buttonName);
+  await pressButton(/^Warmups, /);
+}
