@@ -1,21 +1,7 @@
-import type { Page } from '@playwright/test';
-import { expect, getField, launchApp, tapButton, tapTab, test } from './support/app';
+import { expect, getField, launchApp, tapButton, test } from './support/app';
+import { DENSE_SEARCH, fillFields, getResults, openGenerator } from './support/generator';
 
 const FIELD_LABELS = ['Balls', 'Highest throw', 'Period', 'Jugglers', 'Leave out', 'Limit'];
-
-const getResults = (page: Page, pattern = '.+') =>
-  page.getByRole('button', { name: new RegExp(`^${pattern}, \\d+ props? · \\w+ state$`) });
-
-async function openGenerator(page: Page): Promise<void> {
-  await tapTab(page, 'My Lists');
-  await tapButton(page, /^(Open the )?Generator$/);
-}
-
-async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await getField(page, label).fill(text);
-  }
-}
 
 test.beforeEach(({ page }) => openGenerator(page));
 
@@ -65,7 +51,7 @@ test('the results and the scroll position survive a visit to Animation', async (
 });
 
 test('only some of 500 results are mounted at a time', async ({ page }) => {
-  await fillFields(page, { 'Highest throw': '9', Period: '8', Limit: '500' });
+  await fillFields(page, DENSE_SEARCH);
 
   await tapButton(page, 'Generate');
 
@@ -80,4 +66,25 @@ test('on a small screen a search scrolls its first result into view', async ({ p
   await tapButton(page, 'Generate');
 
   await expect(getResults(page, '3')).toBeInViewport({ ratio: 1 });
+});
+
+test('Show settings returns from the results to the first field', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tapButton(page, 'Generate');
+  await expect(getField(page, 'Balls')).not.toBeInViewport();
+
+  await tapButton(page, 'Show settings');
+
+  await expect(getField(page, 'Balls')).toBeInViewport({ ratio: 1 });
+});
+
+test('with the height that a keyboard leaves, the last field and its error stay in view', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await fillFields(page, { Limit: '900' });
+
+  await page.setViewportSize({ width: 320, height: 330 });
+
+  await expect(page.getByText('Use 1 to 500.')).toBeInViewport({ ratio: 1 });
 });

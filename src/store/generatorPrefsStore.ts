@@ -7,6 +7,14 @@ export const useGeneratorPrefsStore = create<Pick<StoredData, 'generatorPrefs'>>
   generatorPrefs: EMPTY_GENERATOR_PREFS,
 }));
 
+export function getGeneratorPrefs(): GeneratorPrefs {
+  return useGeneratorPrefsStore.getState().generatorPrefs;
+}
+
 export function setGeneratorPrefs(generatorPrefs: GeneratorPrefs): void {
   useGeneratorPrefsStore.setState({ generatorPrefs });
+}
+
+export function updateGeneratorPrefs(changedFields: Partial<GeneratorPrefs>): void {
+  setGeneratorPrefs({ ...getGeneratorPrefs(), ...changedFields });
 }

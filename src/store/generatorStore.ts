@@ -1,8 +1,8 @@
 import { create } from 'zustand';
-import { createCauseSearch, type NoResultCause } from '../engine/generator/createCauseSearch';
+import { createCauseSearch } from '../engine/generator/createCauseSearch';
 import { createPatternSearch } from '../engine/generator/createPatternSearch';
 import { resolveSettings } from '../engine/generator/resolveSettings';
-import type { GeneratorPrefs } from '../engine/generator/types';
+import type { GeneratorPrefs, NoResultCause } from '../engine/generator/types';
 import { scheduleSteps } from './scheduleSteps';
 
 export type SearchStatus = 'idle' | 'running' | 'cancelled' | 'exhausted' | 'limitReached';
@@ -22,6 +22,9 @@ interface GeneratorState {
   /** Arrives shortly after a search ends without results, when a cause is known. */
   cause: NoResultCause | undefined;
 }
+
+/** Each store update renders synchronously, and restarts the background render of the thumbnails. */
+const PUBLISH_INTERVAL_MS = 150;
 
 const INITIAL_STATE: GeneratorState = {
   status: 'idle',
@@ -54,28 +57,31 @@ export function startSearch(prefs: GeneratorPrefs): void {
   const search = createPatternSearch({ ...prefs, limit: limit + 1 });
   useGeneratorStore.setState({ ...INITIAL_STATE, status: 'running', searchedPrefs: prefs });
 
+  const foundResults: GeneratorResult[] = [];
+  let publishTime = -Infinity;
+
   stopSteps = scheduleSteps(() => {
     const { siteswaps, groundStateFlags, progress, isDone } = search.runStep();
-    const { results } = useGeneratorStore.getState();
-    const newResults = siteswaps.map((siteswap, index) => ({
-      siteswap,
-      isGroundState: groundStateFlags[index],
-    }));
-    const foundCount = results.length + newResults.length;
-    const endStatus = foundCount > limit ? 'limitReached' : 'exhausted';
-    useGeneratorStore.setState({
-      status: isDone ? endStatus : 'running',
-      results: newResults.length > 0 ? [...results, ...newResults].slice(0, limit) : results,
-      progress,
+    siteswaps.forEach((siteswap, index) => {
+      foundResults.push({ siteswap, isGroundState: groundStateFlags[index] });
     });
-    if (isDone && foundCount === 0) {
+    if (isDone || Date.now() - publishTime >= PUBLISH_INTERVAL_MS) {
+      publishTime = Date.now();
+      const endStatus = foundResults.length > limit ? 'limitReached' : 'exhausted';
+      useGeneratorStore.setState(({ results }) => ({
+        status: isDone ? endStatus : 'running',
+        results: foundResults.length > results.length ? foundResults.slice(0, limit) : results,
+        progress,
+      }));
+    }
+    if (isDone && foundResults.length === 0) {
       startCauseSearch(prefs);
     }
     return isDone;
   });
 }
 
-/** Stops a running search and keeps its results. */
+/** Stops a running search and keeps the results that it has published. */
 export function cancelSearch(): void {
   stopSteps?.();
   if (useGeneratorStore.getState().status === 'running') {
@@ -83,7 +89,7 @@ export function cancelSearch(): void {
   }
 }
 
-/** Forgets a search without results, whose message no longer applies once a setting has changed. */
+/** Resets a search without results, whose message no longer applies once a setting has changed. */
 export function clearEmptySearch(): void {
   if (useGeneratorStore.getState().results.length === 0) {
     stopSteps?.();

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { useGeneratorStore } from '../../src/store/generatorStore';
-import { useTrickStore } from '../../src/store/trickStore';
-import { createFakeServices } from '../support/fakeServices';
-import { renderApp } from '../support/renderApp';
-import { getButton, openMyLists, pressButton, typeText } from '../support/uiHelpers';
+import { setStoredData } from '../../src/store/storedData';
+import { getStoredTricks } from '../support/editorHelpers';
+import { renderRoute } from '../support/renderRoute';
+import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
 /** The step functions that are scheduled and neither finished nor stopped. */
 const mockScheduledSteps = new Set<() => boolean>();
@@ -34,13 +35,6 @@ async function fillFields(textsByLabel: Record<string, string>) {
   }
 }
 
-async function openGenerator(services = createFakeServices()) {
-  await renderApp(services);
-  await openMyLists();
-  await pressButton(/Generator/);
-  return services;
-}
-
 async function generatePatterns(
   textsByLabel: Record<string, string> = {},
   maxStepCount = Infinity,
@@ -52,12 +46,15 @@ async function generatePatterns(
 
 const LONG_SEARCH = { Balls: '5', 'Highest throw': '9', Period: '8', Limit: '500' };
 
-beforeEach(() => useGeneratorStore.setState(useGeneratorStore.getInitialState()));
+beforeEach(async () => {
+  setStoredData(EMPTY_STORED_DATA);
+  useGeneratorStore.setState(useGeneratorStore.getInitialState());
+  await renderRoute('Tabs', { screen: 'MyLists' });
+  await pressButton(/Generator/);
+});
 
 describe('a running search', () => {
   test('shows results and progress before it ends', async () => {
-    await openGenerator();
-
     await generatePatterns(LONG_SEARCH, 1);
 
     expect(screen.getByText(`${getResultCount()} found`)).toBeVisible();
@@ -65,8 +62,19 @@ describe('a running search', () => {
     expect(screen.getByRole('progressbar').props['aria-valuenow']).toBeGreaterThan(0);
   });
 
+  test('shows further results only after an interval', async () => {
+    await generatePatterns(LONG_SEARCH, 1);
+    const firstCount = getResultCount();
+
+    await runSteps(1);
+    expect(getResultCount()).toBe(firstCount);
+
+    jest.setSystemTime(Date.now() + 1000);
+    await runSteps(1);
+    expect(getResultCount()).toBeGreaterThan(firstCount);
+  });
+
   test('stops on Cancel and keeps its results', async () => {
-    await openGenerator();
     await generatePatterns(LONG_SEARCH, 1);
     const resultCount = getResultCount();
 
@@ -78,7 +86,6 @@ describe('a running search', () => {
   });
 
   test('says so when it is cancelled before its first result', async () => {
-    await openGenerator();
     await generatePatterns(LONG_SEARCH, 0);
 
     await pressButton('Cancel');
@@ -87,7 +94,6 @@ describe('a running search', () => {
   });
 
   test('stops when the screen is left', async () => {
-    await openGenerator();
     await generatePatterns(LONG_SEARCH, 1);
 
     await pressButton('Back');
@@ -96,7 +102,6 @@ describe('a running search', () => {
   });
 
   test('is replaced by a new search', async () => {
-    await openGenerator();
     await generatePatterns(LONG_SEARCH, 1);
 
     await fillFields({ 'Highest throw': '7', Period: '5' });
@@ -109,23 +114,32 @@ describe('a running search', () => {
 
 describe('a finished search', () => {
   test('says that it stopped when there are more patterns than the limit', async () => {
-    await openGenerator();
-
     await generatePatterns({ Limit: '5' });
 
     expect(screen.getByText('Stopped at 5')).toBeVisible();
   });
 
-  test('says that it found all when there are exactly as many as the limit', async () => {
-    await openGenerator();
+  test('suggests a higher limit after the last result', async () => {
+    await generatePatterns({ Limit: '2' });
 
+    expect(screen.getByText(/Raise the limit/)).toBeOnTheScreen();
+  });
+
+  test('says when its results no longer match the form', async () => {
+    await generatePatterns();
+
+    await fireEvent.press(screen.getByRole('checkbox', { name: 'Multiplex' }));
+
+    expect(screen.getByText('Settings changed')).toBeOnTheScreen();
+  });
+
+  test('says that it found all when there are exactly as many as the limit', async () => {
     await generatePatterns({ Limit: '6' });
 
     expect(screen.getByText('All 6 found')).toBeVisible();
   });
 
   test('without results names the cause, and its fix searches again', async () => {
-    await openGenerator();
     await generatePatterns({ Balls: '7' });
     expect(screen.getByText('No patterns match these settings.')).toBeOnTheScreen();
     expect(screen.getByText('7 balls need a highest throw of at least 7.')).toBeOnTheScreen();
@@ -138,7 +152,6 @@ describe('a finished search', () => {
   });
 
   test('without results loses its message when a setting changes', async () => {
-    await openGenerator();
     await generatePatterns({ Balls: '7' });
 
     await fillFields({ Balls: '4' });
@@ -147,14 +160,13 @@ describe('a finished search', () => {
   });
 
   test('stores a starred result as a generated trick with a name of at most 60 characters', async () => {
-    await openGenerator();
     await generatePatterns({ Balls: '12', Period: '12', Jugglers: '4', Limit: '1' });
     const [{ siteswap }] = useGeneratorStore.getState().results;
     expect(siteswap.length).toBeGreaterThan(60);
 
     await pressButton(`Star ${siteswap}`);
 
-    expect([...useTrickStore.getState().tricksById.values()]).toMatchObject([
+    expect(getStoredTricks()).toMatchObject([
       { siteswap, name: siteswap.slice(0, 60).trimEnd(), source: 'generated' },
     ]);
   });
@@ -169,8 +181,6 @@ describe('the form', () => {
     ['Limit', '1e2', 'Use 1 to 500.'],
     ['Leave out', '0 z', 'Use 0 to 15, not “z”.'],
   ])('refuses %s = %s with a message and keeps the text', async (label, text, message) => {
-    await openGenerator();
-
     await fillFields({ [label]: text });
 
     expect(screen.getByText(message)).toBeVisible();
@@ -179,15 +189,12 @@ describe('the form', () => {
   });
 
   test('steps an empty field from its default', async () => {
-    await openGenerator();
-
     await pressButton('Increase balls');
 
     expect(screen.getByLabelText('Balls')).toHaveDisplayValue('4');
   });
 
   test('steps a value that is out of range back into it', async () => {
-    await openGenerator();
     await fillFields({ Balls: '40' });
 
     await pressButton('Decrease balls');
@@ -197,16 +204,18 @@ describe('the form', () => {
   });
 
   test('says that an odd synchronous period is rounded up', async () => {
-    await openGenerator();
-
     await fireEvent.press(screen.getByRole('checkbox', { name: 'Synchronous' }));
 
     expect(screen.getByText('Synchronous rounds period 3 up to 4.')).toBeVisible();
   });
 
-  test('shows how it read the excluded throws', async () => {
-    await openGenerator();
+  test('says that the balls are shared when the jugglers have fewer than 3 each', async () => {
+    await fillFields({ Jugglers: '2' });
 
+    expect(screen.getByText('Balls is the total. For 3 each, use 6.')).toBeVisible();
+  });
+
+  test('shows how it read the excluded throws', async () => {
     await fillFields({ 'Leave out': '02, 11' });
 
     expect(screen.getByText('Leaving out heights 0, 2 and 11.')).toBeVisible();

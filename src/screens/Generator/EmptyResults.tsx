@@ -3,19 +3,14 @@ import type { ReactElement } from 'react';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
 import { Button } from '../../components/ui/Button/Button';
 import { EmptyState } from '../../components/ui/EmptyState/EmptyState';
-import type { GeneratorPrefs } from '../../engine/generator/types';
+import { updateGeneratorPrefs } from '../../store/generatorPrefsStore';
 import { useGeneratorStore } from '../../store/generatorStore';
 import type { TrickPattern } from '../../types/trick';
 
 const ILLUSTRATED_TRICK: TrickPattern = { siteswap: '7531', handPreset: 'normal' };
 const ILLUSTRATION_SIZE = 88;
 
-interface EmptyResultsProps {
-  canApplyFix: boolean;
-  onApplyFix: (fix: Partial<GeneratorPrefs>) => void;
-}
-
-export function EmptyResults({ canApplyFix, onApplyFix }: EmptyResultsProps): ReactElement | null {
+export function EmptyResults({ onGenerate }: { onGenerate: () => void }): ReactElement | null {
   const status = useGeneratorStore(state => state.status);
   const cause = useGeneratorStore(state => state.cause);
 
@@ -50,8 +45,10 @@ export function EmptyResults({ canApplyFix, onApplyFix }: EmptyResultsProps): Re
         <Button
           label={cause.fixLabel}
           variant="secondary"
-          disabled={!canApplyFix}
-          onPress={() => onApplyFix(cause.fix)}
+          onPress={() => {
+            updateGeneratorPrefs(cause.fix);
+            onGenerate();
+          }}
         />
       )}
     </EmptyState>

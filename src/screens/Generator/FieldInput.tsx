@@ -1,32 +1,31 @@
 import type { ReactElement } from 'react';
-import { View, type TextInputProps } from 'react-native';
-import { TextField } from '../../components/ui/TextField/TextField';
+import {
+  AppTextInput,
+  type AppTextInputProps,
+} from '../../components/ui/AppTextInput/AppTextInput';
 import type { FieldState } from './formFields';
-import { styles } from './Generator.style';
+import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
 
-export const MAX_FIELD_FONT_SCALE = 1.3;
-
-export interface FieldInputProps extends TextInputProps {
+export interface FieldInputProps extends AppTextInputProps {
   label: string;
   field: FieldState;
 }
 
-/** A text input without a frame, for a field that draws its own label, border and error. */
-export function FieldInput({ field, style, ...inputProps }: FieldInputProps): ReactElement {
+/** The text input of a field that draws its own label, border and error. */
+export function FieldInput({ label, field, style, ...inputProps }: FieldInputProps): ReactElement {
   return (
-    <View style={styles.inputSlot}>
-      <TextField
-        isLabelHidden
-        isNotation
-        selectTextOnFocus={inputProps.inputMode === 'numeric'}
-        returnKeyType="go"
-        maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
-        value={field.text}
-        placeholder={field.placeholder}
-        onChangeText={field.onChangeText}
-        {...inputProps}
-        style={[styles.input, style]}
-      />
-    </View>
+    <AppTextInput
+      aria-label={label}
+      isNotation
+      selectTextOnFocus={inputProps.inputMode === 'numeric'}
+      // The iOS number pad has no return key. With this prop, React Native adds one in a toolbar.
+      returnKeyType="go"
+      maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+      value={field.text}
+      placeholder={field.placeholder}
+      onChangeText={field.onChangeText}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
   );
 }

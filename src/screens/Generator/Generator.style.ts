@@ -1,21 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
 
+export const MAX_FIELD_FONT_SCALE = 1.3;
+
 const GAP = 10;
 const STEP_TILE_SIZE = 36;
 
 export const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screenEdge },
-  header: { gap: spacing.medium, paddingBottom: spacing.medium },
-  form: { gap: GAP },
+  header: { paddingBottom: spacing.medium },
+  fields: { gap: GAP, paddingBottom: spacing.medium },
   fieldRow: { flexDirection: 'row', gap: GAP },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   chip: { flexGrow: 1, paddingHorizontal: spacing.small },
 
-  stepper: { flex: 1, padding: spacing.tiny, paddingTop: spacing.small },
+  stepperField: { flex: 1 },
+  stepper: { flexGrow: 1, padding: spacing.tiny, paddingTop: spacing.small },
   stepperLabel: { paddingHorizontal: spacing.small },
   stepperError: { padding: spacing.tiny },
-  stepperInput: { textAlign: 'center', fontSize: typography.heading.fontSize },
+  // The input overlaps the margins of the step tiles, so that it is 44 wide on the narrowest screen.
+  stepperInput: {
+    marginHorizontal: (STEP_TILE_SIZE - sizes.touchTarget) / 2,
+    textAlign: 'center',
+    fontSize: typography.heading.fontSize,
+  },
   stepButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
@@ -31,15 +39,13 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   controlRow: { flexDirection: 'row', alignItems: 'center' },
-  inputSlot: { flex: 1 },
   input: {
-    width: '100%',
+    flex: 1,
+    minWidth: 0,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 0,
-    paddingVertical: 0,
-    borderWidth: 0,
-    backgroundColor: 'transparent',
+    padding: 0,
   },
+  focused: { borderColor: colors.textPlaceholder },
   invalid: { borderColor: colors.error },
 
   excludedField: { flex: 3 },
@@ -72,6 +78,7 @@ export const styles = StyleSheet.create({
   panelText: { flexShrink: 1 },
   panelButton: { minWidth: 100 },
 
+  footer: { textAlign: 'center', paddingVertical: spacing.small },
   resultRow: { marginBottom: GAP },
   longSiteswap: { ...typography.notationDetail, lineHeight: 18 },
 });

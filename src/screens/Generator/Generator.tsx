@@ -1,22 +1,37 @@
-import type { ReactElement } from 'react';
-import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, Keyboard, type ListRenderItemInfo, type ScrollViewProps } from 'react-native';
+import { FormScrollView } from '../../components/ui/FormScrollView/FormScrollView';
 import { StackHeader } from '../../components/ui/Header/Header';
+import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import type { GeneratorResult } from '../../store/generatorStore';
+import { getGeneratorPrefs } from '../../store/generatorPrefsStore';
+import {
+  cancelSearch,
+  startSearch,
+  useGeneratorStore,
+  type GeneratorResult,
+} from '../../store/generatorStore';
 import { EmptyResults } from './EmptyResults';
 import { styles } from './Generator.style';
 import { GeneratorForm } from './GeneratorForm';
 import { ResultRow } from './ResultRow';
-import { SearchPanel } from './SearchPanel';
-import { useGenerator } from './useGenerator';
+import { ResultsFooter } from './ResultsFooter';
+import { useResultsScroll } from './useResultsScroll';
 
-/** Each row builds a thumbnail, so rows mount a few at a time. */
-const ROWS_PER_BATCH = 4;
+/** Small batches keep each commit short while a search runs on the same thread. */
+const ROWS_PER_BATCH = 2;
+const INITIAL_ROW_COUNT = 3;
 const WINDOW_SIZE = 5;
 
 function renderResult({ item }: ListRenderItemInfo<GeneratorResult>): ReactElement {
   return <ResultRow result={item} />;
+}
+
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <FormScrollView {...props} />;
 }
 
 function getResultKey(result: GeneratorResult): string {
@@ -24,36 +39,58 @@ function getResultKey(result: GeneratorResult): string {
 }
 
 export function Generator(): ReactElement {
-  const { form, results, scroll, generatePatterns, applyFix } = useGenerator();
+  const results = useGeneratorStore(state => state.results);
+  const scroll = useResultsScroll();
+  const { revealResults } = scroll;
   const paddingBottom = useBottomPadding();
+
+  useFocusEffect(useCallback(() => cancelSearch, []));
+
+  const generatePatterns = useCallback(() => {
+    Keyboard.dismiss();
+    startSearch(getGeneratorPrefs());
+    revealResults();
+  }, [revealResults]);
 
   return (
     <Screen>
-      <StackHeader title="Generator" />
+      <StackHeader
+        title="Generator"
+        action={
+          scroll.areFieldsHidden && (
+            <IconButton
+              icon={SlidersHorizontal}
+              label="Show settings"
+              onPress={scroll.revealFields}
+            />
+          )
+        }
+      />
       <FlatList
         ref={scroll.listRef}
         data={results}
         renderItem={renderResult}
+        renderScrollComponent={renderScrollView}
         keyExtractor={getResultKey}
-        initialNumToRender={ROWS_PER_BATCH}
+        strictMode
+        initialNumToRender={INITIAL_ROW_COUNT}
         maxToRenderPerBatch={ROWS_PER_BATCH}
         windowSize={WINDOW_SIZE}
         // Detaching the header on Android would take the focus from a field in it.
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         onLayout={scroll.onListLayout}
+        onScroll={scroll.onScroll}
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={[
           styles.content,
           { paddingBottom, minHeight: scroll.minContentHeight },
         ]}
         ListHeaderComponent={
-          <View style={styles.header} onLayout={scroll.onHeaderLayout}>
-            <GeneratorForm form={form} onSubmit={form.hasError ? undefined : generatePatterns} />
-            <SearchPanel canGenerate={!form.hasError} onGenerate={generatePatterns} />
-          </View>
+          <GeneratorForm onGenerate={generatePatterns} onFieldsLayout={scroll.onFieldsLayout} />
         }
-        ListEmptyComponent={<EmptyResults canApplyFix={!form.hasError} onApplyFix={applyFix} />}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={<EmptyResults onGenerate={generatePatterns} />}
+        ListFooterComponent={ResultsFooter}
       />
     </Screen>
   );

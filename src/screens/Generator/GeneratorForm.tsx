@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../components/ui/Chip/Chip';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import type { NumberFieldName } from '../../engine/generator/types';
 import { listFormNotes } from './formFields';
 import { styles } from './Generator.style';
 import { InlineField } from './InlineField';
+import { SearchPanel } from './SearchPanel';
 import { StepperField } from './StepperField';
-import type { GeneratorFormState } from './useGeneratorForm';
+import { useGeneratorForm } from './useGeneratorForm';
 
 const FLAGS = [
   { name: 'sync', label: 'Synchronous' },
@@ -16,57 +17,66 @@ const FLAGS = [
 ] as const;
 
 interface GeneratorFormProps {
-  form: GeneratorFormState;
-  /** Called by the keyboard's return key. */
-  onSubmit?: () => void;
+  onGenerate: () => void;
+  /** Reports the layout of everything above the Generate button. */
+  onFieldsLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function GeneratorForm({ form, onSubmit }: GeneratorFormProps): ReactElement {
+/** Memoised, because the list that holds it renders for each batch of results. */
+export const GeneratorForm = memo(function GeneratorFormContent({
+  onGenerate,
+  onFieldsLayout,
+}: GeneratorFormProps): ReactElement {
+  const form = useGeneratorForm();
+  const onSubmit = form.hasError ? undefined : onGenerate;
+
   function renderStepper(name: NumberFieldName, label: string): ReactElement {
     const field = form.getNumberField(name);
     return <StepperField name={name} label={label} field={field} onSubmitEditing={onSubmit} />;
   }
 
   return (
-    <View style={styles.form}>
-      <View style={styles.fieldRow}>
-        {renderStepper('balls', 'Balls')}
-        {renderStepper('maxThrow', 'Highest throw')}
-      </View>
-      <View style={styles.fieldRow}>
-        {renderStepper('period', 'Period')}
-        {renderStepper('jugglers', 'Jugglers')}
-      </View>
-      <View style={styles.chipRow}>
-        {FLAGS.map(({ name, label }) => (
-          <Chip
-            key={name}
-            label={label}
-            isChecked={form.prefs[name]}
-            onPress={() => form.updatePrefs({ [name]: !form.prefs[name] })}
-            style={styles.chip}
+    <>
+      <View style={styles.fields} onLayout={onFieldsLayout}>
+        <View style={styles.fieldRow}>
+          {renderStepper('balls', 'Balls')}
+          {renderStepper('maxThrow', 'Highest throw')}
+        </View>
+        <View style={styles.fieldRow}>
+          {renderStepper('period', 'Period')}
+          {renderStepper('jugglers', 'Jugglers')}
+        </View>
+        <View style={styles.chipRow}>
+          {FLAGS.map(({ name, label }) => (
+            <Chip
+              key={name}
+              label={label}
+              isChecked={form.prefs[name]}
+              onPress={() => form.updatePrefs({ [name]: !form.prefs[name] })}
+              style={styles.chip}
+            />
+          ))}
+        </View>
+        <View style={styles.fieldRow}>
+          <InlineField
+            label="Leave out"
+            field={form.excludedField}
+            onSubmitEditing={onSubmit}
+            style={styles.excludedField}
           />
+          <InlineField
+            label="Limit"
+            field={form.getNumberField('limit')}
+            inputMode="numeric"
+            onSubmitEditing={onSubmit}
+            style={styles.limitField}
+          />
+        </View>
+        {listFormNotes(form.prefs).map(note => (
+          <StatusMessage key={note} tone="info" message={note} />
         ))}
       </View>
-      <View style={styles.fieldRow}>
-        <InlineField
-          label="Leave out"
-          field={form.excludedField}
-          keyboardType="numbers-and-punctuation"
-          onSubmitEditing={onSubmit}
-          style={styles.excludedField}
-        />
-        <InlineField
-          label="Limit"
-          field={form.getNumberField('limit')}
-          inputMode="numeric"
-          onSubmitEditing={onSubmit}
-          style={styles.limitField}
-        />
-      </View>
-      {listFormNotes(form.prefs).map(note => (
-        <StatusMessage key={note} tone="info" message={note} />
-      ))}
-    </View>
+      <SearchPanel canGenerate={!form.hasError} onGenerate={onGenerate} />
+    </>
   );
-}
+});

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
+import { FormField } from '../../components/ui/FormScrollView/FormField';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { colors } from '../../constants/theme';
-import { FieldInput, MAX_FIELD_FONT_SCALE, type FieldInputProps } from './FieldInput';
-import { styles } from './Generator.style';
+import { FieldInput, type FieldInputProps } from './FieldInput';
+import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
 
 interface InlineFieldProps extends Omit<FieldInputProps, 'style'> {
   style: StyleProp<ViewStyle>;
@@ -13,10 +14,16 @@ interface InlineFieldProps extends Omit<FieldInputProps, 'style'> {
 /** A field with its label inside the box. */
 export function InlineField({ style, ...inputProps }: InlineFieldProps): ReactElement {
   const { errorMessage } = inputProps.field;
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.inlineField, style]}>
+    <FormField style={[styles.inlineField, style]} onFocusChange={setIsFocused}>
       <View
-        style={[styles.controlRow, styles.inlineBox, errorMessage !== undefined && styles.invalid]}
+        style={[
+          styles.controlRow,
+          styles.inlineBox,
+          isFocused && styles.focused,
+          errorMessage !== undefined && styles.invalid,
+        ]}
       >
         <AppText
           variant="detail"
@@ -29,6 +36,6 @@ export function InlineField({ style, ...inputProps }: InlineFieldProps): ReactEl
         <FieldInput {...inputProps} style={styles.inlineInput} />
       </View>
       {errorMessage !== undefined && <StatusMessage tone="error" message={errorMessage} />}
-    </View>
+    </FormField>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { ProgressBar } from '../../components/ui/ProgressBar/ProgressBar';
 import { colors } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
 import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../store/generatorStore';
 import { styles } from './Generator.style';
@@ -14,6 +15,9 @@ import { styles } from './Generator.style';
 function formatSummary(status: SearchStatus, resultCount: number): string {
   switch (status) {
     case 'exhausted':
+      if (resultCount === 0) {
+        return 'None found';
+      }
       return resultCount === 1 ? 'Only 1 found' : `All ${resultCount} found`;
     case 'limitReached':
       return `Stopped at ${resultCount}`;
@@ -22,6 +26,12 @@ function formatSummary(status: SearchStatus, resultCount: number): string {
     default:
       return `${resultCount} found`;
   }
+}
+
+/** Rounds down, so that only a complete search shows 100%. */
+function formatProgress(progress: number): string {
+  const percentage = Math.floor(progress * 100);
+  return `${percentage === 0 ? '<1' : percentage}% searched`;
 }
 
 interface SearchPanelProps {
@@ -33,25 +43,28 @@ interface SearchPanelProps {
 export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): ReactElement {
   const { status, results, progress, searchedPrefs } = useGeneratorStore();
   const isOutdated = useGeneratorPrefsStore(state => !shallow(state.generatorPrefs, searchedPrefs));
+  const isRunning = status === 'running';
+  const summary = formatSummary(status, results.length);
+  useAnnouncement(isRunning || status === 'idle' ? undefined : summary);
+
   const generateProps = { label: 'Generate', disabled: !canGenerate, onPress: onGenerate };
   if (status === 'idle' || (status === 'exhausted' && results.length === 0)) {
     return <Button {...generateProps} icon={Sparkles} />;
   }
 
-  const isRunning = status === 'running';
   return (
     <Card style={styles.panel}>
       <View style={styles.panelStatus}>
         <View style={styles.panelTexts}>
           <AppText variant="row" style={styles.panelText} aria-live={isRunning ? 'off' : 'polite'}>
-            {formatSummary(status, results.length)}
+            {summary}
           </AppText>
           <AppText
             variant="detail"
             color={isOutdated ? colors.accent : colors.textSecondary}
             style={styles.panelText}
           >
-            {isOutdated ? 'Settings changed' : `${Math.round(progress * 100)}% searched`}
+            {isOutdated ? 'Settings changed' : formatProgress(progress)}
           </AppText>
         </View>
         <ProgressBar label="Search progress" progress={progress} />

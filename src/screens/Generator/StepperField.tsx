@@ -1,16 +1,18 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Card } from '../../components/ui/Card/Card';
+import { FormField } from '../../components/ui/FormScrollView/FormField';
+import { Icon } from '../../components/ui/Icon/Icon';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { colors } from '../../constants/theme';
 import type { NumberFieldName } from '../../engine/generator/types';
 import { FieldInput, type FieldInputProps } from './FieldInput';
 import { getSteppedValue } from './formFields';
-import { styles } from './Generator.style';
+import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
 
 const ICON_SIZE = 18;
 
@@ -21,10 +23,10 @@ interface StepperFieldProps extends FieldInputProps {
 /** A number that can be typed, stepped or cleared. */
 export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactElement {
   const { label, field } = inputProps;
+  const [isFocused, setIsFocused] = useState(false);
 
   function renderStepButton(offset: 1 | -1): ReactElement {
     const steppedText = String(getSteppedValue(name, field.text, offset));
-    const Icon = offset > 0 ? Plus : Minus;
     return (
       <SpringPressable
         aria-label={`${offset > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
@@ -34,32 +36,41 @@ export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactE
         style={styles.stepButton}
       >
         <View style={styles.stepTile}>
-          <Icon size={ICON_SIZE} color={colors.text} />
+          <Icon icon={offset > 0 ? Plus : Minus} size={ICON_SIZE} color={colors.text} />
         </View>
       </SpringPressable>
     );
   }
 
   return (
-    <Card style={[styles.stepper, field.errorMessage !== undefined && styles.invalid]}>
-      <AppText
-        variant="detail"
-        color={colors.textSecondary}
-        style={styles.stepperLabel}
-        aria-hidden
+    <FormField style={styles.stepperField} onFocusChange={setIsFocused}>
+      <Card
+        style={[
+          styles.stepper,
+          isFocused && styles.focused,
+          field.errorMessage !== undefined && styles.invalid,
+        ]}
       >
-        {label}
-      </AppText>
-      <View style={styles.controlRow}>
-        {renderStepButton(-1)}
-        <FieldInput {...inputProps} inputMode="numeric" style={styles.stepperInput} />
-        {renderStepButton(1)}
-      </View>
-      {field.errorMessage !== undefined && (
-        <View style={styles.stepperError}>
-          <StatusMessage tone="error" message={field.errorMessage} />
+        <AppText
+          variant="detail"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+          style={styles.stepperLabel}
+          aria-hidden
+        >
+          {label}
+        </AppText>
+        <View style={styles.controlRow}>
+          {renderStepButton(-1)}
+          <FieldInput {...inputProps} inputMode="numeric" style={styles.stepperInput} />
+          {renderStepButton(1)}
         </View>
-      )}
-    </Card>
+        {field.errorMessage !== undefined && (
+          <View style={styles.stepperError}>
+            <StatusMessage tone="error" message={field.errorMessage} />
+          </View>
+        )}
+      </Card>
+    </FormField>
   );
 }

@@ -3,6 +3,8 @@ import { NUMBER_FIELD_RANGES, resolveSettings } from '../../engine/generator/res
 import type { GeneratorPrefs, NumberFieldName } from '../../engine/generator/types';
 import { clampNumber } from '../../engine/motion/scalar';
 
+const USUAL_BALLS_PER_JUGGLER = 3;
+
 export interface FieldState {
   text: string;
   placeholder: string;
@@ -42,11 +44,15 @@ function joinWithAnd(values: number[]): string {
   return values.join(', ').replace(/, (\d+)$/, ' and $1');
 }
 
-/** Returns a sentence for each preference that the search reads differently from how it looks. */
+/** Returns a sentence for each preference that the user could misread. */
 export function listFormNotes(prefs: GeneratorPrefs): string[] {
-  const { period, excludedHeights } = resolveSettings(prefs);
+  const { balls, jugglers, period, excludedHeights } = resolveSettings(prefs);
   const requestedPeriod = prefs.period ?? NUMBER_FIELD_RANGES.period.defaultValue;
   const notes: string[] = [];
+  const usualBallCount = USUAL_BALLS_PER_JUGGLER * jugglers;
+  if (jugglers > 1 && balls < usualBallCount) {
+    notes.push(`Balls is the total. For ${USUAL_BALLS_PER_JUGGLER} each, use ${usualBallCount}.`);
+  }
   if (period !== requestedPeriod) {
     notes.push(`Synchronous rounds period ${requestedPeriod} up to ${period}.`);
   }

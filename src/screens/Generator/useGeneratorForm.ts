@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { NUMBER_FIELD_RANGES } from '../../engine/generator/resolveSettings';
 import type { GeneratorPrefs, NumberFieldName } from '../../engine/generator/types';
-import { setGeneratorPrefs, useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
+import { updateGeneratorPrefs, useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
 import { clearEmptySearch } from '../../store/generatorStore';
 import { getExcludedError, readNumberField, type FieldState } from './formFields';
 
-export interface GeneratorFormState {
+interface GeneratorFormState {
   prefs: GeneratorPrefs;
   hasError: boolean;
   excludedField: FieldState;
@@ -19,7 +19,7 @@ export function useGeneratorForm(): GeneratorFormState {
   const [invalidTexts, setInvalidTexts] = useState<Partial<Record<NumberFieldName, string>>>({});
 
   function updatePrefs(changes: Partial<GeneratorPrefs>): void {
-    setGeneratorPrefs({ ...prefs, ...changes });
+    updateGeneratorPrefs(changes);
     clearEmptySearch();
   }
 

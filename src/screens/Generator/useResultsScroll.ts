@@ -1,41 +1,51 @@
-import { useRef, useState, type RefObject } from 'react';
-import { useWindowDimensions, type FlatList, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import {
+  useWindowDimensions,
+  type FlatList,
+  type LayoutChangeEvent,
+  type ScrollEvent,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { GeneratorResult } from '../../store/generatorStore';
 
-/** Room for four results, or for the message that there are none and its button. */
-const REVEALED_HEIGHT = 390;
+/** Room for the Generate button and three results, or for the message that there are none. */
+const MIN_RESULTS_HEIGHT = 380;
 
-export interface ResultsScroll {
+interface ResultsScroll {
   listRef: RefObject<FlatList<GeneratorResult> | null>;
-  /** Keeps the revealed area in the list while it has few results or none. */
+  /** Lets the list scroll past the fields while it has few results or none. */
   minContentHeight: number;
+  areFieldsHidden: boolean;
   onListLayout: (event: LayoutChangeEvent) => void;
-  onHeaderLayout: (event: LayoutChangeEvent) => void;
+  onFieldsLayout: (event: LayoutChangeEvent) => void;
+  onScroll: (event: ScrollEvent) => void;
   revealResults: () => void;
+  revealFields: () => void;
 }
 
-/** On a small screen the form fills the viewport, so a search scrolls its results into view. */
+/** Scrolls between the fields and the results, which do not both fit on a small screen. */
 export function useResultsScroll(): ResultsScroll {
   const listRef = useRef<FlatList<GeneratorResult>>(null);
-  const listTop = useRef(0);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  // The list's own height would be too small while the keyboard is still closing.
-  const { height: windowHeight } = useWindowDimensions();
+  const [listTop, setListTop] = useState(0);
+  const [fieldsHeight, setFieldsHeight] = useState(0);
+  const [areFieldsHidden, setAreFieldsHidden] = useState(false);
   const isMotionReduced = useReducedMotion();
-  const minContentHeight = headerHeight + REVEALED_HEIGHT;
+  // The list's own height would be too small while the keyboard is still closing.
+  const viewportHeight = useWindowDimensions().height - listTop;
+  const resultsOffset = viewportHeight - fieldsHeight < MIN_RESULTS_HEIGHT ? fieldsHeight : 0;
 
   return {
     listRef,
-    minContentHeight,
-    onListLayout: event => {
-      listTop.current = event.nativeEvent.layout.y;
-    },
-    onHeaderLayout: event => setHeaderHeight(event.nativeEvent.layout.height),
-    revealResults: () =>
-      listRef.current?.scrollToOffset({
-        offset: Math.max(0, listTop.current + minContentHeight - windowHeight),
-        animated: !isMotionReduced,
-      }),
+    minContentHeight: resultsOffset > 0 ? resultsOffset + viewportHeight : 0,
+    areFieldsHidden,
+    onListLayout: event => setListTop(event.nativeEvent.layout.y),
+    onFieldsLayout: useCallback(event => setFieldsHeight(event.nativeEvent.layout.height), []),
+    onScroll: event => setAreFieldsHidden(event.nativeEvent.contentOffset.y > fieldsHeight / 2),
+    revealResults: useCallback(
+      () => listRef.current?.scrollToOffset({ offset: resultsOffset, animated: !isMotionReduced }),
+      [resultsOffset, isMotionReduced],
+    ),
+    // An animation would mount every row that it passes.
+    revealFields: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
   };
 }
