@@ -54,7 +54,7 @@ describe('a notation key', () => {
 });
 
 test('names the limit for a valid siteswap whose loop has too many throws', async () => {
-  await openEditor({ siteswap: `([${'1'.repeat(21)}]^1000)` });
+  await openEditor({ siteswap: '([11111111111]^999)' });
 
   expect(screen.getByText(/within 20,000 throws/)).toBeOnTheScreen();
 });
