@@ -24,7 +24,7 @@ test('search', async ({ page, phone }) => {
   await phone.launchApp({ data: 'sample' });
   await searchFor(page, '531');
   await phone.captureScreen('search-siteswap');
-  await searchFor(page, '<4p 3 2|3 3p 3>');
+  await searchFor(page, '97522');
   await phone.captureScreen('search-animate-it');
   await searchFor(page, '532');
   await phone.captureScreen('search-invalid-siteswap');

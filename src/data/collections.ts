@@ -9,6 +9,6 @@ export const COLLECTIONS: Record<CollectionId, Collection> = {
   jugglemaster: {
     name: 'JuggleMaster classics',
     credit:
-      'Tricks from the repertoire of JuggleMaster, the juggling simulator by Ken Matsuoka. The movements, descriptions and tips were written anew for Throwlight.',
+      'Tricks from JuggleMaster, the juggling simulator by Ken Matsuoka, animated anew for Throwlight.',
   },
 };

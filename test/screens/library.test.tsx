@@ -22,12 +22,6 @@ test('each category shows its trick count', async () => {
   }
 });
 
-test('a category lists its easiest trick first', async () => {
-  await renderApp();
-  await pressButton(/^Five balls,/);
-  expect(getRowLabels()[0]).toMatch(/^Five throws/);
-});
-
 test('search lists the user’s trick before the catalog’s, with its list', async () => {
   await renderAppWithData(SAMPLE_DATA);
   await typeQuery('315');
@@ -51,6 +45,18 @@ test('an invalid siteswap is not offered for animation', async () => {
   await renderApp();
   await typeQuery('532');
   expect(screen.queryByText('Animate it')).not.toBeOnTheScreen();
+});
+
+test('an invalid siteswap is explained', async () => {
+  await renderApp();
+  await typeQuery('532');
+  expect(screen.getByText(/average is not an integer/)).toBeOnTheScreen();
+});
+
+test('a name that starts with a digit is not taken for a siteswap', async () => {
+  await renderApp();
+  await typeQuery('3 ball unicycle');
+  expect(screen.getByText('No tricks match')).toBeOnTheScreen();
 });
 
 test('clearing the search shows the categories again', async () => {

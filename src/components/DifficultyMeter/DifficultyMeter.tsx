@@ -5,6 +5,7 @@ import { AppText } from '../ui/AppText/AppText';
 import { styles } from './DifficultyMeter.style';
 
 const MAX_DIFFICULTY = 10;
+const MAX_FONT_SCALE = 1.3;
 /** Each band covers two ratings. */
 const BANDS = [
   { name: 'Beginner', color: colors.info },
@@ -30,7 +31,12 @@ export function DifficultyMeter({ difficulty }: { difficulty: number }): ReactEl
       <View style={styles.track}>
         <View style={[styles.fill, { width, backgroundColor: color }]} />
       </View>
-      <AppText variant="detail" color={colors.textSecondary} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant="detail"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {`${name} · ${difficulty}/${MAX_DIFFICULTY}`}
       </AppText>
     </View>

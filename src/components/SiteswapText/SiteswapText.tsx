@@ -5,6 +5,9 @@ import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
 import { splitNotation, type NotationSpan } from '../../engine/notation/splitNotation';
 import { AppText } from '../ui/AppText/AppText';
 
+/** More than one line of a phone shows. Each coloured span is a component of its own. */
+const MAX_SINGLE_LINE_SPAN_COUNT = 60;
+
 interface SiteswapTextProps extends TextProps {
   siteswap: string;
   /** Starts a new line at each `|`. */
@@ -21,11 +24,12 @@ export function SiteswapText({
     const analysis = analyzeSiteswap(siteswap);
     return analysis.isValid ? splitNotation(analysis.pattern) : [{ text: siteswap }];
   }, [siteswap]);
+  const coloredSpanCount = textProps.numberOfLines === 1 ? MAX_SINGLE_LINE_SPAN_COUNT : Infinity;
 
   return (
     <AppText variant="notation" color={colors.textSecondary} {...textProps}>
       {spans.map(({ text, height }, spanIndex) =>
-        height === undefined ? (
+        height === undefined || spanIndex >= coloredSpanCount ? (
           text.replace('|', hasLinePerJuggler ? '\n|' : '|')
         ) : (
           <Text key={spanIndex} style={{ color: getThrowColor(height) }}>

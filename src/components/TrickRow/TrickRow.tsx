@@ -12,6 +12,8 @@ import { SpringPressable, type SpringPressableProps } from '../ui/SpringPressabl
 import { styles } from './TrickRow.style';
 
 const THUMBNAIL_SIZE = 48;
+/** The siteswap and the prop count share one line, so they grow less than the name. */
+const MAX_DETAIL_FONT_SCALE = 1.2;
 
 interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'> {
   trick: TrickContent;
@@ -64,7 +66,12 @@ export function TrickRow({
             ))}
           <View style={styles.detailRow}>
             {!isNamedByNotation && (
-              <AppText variant="notationDetail" numberOfLines={1} style={styles.siteswap}>
+              <AppText
+                variant="notationDetail"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+                style={styles.siteswap}
+              >
                 {trick.siteswap}
               </AppText>
             )}
@@ -72,6 +79,7 @@ export function TrickRow({
               variant="detail"
               color={colors.textSecondary}
               numberOfLines={1}
+              maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
               style={styles.details}
             >
               {isNamedByNotation ? details : `· ${details}`}

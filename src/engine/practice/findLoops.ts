@@ -23,6 +23,23 @@ function getStateKeys({ beats, period, jugglers }: ParsedPattern, beatCount: num
   return stateKeys;
 }
 
+/** Returns the longest loop of at most `maxBeatCount` beats with which `pattern` starts, if any. */
+export function findInitialLoop(
+  pattern: ParsedPattern,
+  maxBeatCount: number,
+): ParsedPattern | undefined {
+  const stateKeys = getStateKeys(pattern, maxBeatCount);
+  for (let beatCount = maxBeatCount; beatCount > 0; beatCount--) {
+    if (stateKeys[beatCount] === stateKeys[0]) {
+      const [loop] = buildIfValid(sliceSchedule(pattern, 0, beatCount));
+      if (loop) {
+        return loop;
+      }
+    }
+  }
+  return undefined;
+}
+
 /** Returns the distinct shorter patterns that `pattern` runs through, in order. */
 export function findLoops(pattern: ParsedPattern): ParsedPattern[] {
   const stateKeys = getStateKeys(pattern, Math.min(2 * pattern.period, MAX_SCANNED_BEAT_COUNT));

@@ -4,6 +4,7 @@ import { gradients, spacing } from '../../constants/theme';
 export const styles = StyleSheet.create({
   list: { flex: 1 },
   filters: { marginBottom: spacing.medium },
+  chip: { marginRight: spacing.tiny },
   creditCard: {
     flexDirection: 'row',
     alignItems: 'center',

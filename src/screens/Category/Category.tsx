@@ -8,6 +8,7 @@ import { StackHeader } from '../../components/ui/Header/Header';
 import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { colors } from '../../constants/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { RootScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../utils/formatCount';
 import { styles } from './Category.style';
@@ -15,9 +16,10 @@ import { FilterChips } from './FilterChips';
 import { useCategory } from './useCategory';
 
 function CreditCard({ credit }: { credit: string }): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.creditCard}>
-      <IconBubble icon={Award} color={colors.accent} />
+      {!hasLargeText && <IconBubble icon={Award} color={colors.accent} />}
       <AppText variant="detail" style={styles.credit}>
         {credit}
       </AppText>

@@ -22,6 +22,7 @@ export function FilterChips({ filters, selectedIndex, onSelect }: FilterChipsPro
             label={label}
             isChecked={filterIndex === selectedIndex}
             onPress={() => onSelect(filterIndex)}
+            style={styles.chip}
           />
         ))}
       </ScrollRow>

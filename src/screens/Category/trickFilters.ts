@@ -14,7 +14,7 @@ export interface TrickFilter {
 function groupByCount(
   tricks: CatalogTrick[],
   getCount: (pattern: ParsedPattern) => number,
-  noun: string,
+  formatLabel: (count: number) => string,
 ): TrickFilter[] {
   const tricksByCount = new Map<number, CatalogTrick[]>();
   for (const trick of tricks) {
@@ -27,7 +27,7 @@ function groupByCount(
   const filters = Array.from(tricksByCount)
     .filter(([, group]) => group.length >= MIN_FILTERED_TRICK_COUNT)
     .sort(([leftCount], [rightCount]) => leftCount - rightCount)
-    .map(([count, group]) => ({ label: formatCount(count, noun), tricks: group }));
+    .map(([count, group]) => ({ label: formatLabel(count), tricks: group }));
   return filters.length > 1 ? filters : [];
 }
 
@@ -35,7 +35,15 @@ function groupByCount(
 export function createTrickFilters(tricks: CatalogTrick[]): TrickFilter[] {
   return [
     { label: 'All', tricks },
-    ...groupByCount(tricks, pattern => pattern.jugglers, 'juggler'),
-    ...groupByCount(tricks, pattern => pattern.balls, 'prop'),
+    ...groupByCount(
+      tricks,
+      pattern => pattern.jugglers,
+      count => (count === 1 ? 'Solo' : `${count} jugglers`),
+    ),
+    ...groupByCount(
+      tricks,
+      pattern => pattern.balls,
+      count => formatCount(count, 'prop'),
+    ),
   ];
 }

@@ -110,6 +110,24 @@ test('names rank as exact, exact alias, prefix, word, alias word, then substring
   ]);
 });
 
+test('a category matches after the names', () => {
+  const tricks = [
+    createTrick('Lift', '3B', { categoryId: 'bounce' }),
+    createTrick('Double bounce'),
+  ];
+  expect(findNames('bounce', tricks)).toEqual(['Double bounce', 'Lift']);
+});
+
+test('"passing" matches any pattern for several jugglers', () => {
+  const tricks = [createTrick('Solo'), createTrick('Ultimates', '<3p|3p>')];
+  expect(findNames('passing', tricks)).toEqual(['Ultimates']);
+});
+
+test('a query can combine a category with a word of the name', () => {
+  const tricks = ['Lift', 'Force'].map(name => createTrick(name, '3B', { categoryId: 'bounce' }));
+  expect(findNames('bounce force', tricks)).toEqual(['Force']);
+});
+
 test('a pattern with normal hands ranks before its variations and longer patterns', () => {
   const tricks = [
     createTrick('Longer', '531441'),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
-import { AppText } from '../../../components/ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
 import { colors } from '../../../constants/theme';
 import { getCategoryTricks } from '../../../data/catalogQueries';
@@ -25,7 +25,7 @@ export function CategoryCard({ category }: { category: Category }): ReactElement
         <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
       </View>
       <View>
-        <AppText variant="row" maxFontSizeMultiplier={1.3}>
+        <AppText variant="row" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {category.name}
         </AppText>
         <AppText variant="detail" color={colors.textSecondary}>

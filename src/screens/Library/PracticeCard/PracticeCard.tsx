@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PatternPreview } from '../../../components/canvas/PatternPreview';
-import { AppText } from '../../../components/ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
 import { Entrance } from '../../../components/ui/Entrance/Entrance';
 import { Icon } from '../../../components/ui/Icon/Icon';
@@ -26,18 +26,22 @@ function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactE
       style={styles.card}
     >
       <View style={styles.texts}>
-        <AppText variant="section" color={colors.accent}>
+        <AppText
+          variant="section"
+          color={colors.accent}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {label}
         </AppText>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {goal.name}
         </AppText>
-        <AppText variant="detail" color={colors.textSecondary} numberOfLines={3}>
+        <AppText variant="detail" color={colors.textSecondary}>
           {detail}
         </AppText>
         <View style={styles.footer}>
           {counts && (
-            <View style={styles.bar}>
+            <View aria-hidden style={styles.bar}>
               <ProgressBar label="Steps done" progress={counts.doneCount / counts.stepCount} />
             </View>
           )}

@@ -6,6 +6,7 @@ import { Icon } from '../../../components/ui/Icon/Icon';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { TextField } from '../../../components/ui/TextField/TextField';
 import { colors } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { styles } from './SearchField.style';
 
 interface SearchFieldProps {
@@ -15,14 +16,16 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ query, onChangeQuery, onFocus }: SearchFieldProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.container}>
       <TextField
         isLabelHidden
         label="Search tricks"
-        placeholder="Search by name or siteswap"
+        placeholder={hasLargeText ? 'Name or siteswap' : 'Search by name or siteswap'}
         role="searchbox"
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
         enterKeyHint="search"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { colors } from '../../../constants/theme';
 import type { GoalProgress } from '../../../hooks/usePracticeProgress';
@@ -24,10 +24,14 @@ export function GoalCard({ name, progress }: GoalCardProps): ReactElement {
   return (
     <Card style={[styles.card, isFinished && styles.finishedCard]}>
       <View style={styles.texts}>
-        <AppText variant="section" color={isFinished ? colors.success : colors.accent}>
+        <AppText
+          variant="section"
+          color={isFinished ? colors.success : colors.accent}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {isFinished ? 'All steps done' : 'Your goal'}
         </AppText>
-        <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={1.2}>
+        <AppText variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {name}
         </AppText>
         <AppText variant="detail" aria-live="polite">

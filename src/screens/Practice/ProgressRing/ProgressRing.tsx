@@ -40,13 +40,16 @@ export function ProgressRing({ doneCount, stepCount }: ProgressRingProps): React
     >
       <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arcs}>
         <Circle {...CIRCLE} stroke={colors.track} />
-        <AnimatedCircle
-          {...CIRCLE}
-          stroke={colors.success}
-          strokeLinecap="round"
-          strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
-          animatedProps={arcProps}
-        />
+        {/* A round cap can draw an arc of no length as a dot. */}
+        {doneCount > 0 && (
+          <AnimatedCircle
+            {...CIRCLE}
+            stroke={colors.success}
+            strokeLinecap="round"
+            strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+            animatedProps={arcProps}
+          />
+        )}
       </Svg>
       <AppText variant="heading" maxFontSizeMultiplier={1} style={styles.count}>
         {`${doneCount}/${stepCount}`}

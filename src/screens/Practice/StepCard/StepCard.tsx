@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { Icon } from '../../../components/ui/Icon/Icon';
 import { colors } from '../../../constants/theme';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { TrickContent } from '../../../types/trick';
 import { PLAY_ICON_SIZE, styles } from './StepCard.style';
 
@@ -20,6 +21,8 @@ interface StepCardProps {
 
 export function StepCard({ trick, badge, children, onPress }: StepCardProps): ReactElement {
   const isMarked = badge !== undefined;
+  const hasLargeText = useHasLargeText();
+  const iconColor = isMarked ? colors.accent : colors.textPlaceholder;
   return (
     <Card style={[styles.card, isMarked && styles.markedCard]}>
       <TrickRow
@@ -27,11 +30,7 @@ export function StepCard({ trick, badge, children, onPress }: StepCardProps): Re
         onPress={onPress}
         style={styles.row}
         accessory={
-          <Icon
-            icon={Play}
-            size={PLAY_ICON_SIZE}
-            color={isMarked ? colors.accent : colors.textPlaceholder}
-          />
+          hasLargeText ? undefined : <Icon icon={Play} size={PLAY_ICON_SIZE} color={iconColor} />
         }
       />
       {children}
