@@ -1,4 +1,4 @@
-export type DataSetName = 'empty' | 'sample' | 'longText' | 'small' | 'large';
+export type DataSetName = 'empty' | 'sample' | 'longText' | 'invalidTrick' | 'small' | 'large';
 
 export type Fault =
   'loadPending' | 'unreadable' | 'newerSchema' | 'writeFailure' | 'shareFailure' | 'animationCrash';

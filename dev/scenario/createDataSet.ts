@@ -61,6 +61,13 @@ const LONG_TEXT_CONTENT: DataSetContent = {
   doneStepIdsByGoalId: { 'trick-0-0': ['cascade'] },
 };
 
+/** The app stores no invalid trick, but must cope with one. */
+const INVALID_TRICK_CONTENT: DataSetContent = {
+  lists: [{ name: 'Warm-ups', tricks: [createTrick('Broken tower', '532')] }],
+  favouriteIds: ['trick-0-0'],
+  doneStepIdsByGoalId: {},
+};
+
 /**
  * Returns `scale` times a keen user's data: 5 lists, 500 tricks, 50 favourites and 10 goals. A fifth
  * of the tricks is in "List 1". The tricks are copies of catalog tricks, named "Trick 1" and so on.
@@ -129,6 +136,8 @@ export function createDataSet(name: DataSetName): StoredData {
       return buildStoredData(SAMPLE_CONTENT);
     case 'longText':
       return buildStoredData(LONG_TEXT_CONTENT);
+    case 'invalidTrick':
+      return buildStoredData(INVALID_TRICK_CONTENT);
     case 'small':
       return buildStoredData(createScaledContent(1));
     case 'large':
