@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard/DoubleTapGuard';
 import { Animation } from '../screens/Animation/Animation';
 import { Category } from '../screens/Category/Category';
 import { Editor } from '../screens/Editor/Editor';
@@ -33,7 +34,12 @@ function renderScreenLayout({
   navigation: { goBack(): void };
   children: ReactElement;
 }): ReactElement {
-  return <ScreenLayout onGoBack={() => navigation.goBack()}>{children}</ScreenLayout>;
+  return (
+    <>
+      <ScreenLayout onGoBack={() => navigation.goBack()}>{children}</ScreenLayout>
+      <DoubleTapGuard />
+    </>
+  );
 }
 
 export function RootNavigator(): ReactElement {
