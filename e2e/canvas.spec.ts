@@ -43,11 +43,12 @@ test('a pinch zooms toward the point between the fingers', async ({ page }) => {
 });
 
 test('the zoom stops at 4x, where the animated SVG is the viewport', async ({ page }) => {
+  const readHeadRadius = async () => (await readFrame(getCanvas(page))).heads[0].radius;
   await openHeldBalls(page);
-  const spacing = await readPropSpacing(page);
+  const radius = await readHeadRadius();
   await pinchFingers(page, CANVAS_POINT, 30, 280);
   await pinchFingers(page, CANVAS_POINT, 30, 280);
-  await expect.poll(async () => (await readPropSpacing(page)) / spacing).toBeCloseTo(4, 1);
+  await expect.poll(async () => (await readHeadRadius()) / radius).toBeCloseTo(4, 1);
   expect(await readSceneBox(page)).toEqual(VIEWPORT);
 });
 

@@ -15,7 +15,7 @@ export interface PlayerState {
   setIsPlaying(isPlaying: boolean): void;
   setSpeed(speed: number): void;
   setViewAid(name: keyof ViewAidFlags, isEnabled: boolean): void;
-  setOwnJuggler(jugglerIndex: number): void;
+  showOwnView(jugglerIndex: number): void;
   startCameraMove(): void;
   commitCamera(camera: Camera): void;
 }
@@ -39,8 +39,11 @@ export function createPlayerStore(
         viewAids: { ...viewAids, [name]: isEnabled },
         camera: name === 'isOwnView' ? null : camera,
       })),
-    setOwnJuggler: ownJugglerIndex =>
-      setState(({ viewAids }) => ({ viewAids: { ...viewAids, ownJugglerIndex }, camera: null })),
+    showOwnView: ownJugglerIndex =>
+      setState(({ viewAids }) => ({
+        viewAids: { ...viewAids, isOwnView: true, ownJugglerIndex },
+        camera: null,
+      })),
     startCameraMove: () => setState({ isCameraMoving: true }),
     commitCamera: camera => setState({ camera, isCameraMoving: false }),
   }));

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
 import type { FakeSharer } from '../support/fakeServices';
 import { createList } from '../../src/store/listStore';
 import * as trickActions from '../../src/store/trickActions';
 import { renderRoute } from '../support/renderRoute';
 import { addList, createReference } from '../support/storeHelpers';
-import { getButton, moveSpeedSlider, pressButton } from '../support/uiHelpers';
+import { advanceMilliseconds, getButton, moveSpeedSlider, pressButton } from '../support/uiHelpers';
 
 beforeEach(() => {
   resetSettings();
@@ -84,8 +84,47 @@ test('shows the props that start in each hand', async () => {
 
   await pressButton('Info');
 
-  expect(screen.getByLabelText('Right hand: 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Right hand: 3, throws first')).toBeOnTheScreen();
   expect(screen.getByLabelText('Left hand: 2')).toBeOnTheScreen();
+});
+
+test('names the juggler and the first hand in the starting props of a passing pattern', async () => {
+  await renderRoute('Animation', createReference('<3|L3>'));
+
+  await pressButton('Info');
+
+  expect(screen.getByLabelText('Juggler 2, Left hand: 2, throws first')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Juggler 2, Right hand: 1')).toBeOnTheScreen();
+});
+
+test("choosing a juggler in the View sheet switches the juggler's view on", async () => {
+  await renderRoute('Animation', createReference('<3p|3p>'));
+  await pressButton('View');
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Juggler 2' }));
+
+  expect(screen.getByRole('radio', { name: 'Juggler 2' })).toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Juggler’s view' })).toBeChecked();
+});
+
+describe('the notation of a 600-beat pattern', () => {
+  beforeEach(async () => {
+    await renderRoute('Animation', createReference(`${'3'.repeat(598)}42`));
+    const layout = { width: 340, height: 38 };
+    await fireEvent(screen.getByTestId('notation-viewport'), 'layout', { nativeEvent: { layout } });
+  });
+
+  test('mounts only the throws near the view', () => {
+    // Two and a quarter views of 340 pixels hold 19 columns of 42.
+    expect(screen.getAllByText(/^[234]$/)).toHaveLength(19);
+  });
+
+  test('mounts the last throws after a step back from the start', async () => {
+    await pressButton('Step back');
+    await advanceMilliseconds(1000);
+
+    expect(screen.getByText('2')).toBeOnTheScreen();
+  });
 });
 
 test('reports a failure when the store refuses to save', async () => {

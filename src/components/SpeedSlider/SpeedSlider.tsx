@@ -9,15 +9,23 @@ import { styles } from './SpeedSlider.style';
 const MIN_SPEED = 0.1;
 const MAX_SPEED = 3;
 const SPEED_STEP = 0.1;
+const MAX_FONT_SCALE = 1.2;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SpeedSliderProps {
   label: string;
+  /** The text above the track. It defaults to `label`. */
+  caption?: string;
   speed: number;
   onChange: (speed: number) => void;
 }
 
-export function SpeedSlider({ label, speed, onChange }: SpeedSliderProps): ReactElement {
+export function SpeedSlider({
+  label,
+  caption = label,
+  speed,
+  onChange,
+}: SpeedSliderProps): ReactElement {
   const speedText = `${speed.toFixed(1)}×`;
 
   // The native sliders report single-precision values, such as 0.30000001.
@@ -31,36 +39,42 @@ export function SpeedSlider({ label, speed, onChange }: SpeedSliderProps): React
 
   // The native slider ignores `aria-*` props, so screen readers use the view around it.
   return (
-    <View style={styles.row}>
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        aria-valuetext={speedText}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={adjustSpeed}
-        style={styles.track}
-      >
-        <View aria-hidden>
-          <Slider
-            testID="speed-slider"
-            minimumValue={MIN_SPEED}
-            maximumValue={MAX_SPEED}
-            step={SPEED_STEP}
-            value={speed}
-            tapToSeek
-            thumbSize={22}
-            minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={colors.borderStrong}
-            thumbTintColor={colors.text}
-            onValueChange={changeSpeed}
-            style={styles.slider}
-          />
-        </View>
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuetext={speedText}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={adjustSpeed}
+    >
+      <View style={styles.caption}>
+        <AppText
+          variant="detail"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {caption}
+        </AppText>
+        <AppText variant="notation" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+          {speedText}
+        </AppText>
       </View>
-      <AppText variant="notation" maxFontSizeMultiplier={1.2} style={styles.value}>
-        {speedText}
-      </AppText>
+      <View aria-hidden>
+        <Slider
+          testID="speed-slider"
+          minimumValue={MIN_SPEED}
+          maximumValue={MAX_SPEED}
+          step={SPEED_STEP}
+          value={speed}
+          tapToSeek
+          thumbSize={22}
+          minimumTrackTintColor={colors.accent}
+          maximumTrackTintColor={colors.borderStrong}
+          thumbTintColor={colors.text}
+          onValueChange={changeSpeed}
+          style={styles.slider}
+        />
+      </View>
     </View>
   );
 }

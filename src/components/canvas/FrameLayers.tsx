@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Layer } from '../../engine/scene/layers';
-import type { Projection } from '../../engine/scene/projection';
 import { getLayerCount, renderFrame, type Scene } from '../../engine/scene/renderFrame';
 import { AnimatedPath } from './AnimatedPath';
 import type { Player } from './usePlayer';
+import type { Stage } from './useStage';
 
 interface FrameLayerProps {
   layers: DerivedValue<Layer[]>;
@@ -13,8 +13,8 @@ interface FrameLayerProps {
 
 interface FrameLayersProps {
   player: Player;
+  stage: Stage;
   appearance: Omit<Scene, 'timeline'>;
-  projection: DerivedValue<Projection>;
 }
 
 const FrameLayer = memo(function FrameLayerContent({
@@ -31,8 +31,9 @@ const FrameLayer = memo(function FrameLayerContent({
 });
 
 /** A fixed stack of paths, which a worklet fills on every frame without a React render. */
-export function FrameLayers({ player, appearance, projection }: FrameLayersProps): ReactElement {
-  const { sharedTimeline, time } = player;
+export function FrameLayers({ player, stage, appearance }: FrameLayersProps): ReactElement {
+  const { time } = player;
+  const { sharedTimeline, projection } = stage;
   const layers = useDerivedValue(() => {
     const timeline = sharedTimeline.get();
     return timeline ? renderFrame({ ...appearance, timeline }, projection.get(), time.get()) : [];

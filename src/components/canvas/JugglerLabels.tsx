@@ -1,27 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type DerivedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { sampleBodyPlacement } from '../../engine/motion/samplePose';
-import { projectPoint, type Projection } from '../../engine/scene/projection';
+import { projectPoint } from '../../engine/scene/projection';
 import { JUGGLER_BADGE_SIZE, styles } from './canvas.style';
 import { JugglerBadge } from './JugglerBadge';
 import type { Player } from './usePlayer';
+import type { Stage } from './useStage';
 
 interface JugglerLabelsProps {
   player: Player;
-  projection: DerivedValue<Projection>;
+  stage: Stage;
 }
 
 /** Metres from the body's position to just above the hair. */
 const LABEL_HEIGHT = 1.82;
 
 function JugglerLabel(props: JugglerLabelsProps & { jugglerIndex: number }): ReactElement {
-  const { player, projection, jugglerIndex } = props;
-  const { sharedTimeline, time } = player;
+  const { player, stage, jugglerIndex } = props;
+  const { time } = player;
+  const { sharedTimeline, projection } = stage;
   const { isMoving } = player.timeline.jugglers[jugglerIndex].body;
   // A constant time spares the label of a standing juggler an update on every frame.
   const bodyTime = useDerivedValue(() => (isMoving ? time.get() : 0));

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { Size } from '../../engine/scene/camera';
 import type { Insets } from '../../engine/scene/framing';
 import type { Palette, SceneColors } from '../../engine/scene/palette';
-import { styles } from './canvas.style';
+import { JUGGLER_BADGE_SIZE, styles } from './canvas.style';
 import { JugglerLabels } from './JugglerLabels';
 import { SceneView } from './SceneView';
 import { Surface } from './Surface';
@@ -28,15 +28,15 @@ interface InteractiveSceneProps {
 
 function InteractiveScene(props: InteractiveSceneProps): ReactElement {
   const { player, insets, viewport, palette } = props;
-  const stage = useStage(player, viewport, insets, 'wholeFigure');
+  const hasLabels = player.timeline.jugglerCount > 1;
+  const top = insets.top + (hasLabels ? JUGGLER_BADGE_SIZE / 2 : 0);
+  const stage = useStage(player, viewport, { ...insets, top }, 'wholeFigure');
   const gesture = useCameraGesture(stage, player.store);
   return (
     <GestureDetector gesture={gesture}>
       <View style={styles.touchArea} collapsable={false}>
         <SceneView player={player} stage={stage} palette={palette} />
-        {player.timeline.jugglerCount > 1 && (
-          <JugglerLabels player={player} projection={stage.projection} />
-        )}
+        {hasLabels && <JugglerLabels player={player} stage={stage} />}
       </View>
     </GestureDetector>
   );

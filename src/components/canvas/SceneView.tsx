@@ -37,7 +37,7 @@ export function SceneView({ player, stage, palette }: SceneViewProps): ReactElem
         height={region.height}
         viewBox={formatViewBox(region)}
       >
-        <FrameLayers player={player} appearance={appearance} projection={projection} />
+        <FrameLayers player={player} stage={stage} appearance={appearance} />
         {viewAids.showsHandPaths && (
           <HandPaths timeline={timeline} color={palette.handPath} projection={projection} />
         )}

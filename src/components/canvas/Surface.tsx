@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import type { Point, Size } from '../../engine/scene/camera';
@@ -35,7 +35,9 @@ function getGlowCenter(viewport: Size | null, { top, right, bottom, left }: Inse
 export function Surface(props: SurfaceProps): ReactElement {
   const { testID, timeline, colors, insets, renderScene } = props;
   const { bgColor, propColor, jugglerColor, floorColor } = colors;
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
+  // The scene has many paths, which a deferred render creates in short tasks.
+  const viewport = useDeferredValue(measuredSize);
   const description = useMemo(() => describeTimeline(timeline), [timeline]);
   const palette = useMemo(
     () => createPalette({ bgColor, propColor, jugglerColor, floorColor }),
@@ -46,8 +48,12 @@ export function Surface(props: SurfaceProps): ReactElement {
     // react-native-svg truncates an SVG's size to whole pixels.
     const width = Math.floor(layout.width);
     const height = Math.floor(layout.height);
-    if (width > 0 && height > 0 && (width !== viewport?.width || height !== viewport.height)) {
-      setViewport({ width, height });
+    if (
+      width > 0 &&
+      height > 0 &&
+      (width !== measuredSize?.width || height !== measuredSize.height)
+    ) {
+      setMeasuredSize({ width, height });
     }
   };
   const backdrop = {

@@ -13,12 +13,9 @@ import type { Timeline } from '../../engine/motion/timelineTypes';
 import { advanceTime, getStepTime, MIN_FRAME_MS } from '../../engine/scene/clock';
 import { createPlayerStore, type PlayerState, type PlayerStore } from '../../store/playerStore';
 import { useIsAppInForeground } from './useIsAppInForeground';
-import { useSharedCopy } from './useSharedCopy';
 
 export interface Player {
   timeline: Timeline;
-  /** The same timeline, for worklets. */
-  sharedTimeline: SharedValue<Timeline | null>;
   store: PlayerStore;
   /** Timeline seconds. */
   time: SharedValue<number>;
@@ -70,7 +67,6 @@ export function usePlayer(timeline: Timeline, initialSpeed: number): Player {
     createPlayerStore({ isPlaying: !prefersReducedMotion, speed: initialSpeed }),
   );
   const time = useClock(store, timeline.playbackFactor);
-  const sharedTimeline = useSharedCopy(timeline);
   // A step continues from the previous step's target, so that quick taps each count.
   const stepTargetTime = useRef<number | null>(null);
 
@@ -86,6 +82,6 @@ export function usePlayer(timeline: Timeline, initialSpeed: number): Player {
       stepTargetTime.current = targetTime;
       time.set(withTiming(targetTime, STEP_TIMING));
     };
-    return { timeline, sharedTimeline, store, time, togglePlayback, stepBeat };
-  }, [timeline, sharedTimeline, store, time]);
+    return { timeline, store, time, togglePlayback, stepBeat };
+  }, [timeline, store, time]);
 }

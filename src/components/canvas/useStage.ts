@@ -6,6 +6,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import type { Timeline } from '../../engine/motion/timelineTypes';
 import type { Camera, Region, Size } from '../../engine/scene/camera';
 import { measureExtents } from '../../engine/scene/extents';
 import {
@@ -19,9 +20,12 @@ import { getHomeCamera } from '../../engine/scene/homeCamera';
 import { createProjection, type Projection } from '../../engine/scene/projection';
 import { getViewerIndex } from '../../engine/scene/viewAids';
 import type { Player } from './usePlayer';
+import { useSharedCopy } from './useSharedCopy';
 
 /** A pattern fitted to a viewport. */
 export interface Stage {
+  /** The player's timeline, for worklets. */
+  sharedTimeline: SharedValue<Timeline | null>;
   viewport: Size;
   framing: Framing;
   homeCamera: Camera;
@@ -39,6 +43,7 @@ export function useStage(player: Player, viewport: Size, insets: Insets, crop: C
   const committedCamera = useStore(store, state => state.camera);
   const isCameraMoving = useStore(store, state => state.isCameraMoving);
 
+  const sharedTimeline = useSharedCopy(timeline);
   const extents = useMemo(() => measureExtents(timeline), [timeline]);
   const homeCamera = useMemo(() => getHomeCamera(timeline, viewerIndex), [timeline, viewerIndex]);
   const framing = useMemo(
@@ -69,5 +74,5 @@ export function useStage(player: Player, viewport: Size, insets: Insets, crop: C
         : getDrawnRegion(extents, createProjection(lens, restingCamera), viewport),
     [isCameraMoving, viewport, extents, lens, restingCamera],
   );
-  return { viewport, framing, homeCamera, camera, projection, region };
+  return { sharedTimeline, viewport, framing, homeCamera, camera, projection, region };
 }

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, gradients, radii, shadows, sizes, spacing } from '../../constants/theme';
 
 export const HEADER_HEIGHT = 68;
+/** With the framing's own margin, this keeps the feet above the gesture hint. */
+export const HINT_CLEARANCE = 20;
 /** Text over the canvas grows less than other text, so that the pattern stays visible. */
 export const MAX_FONT_SCALE = 1.2;
 
@@ -11,7 +13,6 @@ export const styles = StyleSheet.create({
   controls: { flex: 1, pointerEvents: 'box-none' },
   landscapeControls: { flexDirection: 'row' },
   uncoveredArea: { flex: 1, pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
 
   header: {
     height: HEADER_HEIGHT,
@@ -73,7 +74,7 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.small,
+    columnGap: 6,
   },
   playButton: {
     width: 54,
@@ -83,7 +84,7 @@ export const styles = StyleSheet.create({
     backgroundImage: gradients.accent,
     boxShadow: shadows.accent,
   },
-  speedSlider: { flexGrow: 1, flexBasis: 140 },
+  speedSlider: { flexGrow: 1, flexBasis: 104, paddingLeft: spacing.tiny },
   actions: {
     flexDirection: 'row',
     columnGap: spacing.small,

@@ -11,10 +11,9 @@ import { colors } from '../../constants/theme';
 import { useTrick } from '../../hooks/useTrick';
 import { useTrickAnalysis } from '../../hooks/useTrickAnalysis';
 import type { RootScreenProps } from '../../navigation/routes';
-import type { Trick } from '../../store/trickLookup';
-import type { TrickReference } from '../../types/trick';
 import { styles } from './Animation.style';
 import { TrickPlayer } from './TrickPlayer';
+import type { PlayedTrick } from './types';
 import { useEditAction } from './useEditAction';
 
 function MessageScreen({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -26,17 +25,13 @@ function MessageScreen({ title, children }: { title: string; children: ReactNode
   );
 }
 
-function TrickAnimation({
-  reference,
-  trick,
-}: {
-  reference: TrickReference;
-  trick: Trick;
-}): ReactElement {
+function TrickAnimation(props: Omit<PlayedTrick, 'animatedTrick'>): ReactElement {
+  const { trick } = props;
   const analysis = useTrickAnalysis(trick);
   const editAction = useEditAction(trick);
   if (analysis.isValid) {
-    return <TrickPlayer reference={reference} trick={trick} animatedTrick={analysis} />;
+    // The camera and the chosen juggler belong to one pattern, so an edit starts a new player.
+    return <TrickPlayer key={trick.siteswap} {...props} animatedTrick={analysis} />;
   }
   return (
     <MessageScreen title={trick.name}>
@@ -55,7 +50,13 @@ function TrickAnimation({
 export function Animation({ route, navigation }: RootScreenProps<'Animation'>): ReactElement {
   const trick = useTrick(route.params);
   if (trick !== undefined) {
-    return <TrickAnimation reference={route.params} trick={trick} />;
+    return (
+      <TrickAnimation
+        reference={route.params}
+        trick={trick}
+        practiceStep={route.params.practiceStep}
+      />
+    );
   }
   return (
     <MessageScreen title="Trick not found">

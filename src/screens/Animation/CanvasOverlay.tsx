@@ -2,32 +2,27 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Eye from 'lucide-react-native/icons/eye';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
 import { colors } from '../../constants/theme';
-import type { AnimatedTrick } from '../../engine/analyzeTrick';
 import type { PlayerStore } from '../../store/playerStore';
-import type { Trick } from '../../store/trickLookup';
-import type { TrickReference } from '../../types/trick';
 import { formatCount } from '../../utils/formatCount';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
 import { GestureHint } from './GestureHint';
 import { TrickInfo } from './TrickInfo';
-import { ViewAidSwitches } from './ViewAidSwitches';
+import type { PlayedTrick } from './types';
+import { ViewOptions } from './ViewOptions';
 
-interface CanvasOverlayProps {
-  reference: TrickReference;
-  trick: Trick;
-  animatedTrick: AnimatedTrick;
+interface CanvasOverlayProps extends PlayedTrick {
   playerStore: PlayerStore;
 }
 
 /** The header, the View and Info buttons with their sheets, and the gesture hint. */
-export function CanvasOverlay({
+export const CanvasOverlay = memo(function CanvasOverlayContent({
   reference,
   trick,
   animatedTrick,
@@ -35,7 +30,7 @@ export function CanvasOverlay({
 }: CanvasOverlayProps): ReactElement {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'view' | 'info'>();
-  const { balls, period } = animatedTrick.pattern;
+  const { balls, period, jugglers } = animatedTrick.pattern;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -84,7 +79,7 @@ export function CanvasOverlay({
       </View>
       <GestureHint playerStore={playerStore} />
       <Sheet isOpen={openSheet === 'view'} title="View" revealsScreen onClose={closeSheet}>
-        <ViewAidSwitches playerStore={playerStore} />
+        <ViewOptions playerStore={playerStore} jugglerCount={jugglers} />
       </Sheet>
       <Sheet
         isOpen={openSheet === 'info'}
@@ -95,4 +90,4 @@ export function CanvasOverlay({
       </Sheet>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -12,22 +12,21 @@ import { colors } from '../../constants/theme';
 import type { PlayerStore } from '../../store/playerStore';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
 
-const VISIBLE_DURATION_MS = 4500;
+const VISIBLE_DURATION_MS = 4000;
 
-/** Shared by all Animation screens until the app restarts. */
+/** All Animation screens share this until the app restarts. */
 let hasUsedGesture = false;
 
-/** Names the gestures until the user makes one or a few seconds pass. */
-export function GestureHint({ playerStore }: { playerStore: PlayerStore }): ReactElement {
+/** Shows for a few seconds, and again after each gesture, when the way to reset is needed. */
+function FadingHint({ playerStore }: { playerStore: PlayerStore }): ReactElement {
   const isCameraMoving = useStore(playerStore, state => state.isCameraMoving);
-  const opacity = useSharedValue(hasUsedGesture ? 0 : 1);
+  const opacity = useSharedValue(1);
 
   useEffect(() => {
     hasUsedGesture ||= isCameraMoving;
     // By default reduced motion skips a delay, which would hide the hint at once.
-    opacity.set(
-      withDelay(isCameraMoving ? 0 : VISIBLE_DURATION_MS, withTiming(0), ReduceMotion.Never),
-    );
+    const fadeOut = withDelay(VISIBLE_DURATION_MS, withTiming(0), ReduceMotion.Never);
+    opacity.set(isCameraMoving ? withTiming(1) : fadeOut);
   }, [isCameraMoving, opacity]);
 
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -44,4 +43,10 @@ export function GestureHint({ playerStore }: { playerStore: PlayerStore }): Reac
       </AppText>
     </Animated.View>
   );
+}
+
+/** Names the gestures, on every Animation screen up to the one where the user first makes one. */
+export function GestureHint({ playerStore }: { playerStore: PlayerStore }): ReactElement | null {
+  const [isNeeded] = useState(!hasUsedGesture);
+  return isNeeded ? <FadingHint playerStore={playerStore} /> : null;
 }

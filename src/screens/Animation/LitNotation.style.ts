@@ -1,12 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { fonts } from '../../constants/theme';
+import { fonts, spacing } from '../../constants/theme';
 import { TOKEN_GAP } from './layOutNotation';
 
 export const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
-  centered: { alignItems: 'center' },
+  notation: { flexDirection: 'row', justifyContent: 'center', gap: spacing.small },
+  badges: { justifyContent: 'space-around', gap: TOKEN_GAP },
+  viewport: { flexShrink: 1, overflow: 'hidden' },
   lines: { gap: TOKEN_GAP },
-  line: { flexDirection: 'row', gap: TOKEN_GAP },
-  token: { fontFamily: fonts.notation, textAlign: 'center', overflow: 'hidden' },
-  staticText: { textAlign: 'center' },
+  token: {
+    position: 'absolute',
+    fontFamily: fonts.notation,
+    textAlign: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -11,10 +11,18 @@ import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { colors } from '../../constants/theme';
 import { styles } from './Animation.style';
 
-export function PlaybackControls({ player }: { player: Player }): ReactElement {
-  const isPlaying = useStore(player.store, state => state.isPlaying);
+function PlaybackSpeed({ player }: { player: Player }): ReactElement {
   const speed = useStore(player.store, state => state.speed);
   const setSpeed = useStore(player.store, state => state.setSpeed);
+  return (
+    <View style={styles.speedSlider}>
+      <SpeedSlider label="Speed" speed={speed} onChange={setSpeed} />
+    </View>
+  );
+}
+
+export function PlaybackControls({ player }: { player: Player }): ReactElement {
+  const isPlaying = useStore(player.store, state => state.isPlaying);
 
   return (
     <View style={styles.playbackControls}>
@@ -28,9 +36,7 @@ export function PlaybackControls({ player }: { player: Player }): ReactElement {
         onPress={player.togglePlayback}
       />
       <IconButton icon={StepForward} label="Step forward" onPress={() => player.stepBeat(1)} />
-      <View style={styles.speedSlider}>
-        <SpeedSlider label="Speed" speed={speed} onChange={setSpeed} />
-      </View>
+      <PlaybackSpeed player={player} />
     </View>
   );
 }

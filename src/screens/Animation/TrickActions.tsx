@@ -8,8 +8,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
 import { AppText } from '../../components/ui/AppText/AppText';
+import { Icon } from '../../components/ui/Icon/Icon';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { colors, sizes } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { formatSharedText } from '../../engine/sharing/formatSharedText';
 import { useServices } from '../../hooks/useServices';
 import type { Trick } from '../../store/trickLookup';
@@ -25,10 +26,10 @@ interface ActionButtonProps {
   onPress: () => void;
 }
 
-function ActionButton({ icon: Icon, label, onPress }: ActionButtonProps): ReactElement {
+function ActionButton({ icon, label, onPress }: ActionButtonProps): ReactElement {
   return (
     <SpringPressable pressedScale={0.92} style={styles.action} onPress={onPress}>
-      <Icon size={sizes.icon} color={colors.text} />
+      <Icon icon={icon} color={colors.text} />
       <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
         {label}
       </AppText>

@@ -11,40 +11,10 @@ import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { colors } from '../../constants/theme';
 import { catalog } from '../../data/catalogQueries';
 import type { AnimatedTrick } from '../../engine/analyzeTrick';
-import { countStartingProps } from '../../engine/motion/countStartingProps';
-import type { ParsedPattern } from '../../engine/notation/types';
 import { hasSameMovement, type Trick } from '../../store/trickLookup';
+import { StartingProps } from './StartingProps';
+import { ThrowGuide } from './ThrowGuide';
 import { styles } from './TrickInfo.style';
-
-function HandCount({ label, propCount }: { label: string; propCount: number }): ReactElement {
-  return (
-    <Card accessible aria-label={`${label}: ${propCount}`} style={styles.handCard}>
-      <AppText variant="heading" color={colors.accent}>
-        {propCount}
-      </AppText>
-      <AppText variant="detail" color={colors.textSecondary} style={styles.grow}>
-        {label}
-      </AppText>
-    </Card>
-  );
-}
-
-function StartingProps({ pattern }: { pattern: ParsedPattern }): ReactElement {
-  return (
-    <View style={styles.section}>
-      <SectionTitle title="Props at the start" />
-      {countStartingProps(pattern).map(({ L: leftCount, R: rightCount }, jugglerIndex) => (
-        <View key={jugglerIndex} style={styles.section}>
-          {pattern.jugglers > 1 && <AppText variant="label">Juggler {jugglerIndex + 1}</AppText>}
-          <View style={styles.row}>
-            <HandCount label="Left hand" propCount={leftCount} />
-            <HandCount label="Right hand" propCount={rightCount} />
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function TrickInfo({
   trick,
@@ -61,6 +31,7 @@ export function TrickInfo({
   return (
     <View style={styles.content}>
       <View style={styles.section}>
+        <SectionTitle title="Siteswap" />
         <SiteswapText siteswap={trick.siteswap} selectable />
         {catalogTrick && (
           <AppText variant="detail" color={colors.textSecondary}>
@@ -84,6 +55,7 @@ export function TrickInfo({
         </Card>
       )}
       <StartingProps pattern={animatedTrick.pattern} />
+      <ThrowGuide pattern={animatedTrick.pattern} />
       {playbackFactor < 1 && (
         <StatusMessage
           tone="info"

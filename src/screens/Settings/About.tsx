@@ -1,14 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Scale from 'lucide-react-native/icons/scale';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { version } from '../../../package.json';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Card } from '../../components/ui/Card/Card';
+import { Icon } from '../../components/ui/Icon/Icon';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
-import { colors, sizes } from '../../constants/theme';
-import { LICENCE_GROUPS } from './licences';
+import { colors } from '../../constants/theme';
+import { LicenceList } from './LicenceList';
 import { styles } from './Settings.style';
 
 const PARAGRAPHS = [
@@ -17,7 +18,7 @@ const PARAGRAPHS = [
   'The notation for bounces, passing, hands and bodies follows Juggling Lab, so patterns written there work here.',
 ];
 
-export function About(): ReactElement {
+export const About = memo(function AboutContent(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Card style={styles.about}>
@@ -35,26 +36,12 @@ export function About(): ReactElement {
       <MenuRow
         icon={Scale}
         label="Licences"
-        trailing={<ChevronRight size={sizes.icon} color={colors.textSecondary} />}
+        trailing={<Icon icon={ChevronRight} color={colors.textSecondary} />}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet isOpen={isSheetOpen} title="Licences" onClose={() => setIsSheetOpen(false)}>
-        {LICENCE_GROUPS.map(({ licence, works }) => (
-          <View key={licence} style={styles.licenceGroup}>
-            <AppText variant="section" role="heading" color={colors.accent}>
-              {licence}
-            </AppText>
-            {Object.entries(works).map(([name, owner]) => (
-              <View key={name}>
-                <AppText variant="row">{name}</AppText>
-                <AppText variant="detail" color={colors.textSecondary}>
-                  {owner}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        ))}
+        <LicenceList />
       </Sheet>
     </Card>
   );
-}
+});

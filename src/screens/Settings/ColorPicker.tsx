@@ -9,6 +9,7 @@ import { styles } from './Settings.style';
 const HEX_ERROR_MESSAGE = 'Use 3 or 6 characters from 0–9 and A–F, such as F00 or #FF0000.';
 
 interface ColorPickerProps {
+  label: string;
   palette: Record<string, string>;
   color: string;
   onChange: (color: string) => void;
@@ -21,7 +22,7 @@ interface HexEntry {
   errorMessage?: string;
 }
 
-export function ColorPicker({ palette, color, onChange }: ColorPickerProps): ReactElement {
+export function ColorPicker({ label, palette, color, onChange }: ColorPickerProps): ReactElement {
   const [entry, setEntry] = useState<HexEntry>();
 
   function selectColor(paletteColor: string): void {
@@ -42,7 +43,7 @@ export function ColorPicker({ palette, color, onChange }: ColorPickerProps): Rea
 
   return (
     <Entrance style={styles.picker}>
-      <View role="radiogroup" style={styles.palette}>
+      <View role="radiogroup" aria-label={`${label} colours`} style={styles.palette}>
         {Object.entries(palette).map(([name, paletteColor]) => (
           <SpringPressable
             key={name}
@@ -62,6 +63,7 @@ export function ColorPicker({ palette, color, onChange }: ColorPickerProps): Rea
       <TextField
         label="Hex code"
         isNotation
+        autoCapitalize="characters"
         selectTextOnFocus
         returnKeyType="done"
         placeholder="#FF0000"

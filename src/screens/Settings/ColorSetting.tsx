@@ -5,14 +5,18 @@ import { updateSettings, useSettingsStore } from '../../store/settingsStore';
 import type { ColorOption } from './colorOptions';
 import { ColorPicker } from './ColorPicker';
 import { styles } from './Settings.style';
+import type { ViewRef } from './usePickerScroll';
 
 interface ColorSettingProps {
   option: ColorOption;
   isExpanded: boolean;
   onToggle: () => void;
+  pickerRef: ViewRef;
+  onPickerLayout: () => void;
 }
 
-export function ColorSetting({ option, isExpanded, onToggle }: ColorSettingProps): ReactElement {
+export function ColorSetting(props: ColorSettingProps): ReactElement {
+  const { option, isExpanded, onToggle, pickerRef, onPickerLayout } = props;
   const color = useSettingsStore(state => state.settings[option.key]);
   return (
     <View>
@@ -26,11 +30,14 @@ export function ColorSetting({ option, isExpanded, onToggle }: ColorSettingProps
         trailing={<View style={[styles.currentColor, { backgroundColor: color }]} />}
       />
       {isExpanded && (
-        <ColorPicker
-          palette={option.palette}
-          color={color}
-          onChange={newColor => updateSettings({ [option.key]: newColor })}
-        />
+        <View ref={pickerRef} onLayout={onPickerLayout}>
+          <ColorPicker
+            label={option.label}
+            palette={option.palette}
+            color={color}
+            onChange={newColor => updateSettings({ [option.key]: newColor })}
+          />
+        </View>
       )}
     </View>
   );

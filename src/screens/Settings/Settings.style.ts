@@ -4,14 +4,16 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 export const styles = StyleSheet.create({
   preview: {
     marginHorizontal: spacing.screenEdge,
+    marginBottom: spacing.small,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  content: { gap: spacing.large, padding: spacing.screenEdge, paddingTop: spacing.large },
+  content: { gap: spacing.large, padding: spacing.screenEdge, paddingTop: spacing.small },
   section: { gap: spacing.small },
   rowCard: { paddingVertical: spacing.small },
+  speedCard: { paddingTop: spacing.medium, paddingBottom: spacing.tiny },
   currentColor: {
     width: 28,
     height: 28,

@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { ScrollView } from 'react-native';
-import { SpeedSlider } from '../../components/SpeedSlider/SpeedSlider';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { Dialog } from '../../components/ui/Dialog/Dialog';
@@ -10,16 +9,18 @@ import { StackHeader } from '../../components/ui/Header/Header';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { resetSettings, updateSettings, useSettingsStore } from '../../store/settingsStore';
+import { resetSettings } from '../../store/settingsStore';
 import { About } from './About';
 import { COLOR_OPTIONS, type ColorKey } from './colorOptions';
 import { ColorSetting } from './ColorSetting';
+import { DefaultSpeedSetting } from './DefaultSpeedSetting';
 import { styles } from './Settings.style';
 import { SettingsPreview } from './SettingsPreview';
+import { usePickerScroll } from './usePickerScroll';
 
 export function Settings(): ReactElement {
   const paddingBottom = useBottomPadding();
-  const defaultSpeed = useSettingsStore(state => state.settings.defaultSpeed);
+  const { scrollViewProps, contentRef, pickerRef, revealPicker } = usePickerScroll();
   const [expandedKey, setExpandedKey] = useState<ColorKey>();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
@@ -33,45 +34,42 @@ export function Settings(): ReactElement {
     <Screen>
       <StackHeader title="Settings" />
       <SettingsPreview />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      >
-        <Entrance style={styles.section}>
-          <SectionTitle title="Colours" />
-          <Card style={styles.rowCard}>
-            {COLOR_OPTIONS.map(option => (
-              <ColorSetting
-                key={option.key}
-                option={option}
-                isExpanded={option.key === expandedKey}
-                onToggle={() => setExpandedKey(option.key === expandedKey ? undefined : option.key)}
-              />
-            ))}
-          </Card>
-        </Entrance>
-        <Entrance index={1} style={styles.section}>
-          <SectionTitle title="Default speed" />
-          <Card style={styles.rowCard}>
-            <SpeedSlider
-              label="Default speed"
-              speed={defaultSpeed}
-              onChange={speed => updateSettings({ defaultSpeed: speed })}
+      <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
+          <Entrance style={styles.section}>
+            <SectionTitle title="Colours" />
+            <Card style={styles.rowCard}>
+              {COLOR_OPTIONS.map(option => (
+                <ColorSetting
+                  key={option.key}
+                  option={option}
+                  isExpanded={option.key === expandedKey}
+                  onToggle={() =>
+                    setExpandedKey(option.key === expandedKey ? undefined : option.key)
+                  }
+                  pickerRef={pickerRef}
+                  onPickerLayout={revealPicker}
+                />
+              ))}
+            </Card>
+          </Entrance>
+          <Entrance index={1} style={styles.section}>
+            <SectionTitle title="Default speed" />
+            <DefaultSpeedSetting />
+          </Entrance>
+          <Entrance index={2}>
+            <Button
+              label="Reset to defaults"
+              icon={RotateCcw}
+              variant="secondary"
+              onPress={() => setIsConfirmingReset(true)}
             />
-          </Card>
-        </Entrance>
-        <Entrance index={2}>
-          <Button
-            label="Reset to defaults"
-            icon={RotateCcw}
-            variant="secondary"
-            onPress={() => setIsConfirmingReset(true)}
-          />
-        </Entrance>
-        <Entrance index={3} style={styles.section}>
-          <SectionTitle title="About" />
-          <About />
-        </Entrance>
+          </Entrance>
+          <Entrance index={3} style={styles.section}>
+            <SectionTitle title="About" />
+            <About />
+          </Entrance>
+        </View>
       </ScrollView>
       {isConfirmingReset && (
         <Dialog

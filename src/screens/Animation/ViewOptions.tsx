@@ -6,38 +6,45 @@ import Spline from 'lucide-react-native/icons/spline';
 import type { ReactElement } from 'react';
 import { Switch, View } from 'react-native';
 import { useStore } from 'zustand';
+import { Chip } from '../../components/ui/Chip/Chip';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { colors } from '../../constants/theme';
-import type { ViewAidFlags } from '../../engine/scene/viewAids';
+import { getViewerIndex, type ViewAidFlags } from '../../engine/scene/viewAids';
 import type { PlayerStore } from '../../store/playerStore';
-import { styles } from './Animation.style';
+import { styles } from './ViewOptions.style';
 
 const OPTIONS: { name: keyof ViewAidFlags; label: string; detail: string; icon: LucideIcon }[] = [
-  { name: 'showsTrails', label: 'Trails', detail: 'Where each ball has just been', icon: Sparkles },
+  { name: 'showsTrails', label: 'Trails', detail: 'Where each ball has been', icon: Sparkles },
   {
     name: 'showsHandPaths',
     label: 'Hand paths',
-    detail: 'The loop that each hand makes',
+    detail: 'The loop each hand makes',
     icon: Spline,
   },
   {
     name: 'followsProp',
     label: 'Follow one ball',
-    detail: 'Pick one out in another colour',
+    detail: 'One ball in another colour',
     icon: Crosshair,
   },
   {
     name: 'isOwnView',
     label: 'Juggler’s view',
-    detail: 'From behind, so right is your right',
+    detail: 'Your right is on the right',
     icon: ScanEye,
   },
 ];
 const TRACK_COLORS = { false: colors.track, true: colors.primary };
 
-export function ViewAidSwitches({ playerStore }: { playerStore: PlayerStore }): ReactElement {
+interface ViewOptionsProps {
+  playerStore: PlayerStore;
+  jugglerCount: number;
+}
+
+/** The content of the View sheet. */
+export function ViewOptions({ playerStore, jugglerCount }: ViewOptionsProps): ReactElement {
   const viewAids = useStore(playerStore, state => state.viewAids);
-  const setViewAid = useStore(playerStore, state => state.setViewAid);
+  const { setViewAid, showOwnView } = playerStore.getState();
 
   return (
     <View>
@@ -50,12 +57,27 @@ export function ViewAidSwitches({ playerStore }: { playerStore: PlayerStore }): 
           aria-checked={viewAids[name]}
           onPress={() => setViewAid(name, !viewAids[name])}
           trailing={
-            <View aria-hidden style={styles.untouchable}>
+            <View aria-hidden style={styles.switch}>
               <Switch value={viewAids[name]} trackColor={TRACK_COLORS} thumbColor={colors.text} />
             </View>
           }
         />
       ))}
+      {jugglerCount > 1 && (
+        <View role="radiogroup" aria-label="Whose view" style={styles.jugglers}>
+          {Array.from({ length: jugglerCount }, (_, jugglerIndex) => (
+            <Chip
+              key={jugglerIndex}
+              role="radio"
+              label={jugglerCount > 2 ? `${jugglerIndex + 1}` : `Juggler ${jugglerIndex + 1}`}
+              aria-label={`Juggler ${jugglerIndex + 1}`}
+              isChecked={getViewerIndex(viewAids) === jugglerIndex}
+              style={styles.juggler}
+              onPress={() => showOwnView(jugglerIndex)}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import type { Player } from '../../components/canvas/usePlayer';
+import { PracticeStepBar } from '../../components/PracticeStepBar/PracticeStepBar';
+import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
+import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { LitNotation } from './LitNotation';
+import { PlaybackControls } from './PlaybackControls';
+import { TrickActions } from './TrickActions';
+import type { PlayedTrick } from './types';
+
+/** Many lines of notation, or a warning, scroll within this share of the screen's height. */
+const MAX_NOTATION_HEIGHT_FRACTION = 0.21;
+
+interface ControlPanelProps extends PlayedTrick {
+  player: Player;
+  isLandscape: boolean;
+}
+
+export const ControlPanel = memo(function ControlPanelContent(
+  props: ControlPanelProps,
+): ReactElement {
+  const { reference, trick, animatedTrick, practiceStep, player, isLandscape } = props;
+  const maxHeight = useSafeAreaFrame().height * MAX_NOTATION_HEIGHT_FRACTION;
+  return (
+    <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
+      {practiceStep && <PracticeStepBar {...practiceStep} />}
+      <ScrollView
+        style={[styles.notationArea, { maxHeight }]}
+        contentContainerStyle={styles.notationContent}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+      >
+        <LitNotation pattern={animatedTrick.pattern} player={player} />
+        {animatedTrick.warnings.map(warning => (
+          <StatusMessage
+            key={warning}
+            tone="info"
+            message={warning}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          />
+        ))}
+      </ScrollView>
+      <PlaybackControls player={player} />
+      <TrickActions reference={reference} trick={trick} />
+    </View>
+  );
+});
