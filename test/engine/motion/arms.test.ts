@@ -33,6 +33,12 @@ function listPoses(timeline: Timeline, samplesPerBeat: number): JugglerPose[] {
   );
 }
 
+function listSegmentPoints(start: Vector3, end: Vector3, intervalCount: number): Vector3[] {
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    addScaledVector(start, subtractVectors(end, start), index / intervalCount),
+  );
+}
+
 function getShoulderTwist({ leftShoulder, rightShoulder }: JugglerPose): number {
   return Math.atan2(rightShoulder.y - leftShoulder.y, rightShoulder.x - leftShoulder.x);
 }
@@ -44,16 +50,19 @@ function getTorsoRadius(pose: JugglerPose, point: Vector3): number {
   return Math.hypot(x / TORSO_HALF_WIDTH, y / TORSO_HALF_DEPTH);
 }
 
-test.each([...PRESET_TIMELINES, ...CUSTOM_TIMELINES])('no elbow flips in %s', (_, timeline) => {
-  const poses = listPoses(timeline, 100);
-  const excessSteps = poses.slice(1).flatMap((pose, index) =>
-    (['left', 'right'] as const).map(side => {
-      const elbowStep = getDistance(pose[`${side}Elbow`], poses[index][`${side}Elbow`]);
-      return elbowStep - 2 * getDistance(pose[`${side}Hand`], poses[index][`${side}Hand`]);
-    }),
-  );
-  expect(Math.max(...excessSteps)).toBeLessThan(0.005);
-});
+test.each([...PRESET_TIMELINES, ...CUSTOM_TIMELINES])(
+  'the elbows move continuously in %s',
+  (_, timeline) => {
+    const poses = listPoses(timeline, 100);
+    const excessSteps = poses.slice(1).flatMap((pose, index) =>
+      (['left', 'right'] as const).map(side => {
+        const elbowStep = getDistance(pose[`${side}Elbow`], poses[index][`${side}Elbow`]);
+        return elbowStep - 2 * getDistance(pose[`${side}Hand`], poses[index][`${side}Hand`]);
+      }),
+    );
+    expect(Math.max(...excessSteps)).toBeLessThan(0.005);
+  },
+);
 
 test.each([...PRESET_TIMELINES, ['Mills Mess', buildCustomTimeline('3', MILLS_MESS)] as const])(
   'the arms stay outside the torso in %s',
@@ -62,13 +71,24 @@ test.each([...PRESET_TIMELINES, ['Mills Mess', buildCustomTimeline('3', MILLS_ME
       (['left', 'right'] as const).flatMap(side => {
         const elbow = pose[`${side}Elbow`];
         return [pose[`${side}Shoulder`], pose[`${side}Hand`]].flatMap(end =>
-          [0, 0.25, 0.5, 0.75, 1].map(fraction =>
-            getTorsoRadius(pose, addScaledVector(elbow, subtractVectors(end, elbow), fraction)),
-          ),
+          listSegmentPoints(elbow, end, 4).map(point => getTorsoRadius(pose, point)),
         );
       }),
     );
     expect(Math.min(...radii)).toBeGreaterThan(1);
+  },
+);
+
+test.each([MILLS_MESS, '(-30)(2.5).(30)(-2.5).(-30)(0).', '(-20)(-10).', '(-10)(-30).'])(
+  'the axes of forearms that cross at equal heights stay 4 cm apart with %s',
+  customHands => {
+    const distances = listPoses(buildCustomTimeline('3', customHands), 12).flatMap(pose => {
+      const rightPoints = listSegmentPoints(pose.rightElbow, pose.rightHand, 10);
+      return listSegmentPoints(pose.leftElbow, pose.leftHand, 10).flatMap(leftPoint =>
+        rightPoints.map(rightPoint => getDistance(leftPoint, rightPoint)),
+      );
+    });
+    expect(Math.min(...distances)).toBeGreaterThan(0.04);
   },
 );
 

@@ -1,8 +1,29 @@
-import { buildPresetTimeline } from '../../support/motionHelpers';
-import { measureClosestApproach } from '../../support/motionInvariants';
+import { samplePropPosition } from '../../../src/engine/motion/samplePose';
+import type { Timeline } from '../../../src/engine/motion/timelineTypes';
+import { getDistance } from '../../../src/engine/motion/vector';
+import { listSiteswaps } from '../../support/generatorHelpers';
+import { buildPresetTimeline, listLoopTimes } from '../../support/motionHelpers';
 
 const PROP_DIAMETER = 0.07;
 const MAX_HEIGHT = 7;
+const SAMPLES_PER_BEAT = 40;
+
+/** Returns the least distance between the centres of two props. */
+function measureClosestApproach(timeline: Timeline): number {
+  let closestDistance = Infinity;
+  for (const time of listLoopTimes(timeline, SAMPLES_PER_BEAT)) {
+    const positions = timeline.props.map((_, index) => samplePropPosition(timeline, index, time));
+    for (let first = 1; first < positions.length; first++) {
+      for (let second = 0; second < first; second++) {
+        closestDistance = Math.min(
+          closestDistance,
+          getDistance(positions[first], positions[second]),
+        );
+      }
+    }
+  }
+  return closestDistance;
+}
 
 /** Lists the valid vanilla patterns of `period`, each once, without repetitions of shorter ones. */
 function listVanillaSiteswaps(period: number): string[] {
@@ -32,6 +53,21 @@ test('none of the 319 vanilla patterns of 3 to 5 balls, height ≤ 7 and period 
   ).toEqual([]);
 });
 
+describe.each(['normal', 'reverse'] as const)('high throws with %s hands', preset => {
+  const hasCollision = (siteswap: string) =>
+    measureClosestApproach(buildPresetTimeline(siteswap, preset)) < PROP_DIAMETER;
+
+  test('no vanilla pattern of 6 balls, height ≤ 11 and period 3 collides', () => {
+    const siteswaps = listSiteswaps({ balls: 6, maxThrow: 11, period: 3 });
+    expect(siteswaps).toContain('b52');
+    expect(siteswaps.filter(hasCollision)).toEqual([]);
+  });
+
+  test.each(['9555', '95', 'b97', 'a', 'c', 'd', 'f'])('%s does not collide', siteswap => {
+    expect(hasCollision(siteswap)).toBe(false);
+  });
+});
+
 test.each([
   '(4x,4x)',
   '(6x,6x)',
@@ -52,13 +88,13 @@ test.each([
   '<5p|5p>',
   '<R|L><4xp|4xp>',
   '<(4xp,4xp)|(4xp,4xp)>',
-])('the props of %s never touch', siteswap => {
+])('%s does not collide', siteswap => {
   expect(measureClosestApproach(buildPresetTimeline(siteswap))).toBeGreaterThanOrEqual(
     PROP_DIAMETER,
   );
 });
 
-test.each(['3', '4', '5'])('the props of a windmill %s never touch', siteswap => {
+test.each(['3', '4', '5'])('%s with windmill hands does not collide', siteswap => {
   expect(measureClosestApproach(buildPresetTimeline(siteswap, 'windmill'))).toBeGreaterThan(
     PROP_DIAMETER,
   );

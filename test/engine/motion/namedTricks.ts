@@ -41,6 +41,8 @@ export const SITESWAPS_BY_FAMILY = {
     '(2x,4x)24',
     '(4,3x)!(2,0)!(3x,0)!',
     '[9bdfh][11111]',
+    'c',
+    '[ee]',
     '{99}',
     '{99}1',
     '1B',

@@ -4,8 +4,9 @@
 import type { HandPreset } from '../../../types/trick';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
-import { HAND_REST_HEIGHT } from '../dimensions';
+import { DWELL_BEATS, HAND_REST_HEIGHT } from '../dimensions';
 import type { Vector3 } from '../poseTypes';
+import { clampNumber } from '../scalar';
 import type { Toss } from './createSchedule';
 import { OPPOSITE_EVENT_KIND, type EventKind } from './waypoints';
 
@@ -45,6 +46,14 @@ const ONCOMING_PASS: PointPair = {
 };
 const MULTIPLEX_OUTWARD_SHIFT = 0.04;
 
+const MIN_HIGH_THROW_HEIGHT = 9;
+/** A high crossing rises through the arcs of lower ones, so it starts in front of their plane. */
+const HIGH_CROSSING_THROW_DEPTH = 0.345;
+/** The horizontal distance to keep between a hand's successive throws, which meet at the apex. */
+const MIN_APEX_SPACING = 0.075;
+const BEATS_BETWEEN_THROWS = 2;
+const MAX_CATCH_OUTWARD = 0.52;
+
 // The right hand throws under the left arm, and the left hand reaches over the right to catch.
 const WINDMILL: Record<Hand, PointPair> = {
   R: {
@@ -74,15 +83,33 @@ export function getMirrorDepthOffset(toss: Toss): number {
     : 0;
 }
 
+/** A longer flight moves less sideways in each beat, so it has to be caught further out. */
+function createHighThrowPoints(height: number, isCrossing: boolean): PointPair {
+  const points = isCrossing ? CROSSING : SAME_HAND;
+  const minWidth = (MIN_APEX_SPACING * (height - DWELL_BEATS)) / BEATS_BETWEEN_THROWS;
+  const minOutward = minWidth + (isCrossing ? -points.throw.outward : points.throw.outward);
+  return {
+    throw: isCrossing ? { ...points.throw, depth: HIGH_CROSSING_THROW_DEPTH } : points.throw,
+    catch: {
+      ...points.catch,
+      outward: clampNumber(minOutward, points.catch.outward, MAX_CATCH_OUTWARD),
+    },
+  };
+}
+
 function getNormalPoints(toss: Toss): PointPair {
   if (toss.fromJuggler !== toss.toJuggler) {
     return toss.hasOncomingPass ? ONCOMING_PASS : PASS;
   }
-  if (toss.fromHand === toss.toHand) {
-    return toss.bounces > 0 ? SAME_HAND_BOUNCE : SAME_HAND;
-  }
+  const isCrossing = toss.fromHand !== toss.toHand;
   if (toss.bounces > 0) {
-    return CROSSING_BOUNCE;
+    return isCrossing ? CROSSING_BOUNCE : SAME_HAND_BOUNCE;
+  }
+  if (toss.height >= MIN_HIGH_THROW_HEIGHT) {
+    return createHighThrowPoints(toss.height, isCrossing);
+  }
+  if (!isCrossing) {
+    return SAME_HAND;
   }
   return toss.height <= 2 ? HAND_ACROSS : CROSSING;
 }
@@ -101,8 +128,8 @@ export function getPresetPosition(
   }
 
   const points = getNormalPoints(toss);
-  const { depth, lift } = points[kind];
-  const { outward } = points[preset === 'reverse' ? OPPOSITE_EVENT_KIND[kind] : kind];
+  const { lift } = points[kind];
+  const { outward, depth } = points[preset === 'reverse' ? OPPOSITE_EVENT_KIND[kind] : kind];
   // Two passes that would meet head-on fly in parallel lanes, each on its thrower's right.
   const laneShift = toss.hasOncomingPass ? (kind === 'throw' ? MIRROR_OFFSET : -MIRROR_OFFSET) : 0;
   return {

@@ -16,6 +16,10 @@ const CROSSING_START_GAP = 0.06;
 const CROSSING_FULL_GAP = -0.06;
 const UPPER_HAND_DEPTH_SHIFT = 0.06;
 const LOWER_HAND_DEPTH_SHIFT = -0.03;
+/** Hands at equal heights have only depth to separate their forearms, so each moves this much more. */
+const LEVEL_HANDS_EXTRA_SHIFT = 0.05;
+/** The mean height difference from which there is no extra shift. */
+const UNLEVEL_HEIGHT_DIFFERENCE = 0.08;
 /** A mean height difference below this leaves the choice of the upper arm to the order of throws. */
 const MIN_DECISIVE_HEIGHT_DIFFERENCE = 0.02;
 /** Hands that are written this far apart in depth, or in height, need no separation. */
@@ -86,8 +90,7 @@ function findCrossings(samples: CrossingSample[]): CrossingSample[][] {
 }
 
 /** The higher hand is on top. At equal heights, the first throw is made from under the other arm. */
-function chooseUpperHand(crossing: CrossingSample[]): Hand {
-  const heightDifference = crossing.reduce((sum, { gap }) => sum + gap.z, 0) / crossing.length;
+function chooseUpperHand(crossing: CrossingSample[], heightDifference: number): Hand {
   if (Math.abs(heightDifference) >= MIN_DECISIVE_HEIGHT_DIFFERENCE) {
     return heightDifference > 0 ? 'R' : 'L';
   }
@@ -105,14 +108,29 @@ function getSeparationWeight({ gap, waypoint }: CrossingSample): number {
   );
 }
 
-function separateSample(sample: CrossingSample, isUpper: boolean): void {
+function separateSample(sample: CrossingSample, isUpper: boolean, extraShift: number): void {
   const { waypoint, gap } = sample;
   const weight = getSeparationWeight(sample);
   const { x, y, z } = waypoint.position;
-  const shift = isUpper ? UPPER_HAND_DEPTH_SHIFT : LOWER_HAND_DEPTH_SHIFT;
+  const shift = isUpper ? UPPER_HAND_DEPTH_SHIFT + extraShift : LOWER_HAND_DEPTH_SHIFT - extraShift;
   waypoint.position = { x, y: y + shift * weight, z };
   const clearance = Math.max(MIN_VERTICAL_CLEARANCE, Math.abs(gap.z) - FOREARM_CLEARANCE) / weight;
   waypoint[isUpper ? 'maxDip' : 'maxRise'] = clearance;
+}
+
+function separateCrossing(crossing: CrossingSample[]): void {
+  const heightDifference = crossing.reduce((sum, { gap }) => sum + gap.z, 0) / crossing.length;
+  const upperHand = chooseUpperHand(crossing, heightDifference);
+  const extraShift =
+    LEVEL_HANDS_EXTRA_SHIFT *
+    getSmoothstep(
+      Math.abs(heightDifference),
+      UNLEVEL_HEIGHT_DIFFERENCE,
+      MIN_DECISIVE_HEIGHT_DIFFERENCE,
+    );
+  for (const sample of crossing) {
+    separateSample(sample, sample.hand === upperHand, extraShift);
+  }
 }
 
 /** Changes `waypoints` in place, so that crossed arms pass one over the other. */
@@ -124,11 +142,5 @@ export function separateCrossedArms(
     ...listCrossingSamples('R', waypoints, loopBeatCount),
     ...listCrossingSamples('L', waypoints, loopBeatCount),
   ].sort((first, second) => first.loopBeat - second.loopBeat);
-
-  for (const crossing of findCrossings(samples)) {
-    const upperHand = chooseUpperHand(crossing);
-    for (const sample of crossing) {
-      separateSample(sample, sample.hand === upperHand);
-    }
-  }
+  findCrossings(samples).forEach(separateCrossing);
 }
