@@ -3,8 +3,6 @@ import { findCertainCause, listPossibleCauses } from './noResultCauses';
 import { resolveSettings } from './resolveSettings';
 import type { GeneratorPrefs, NoResultCause, PatternSearch } from './types';
 
-export type { NoResultCause };
-
 interface CauseSearch {
   /** `cause` is set on the last step, when one was found. */
   runStep(): { isDone: boolean; cause?: NoResultCause };

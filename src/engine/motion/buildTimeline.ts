@@ -20,8 +20,7 @@ import { getPlaybackFactor } from './planner/tempo';
 import { traceHolds, type HandHolds } from './planner/traceHolds';
 import type { JugglerTrack, Timeline } from './timelineTypes';
 
-export type TimelineResult =
-  { isValid: true; timeline: Timeline; warnings: string[] } | ParseFailure;
+type TimelineResult = { isValid: true; timeline: Timeline; warnings: string[] } | ParseFailure;
 
 function createTimeline(loop: LoopPlan): Timeline {
   const { beatsPerSecond, loopBeatCount, loopDuration, flights } = loop;

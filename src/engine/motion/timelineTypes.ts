@@ -1,4 +1,4 @@
-import type { BounceKind, Hand } from '../notation/types';
+import type { Hand } from '../notation/types';
 import type { BodyPlacement, Vector3 } from './poseTypes';
 
 /** One span of a spline. `sampleSpline.ts` states the formula. */
@@ -42,13 +42,11 @@ export interface Flight {
   /** Seconds from the start of the loop. */
   throwTime: number;
   duration: number;
-  /** The kind as animated, which differs from the written kind when a warning says so. */
-  bounceKind?: BounceKind;
   /** One arc, plus one for each bounce. */
   arcs: FlightArc[];
 }
 
-export interface FlightPhase {
+interface FlightPhase {
   kind: 'flight';
   startTime: number;
   flightIndex: number;
@@ -80,7 +78,7 @@ export interface PropTrack {
   timeOffset: number;
 }
 
-export interface StationaryBody {
+interface StationaryBody {
   isMoving: false;
   placement: BodyPlacement;
 }

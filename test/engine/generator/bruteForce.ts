@@ -32,7 +32,7 @@ const listTurns = (settings: Settings) =>
 export function readTosses(siteswap: string, settings: Settings): Toss[] {
   const analysis = analyzeSiteswap(siteswap);
   if (!analysis.isValid) {
-    throw new Error(`${siteswap} is invalid: ${analysis.error.message}`);
+    throw new Error(`Expected siteswap "${siteswap}" to be valid: ${analysis.error.message}`);
   }
   const { beats, period } = analysis.pattern;
   const getHand = (juggler: number, side: string) =>
@@ -123,7 +123,7 @@ function listPermutations(count: number): number[][] {
 }
 
 /** Returns a text that is equal for rotations, mirror images and renumbered jugglers. */
-export function getIdentity(tosses: Toss[], settings: Settings): string {
+export function getCanonicalKey(tosses: Toss[], settings: Settings): string {
   const sideCount = getSideCount(settings);
   const texts = listBeats(settings).flatMap(shift =>
     listPermutations(settings.jugglers).flatMap(order =>
@@ -143,7 +143,7 @@ export function getIdentity(tosses: Toss[], settings: Settings): string {
   return texts.sort()[0];
 }
 
-/** Returns the identities of all patterns, or `undefined` when that takes over `maxNodeCount` nodes. */
+/** Returns the canonical keys of all patterns, or `undefined` when that takes over `maxNodeCount` nodes. */
 export function enumeratePatterns(settings: Settings, maxNodeCount: number): string[] | undefined {
   const { balls, period, maxThrow, multiplex, excludedHeights } = settings;
   const maxPropsPerHand = multiplex ? 2 : 1;
@@ -159,7 +159,7 @@ export function enumeratePatterns(settings: Settings, maxNodeCount: number): str
   const handCount = listHands(settings).length;
   const throwCounts = new Array<number>(period * handCount).fill(0);
   const catchCounts = new Array<number>(period * handCount).fill(0);
-  const identities = new Set<string>();
+  const keys = new Set<string>();
   const tosses: Toss[] = [];
   let nodeCount = 0;
 
@@ -168,7 +168,7 @@ export function enumeratePatterns(settings: Settings, maxNodeCount: number): str
     if (remainingSum === 0) {
       const isBalanced = throwCounts.every((count, index) => count === catchCounts[index]);
       if (isBalanced && meetsSettings(tosses, settings)) {
-        identities.add(getIdentity(tosses, settings));
+        keys.add(getCanonicalKey(tosses, settings));
       }
       return;
     }
@@ -192,5 +192,5 @@ export function enumeratePatterns(settings: Settings, maxNodeCount: number): str
   }
 
   addTosses(0, balls * period);
-  return nodeCount > maxNodeCount ? undefined : [...identities].sort();
+  return nodeCount > maxNodeCount ? undefined : [...keys].sort();
 }

@@ -100,7 +100,7 @@ describe('steps', () => {
     expect(step.siteswaps.length).toBeLessThan(500);
   });
 
-  test('progress rises from step to step and ends at 1', () => {
+  test('progress is monotonic and ends at 1', () => {
     const progressValues = collectSteps({ balls: 5, maxThrow: 9, period: 7, limit: Infinity }).map(
       step => step.progress,
     );
@@ -113,7 +113,7 @@ describe('steps', () => {
     expect(collectSteps(LARGE_SEARCH).at(-1)?.progress).toBeLessThan(1);
   });
 
-  test('a finished search stays finished', () => {
+  test('a step after the end returns no results and is done', () => {
     const search = createPatternSearch(createPrefs());
     search.runStep();
     expect(search.runStep()).toMatchObject({ siteswaps: [], progress: 1, isDone: true });

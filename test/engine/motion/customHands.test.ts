@@ -1,13 +1,13 @@
 import { buildTimeline } from '../../../src/engine/motion/buildTimeline';
 import { samplePose } from '../../../src/engine/motion/samplePose';
 import { getDistance } from '../../../src/engine/motion/vector';
-import { getPattern } from '../../support/notationHelpers';
 import {
   buildCustomTimeline,
   buildPresetTimeline,
   expectVectorCloseTo,
   sampleHandAtBeat,
 } from '../../support/motionHelpers';
+import { getPattern } from '../../support/notationHelpers';
 import { MILLS_MESS } from './namedTricks';
 
 test.each([
@@ -72,7 +72,7 @@ describe('crossed arms', () => {
     expect(sampleHandAtBeat(timeline, 'R', 0).y).toBeCloseTo(0.45, 9);
   });
 
-  test('the lower hand follows through by at most 4 cm', () => {
+  test('the lower hand overshoots its throw by at most 4 cm', () => {
     const timeline = buildCustomTimeline('3', '(-20)(-10).(-20,10)(-10,10).');
     expect(sampleHandAtBeat(timeline, 'R', 0.75).z).toBeLessThanOrEqual(1.04);
   });
@@ -88,7 +88,7 @@ test.each([
   expect(buildCustomTimeline(siteswap, customHands).loopBeatCount).toBe(expectedBeatCount);
 });
 
-test('a loop of more than 20,000 throws is refused with a message that names the limit', () => {
+test('a loop of more than 20,000 throws is rejected with a message that names the limit', () => {
   const customHands = `body=(0)${'.'.repeat(4002)}`;
   expect(buildTimeline(getPattern('[33333]'), { handPreset: 'custom', customHands })).toMatchObject(
     {
@@ -98,7 +98,7 @@ test('a loop of more than 20,000 throws is refused with a message that names the
   );
 });
 
-test('a loop of more than 5,000 beats is refused with a message that names the limit', () => {
+test('a loop of more than 5,000 beats is rejected with a message that names the limit', () => {
   const customHands = `hands=${'(10)(32).'.repeat(61)};body=(0)${'.'.repeat(41)}`;
   expect(buildTimeline(getPattern('3'), { handPreset: 'custom', customHands })).toMatchObject({
     isValid: false,
@@ -109,7 +109,7 @@ test('a loop of more than 5,000 beats is refused with a message that names the l
 test.each([
   ['(10)(32', 'syntax'],
   [undefined, 'empty'],
-])('coordinates %s are refused with the error code %s', (customHands, code) => {
+])('coordinates %s are rejected with the error code %s', (customHands, code) => {
   expect(buildTimeline(getPattern('3'), { handPreset: 'custom', customHands })).toMatchObject({
     isValid: false,
     error: { code },

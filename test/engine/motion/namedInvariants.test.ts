@@ -2,11 +2,11 @@ import { findMotionViolations } from '../../support/motionInvariants';
 import { CUSTOM_TRICKS, SITESWAPS_BY_FAMILY } from './namedTricks';
 
 describe.each(['normal', 'reverse', 'windmill'] as const)('with %s hands', handPreset => {
-  test.each(Object.values(SITESWAPS_BY_FAMILY).flat())('%s keeps the invariants', siteswap => {
+  test.each(Object.values(SITESWAPS_BY_FAMILY).flat())('%s satisfies the invariants', siteswap => {
     expect(findMotionViolations({ siteswap, handPreset })).toEqual([]);
   });
 });
 
-test.each(CUSTOM_TRICKS)('%s keeps the invariants', (_, siteswap, customHands) => {
+test.each(CUSTOM_TRICKS)('%s satisfies the invariants', (_, siteswap, customHands) => {
   expect(findMotionViolations({ siteswap, handPreset: 'custom', customHands })).toEqual([]);
 });

@@ -6,26 +6,26 @@ import {
 } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
 import { getDistance } from '../../../src/engine/motion/vector';
-import { getPattern } from '../../support/notationHelpers';
 import {
   buildCustomTimeline,
   buildPresetTimeline,
   expectVectorCloseTo,
   sampleHandAtBeat,
 } from '../../support/motionHelpers';
+import { getPattern } from '../../support/notationHelpers';
 
 /** Returns the whole beats from `firstBeat` to `lastBeat` on which prop 0 is in a hand, such as `0R`. */
-function listHandVisits(timeline: Timeline, firstBeat: number, lastBeat: number): string {
-  const visits: string[] = [];
+function listHoldingHands(timeline: Timeline, firstBeat: number, lastBeat: number): string {
+  const holdingHands: string[] = [];
   for (let beat = firstBeat; beat <= lastBeat; beat++) {
     const position = samplePropPosition(timeline, 0, beat / timeline.beatsPerSecond);
     for (const hand of ['L', 'R'] as const) {
       if (getDistance(position, sampleHandAtBeat(timeline, hand, beat)) < 1e-6) {
-        visits.push(`${beat}${hand}`);
+        holdingHands.push(`${beat}${hand}`);
       }
     }
   }
-  return visits.join(' ');
+  return holdingHands.join(' ');
 }
 
 test.each([
@@ -36,9 +36,14 @@ test.each([
   ['531', 0, 12, '0R 5L 6R 11L 12R'],
   ['423', 0, 8, '0R 4R 5R 6R'],
   ['z', 0, 70, '0R 35L 70R'],
-])('prop 0 of %s from beat %i to %i visits %s', (siteswap, firstBeat, lastBeat, expectedVisits) => {
-  expect(listHandVisits(buildPresetTimeline(siteswap), firstBeat, lastBeat)).toBe(expectedVisits);
-});
+])(
+  'prop 0 of %s from beat %i to %i is held at %s',
+  (siteswap, firstBeat, lastBeat, expectedHands) => {
+    expect(listHoldingHands(buildPresetTimeline(siteswap), firstBeat, lastBeat)).toBe(
+      expectedHands,
+    );
+  },
+);
 
 test('the timeline stores one loop, however long the props take to return', () => {
   const { flights, orbits } = buildPresetTimeline('{99}');

@@ -11,7 +11,7 @@ describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
   const siteswapArbitrary = createSiteswapArbitrary(family);
 
   test.each(['normal', 'reverse', 'windmill'] as const)(
-    'keep the invariants with %s hands',
+    'satisfy the invariants with %s hands',
     handPreset => {
       fc.assert(
         fc.property(siteswapArbitrary, siteswap => {
@@ -22,7 +22,7 @@ describe.each(Object.entries(FAMILIES))('random %s patterns', (_, family) => {
     },
   );
 
-  test('keep the invariants with random hands and bodies', () => {
+  test('satisfy the invariants with random hands and bodies', () => {
     fc.assert(
       fc.property(siteswapArbitrary, coordinatesArbitrary, (siteswap, customHands) => {
         expect(findMotionViolations({ siteswap, handPreset: 'custom', customHands })).toEqual([]);

@@ -1,7 +1,15 @@
+import type { Flight } from '../../../src/engine/motion/timelineTypes';
 import { buildCustomTimeline, buildPresetTimeline, buildTrick } from '../../support/motionHelpers';
 
 /** Raises the hands by a prop's radius, which makes the drop height exactly 1 m. */
 const ONE_METRE_DROP = '(10,3.5)(32,3.5).';
+
+/** A lift is `up, rising`, a force `down, falling` and a hyperforce `down, rising`. */
+function describeDirections({ arcs }: Flight): string {
+  const { startVelocity, duration } = arcs[arcs.length - 1];
+  const throwDirection = arcs[0].startVelocity.z > 0 ? 'up' : 'down';
+  return `${throwDirection}, ${startVelocity.z > 9.8 * duration ? 'rising' : 'falling'}`;
+}
 
 test.each([
   ['1', 3.81],
@@ -43,8 +51,8 @@ describe('when no tempo fits a hyperforce', () => {
   const { timeline, warnings } = buildTrick({ siteswap: '5BHF5B5', handPreset: 'normal' });
 
   test('it becomes a force bounce and the other throws keep their kinds', () => {
-    const kinds = timeline.flights.slice(0, 3).map(({ bounceKind }) => bounceKind);
-    expect(kinds).toEqual(['force', 'lift', undefined]);
+    const directions = timeline.flights.slice(0, 3).map(describeDirections);
+    expect(directions).toEqual(['down, falling', 'up, rising', 'up, falling']);
   });
 
   test('one warning names the throw', () => {
@@ -54,9 +62,9 @@ describe('when no tempo fits a hyperforce', () => {
 
 test('a low hyperforce keeps its kind when only a higher one does not fit', () => {
   const { flights } = buildPresetTimeline('5BHF5B2BHF');
-  expect(flights.slice(0, 3).map(({ bounceKind }) => bounceKind)).toEqual([
-    'force',
-    'lift',
-    'hyperforce',
+  expect(flights.slice(0, 3).map(describeDirections)).toEqual([
+    'down, falling',
+    'up, rising',
+    'down, rising',
   ]);
 });

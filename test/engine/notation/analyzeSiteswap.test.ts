@@ -99,7 +99,7 @@ test.each([
   [' <3P\u00a0 3|3P\t3> ', '<3p 3|3p 3>'],
   ['DB97531', 'db97531'],
   ['7BB1', '7BB1'],
-])('cleans %j to %s', (text, notation) => {
+])('normalises %j to %s', (text, notation) => {
   expect(getPattern(text).notation).toBe(notation);
 });
 
@@ -110,7 +110,7 @@ describe('errors', () => {
     ['(4x,4)', 'The 4x and 4 land in the right hand on the same beat.'],
     ['<3p|3>', 'The 3p and 3 land in juggler 2’s left hand on the same beat.'],
     ['4x', 'The 4x lands in the left hand on a beat when that hand does not throw.'],
-  ])('explains %s', (text, message) => {
+  ])('has the error message for %s', (text, message) => {
     expect(getError(text).message).toBe(message);
   });
 

@@ -76,17 +76,17 @@ test('a vanilla pattern is valid exactly when its landing beats are distinct', (
   );
 });
 
-test('printing and parsing round-trips for generated patterns', () => {
+test('formatting and parsing round-trips for generated patterns', () => {
   const texts = fc.oneof(vanillaHeights.map(formatHeights), anySiteswapArbitrary);
   fc.assert(fc.property(texts, expectRoundTrip), createRunOptions(300));
 });
 
-test('printing and parsing round-trips for random text that is valid', () => {
+test('formatting and parsing round-trips for random text that is valid', () => {
   const validText = notationLikeText.filter(text => analyzeSiteswap(text).isValid);
   fc.assert(fc.property(validText, expectRoundTrip), createRunOptions(1500));
 });
 
-test('cleaned notation is a fixed point of cleaning', () => {
+test('normalisation is idempotent', () => {
   const validText = notationLikeText.filter(text => analyzeSiteswap(text).isValid);
   fc.assert(
     fc.property(validText, text => {

@@ -1,6 +1,6 @@
 import { suggestSiteswaps } from '../../../src/engine/notation/suggestSiteswaps';
 
-test('offers the nearest single changes for 532', () => {
+test('suggests the nearest single changes for 532', () => {
   expect(suggestSiteswaps('532')).toEqual(['531', '522', '534']);
 });
 
@@ -26,7 +26,7 @@ test.each([
   ['[6,6]', '[66]'],
   ['5 B', '5B'],
   ['“531”', '531'],
-])('for %s offers %s first', (text, expectedSuggestion) => {
+])('for %s suggests %s first', (text, expectedSuggestion) => {
   expect(suggestSiteswaps(text)[0]).toBe(expectedSuggestion);
 });
 
@@ -34,7 +34,11 @@ test('repairs the last throw of a 1,000-beat pattern', () => {
   expect(suggestSiteswaps(`${'3'.repeat(999)}4`)[0]).toBe('3'.repeat(1000));
 });
 
-test.each(['531', '', '[]', '(((3^999)^999)^999)'])('offers nothing for %j', text => {
+test('repairs every collision that one repeated throw causes', () => {
+  expect(suggestSiteswaps('(532^20)')).toContain('(531^20)');
+});
+
+test.each(['531', '', '[]', '(((3^999)^999)^999)'])('suggests nothing for %j', text => {
   expect(suggestSiteswaps(text)).toEqual([]);
 });
 

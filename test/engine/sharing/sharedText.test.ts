@@ -78,7 +78,7 @@ describe('labelled text', () => {
     expectTrick('Trick: Siteswap: 441 Siteswap: 531 Hands: normal', trick);
   });
 
-  test.each(['\n', ' '])('reads the first of two tricks joined by %j and says so', separator => {
+  test.each(['\n', ' '])('reads the first of two tricks joined by %j with a warning', separator => {
     const text = `${MESSAGE}\n${formatSharedText(CUSTOM_TRICK)}`.replace(/\n/g, separator);
     expectTrick(text, TRICK, [expect.stringContaining('first')]);
   });
@@ -144,7 +144,7 @@ describe('Juggling Lab text', () => {
   test.each([
     'pattern=3\npattern=4;hands=(32)(10).',
     'jugglinglab.org/anim?3 jugglinglab.org/anim?4',
-  ])('reads the first trick of %j and says so', text => {
+  ])('reads the first trick of %j with a warning', text => {
     expectTrick(text, { siteswap: '3', handPreset: 'normal' }, [expect.stringContaining('first')]);
   });
 });
@@ -165,7 +165,7 @@ test.each([
   ['pattern=3;HSS=2', 'hss='],
   ['https://jugglinglab.org/anim?jml=%3Cjml%3E', 'jml='],
   ['https://jugglinglab.org/anim?pattern=%3', 'damaged'],
-])('refuses %j', expectFailure);
+])('rejects %j', expectFailure);
 
 test('names the limit of 20,000 characters', () => {
   expectFailure(MESSAGE.padEnd(20001), '20,000');
@@ -196,7 +196,7 @@ const messageLikeText = fc.string({
   unit: fc.constantFrom(...fragments, 'jugglinglab.org/anim?', '\\n', '👩‍👧', ...' >*;%\n'),
 });
 
-test('name, siteswap, preset and coordinates survive share then paste, whatever the name', () => {
+test('name, siteswap, preset and coordinates round-trip through formatting and parsing, for any name', () => {
   const name = fc
     .oneof(messageLikeText, fc.string({ unit: 'binary' }))
     .map(text => text.replace(/[\r\n\u2028\u2029]/g, ' ').trim())

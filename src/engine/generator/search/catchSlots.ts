@@ -16,7 +16,7 @@ import { isSecondProp, type Turn } from './turns';
 const UNREACHABLE_TIME = 10000;
 
 /** The slots that a turn takes when it is thrown on a given row. */
-export interface TurnSlots {
+interface TurnSlots {
   firstSlot: number;
   secondSlot: number;
   heightSum: number;
@@ -31,7 +31,7 @@ interface LandingTimes {
 }
 
 /** The constants for one depth of the turn stage. */
-export interface SlotTable {
+interface SlotTable {
   /** By turn index. */
   turnSlots: TurnSlots[];
   /** For the turns at the later depths. */

@@ -13,7 +13,7 @@ interface DepthRecord {
 }
 
 /** `nodeCount` is the number of choices that the search has tried so far. */
-export interface DeadEndCache {
+interface DeadEndCache {
   /** Returns false when the state at `depth` is a known dead end. */
   tryEnterSubtree(depth: number, nodeCount: number): boolean;
   /** Stores the state at `depth` when its subtree had no solution. */

@@ -1,7 +1,6 @@
 // A toss of height n flies for n − DWELL_BEATS beats, at constant horizontal velocity. Its vertical
 // launch velocity follows from that duration: directly for a parabola, and from bounce.ts otherwise.
 
-import type { BounceKind } from '../../notation/types';
 import { DWELL_BEATS, GRAVITY, PROP_RADIUS, RESTITUTION } from '../dimensions';
 import { sampleArcPosition } from '../sampleFlight';
 import type { Flight, FlightArc } from '../timelineTypes';
@@ -20,11 +19,6 @@ interface FlightPlan {
 /** Tosses with equal bounces, which share one numerical solution. */
 interface BounceGroup extends BouncedThrow {
   tosses: Toss[];
-}
-
-interface BounceSolution {
-  kind: BounceKind;
-  launchVelocity: number;
 }
 
 function groupBounces(tosses: Toss[], endpoints: TossEndpoints[]): BounceGroup[] {
@@ -75,14 +69,14 @@ function createFlight(
   toss: Toss,
   { throw: startPosition, catch: endPosition }: TossEndpoints,
   beatsPerSecond: number,
-  bounce: BounceSolution | undefined,
+  bounceLaunchVelocity: number | undefined,
 ): Flight {
   const duration = getFlightDuration(toss.height, beatsPerSecond);
   const startVelocity = {
     x: (endPosition.x - startPosition.x) / duration,
     y: (endPosition.y - startPosition.y) / duration,
     z:
-      bounce?.launchVelocity ??
+      bounceLaunchVelocity ??
       (endPosition.z - startPosition.z) / duration + 0.5 * GRAVITY * duration,
   };
   const arcs = [{ startTime: 0, duration, startPosition, startVelocity }];
@@ -97,7 +91,6 @@ function createFlight(
     toHand: toss.toHand,
     throwTime: toss.beat / beatsPerSecond,
     duration,
-    bounceKind: bounce?.kind,
     arcs,
   };
 }
@@ -108,17 +101,17 @@ export function createFlights(tosses: Toss[], endpoints: TossEndpoints[]): Fligh
   const highestThrow = tosses.reduce((highest, { height }) => Math.max(highest, height), 0);
   const { beatsPerSecond, replacedHyperforces } = chooseTempo(highestThrow, bounceGroups);
 
-  const bounceSolutions = new Map<Toss, BounceSolution>();
+  const launchVelocities = new Map<Toss, number>();
   for (const group of bounceGroups) {
     const kind = replacedHyperforces.has(group) ? 'force' : group.kind;
     const duration = getFlightDuration(group.height, beatsPerSecond);
-    const solution = { kind, launchVelocity: solveLaunchVelocity({ ...group, kind }, duration) };
-    group.tosses.forEach(toss => bounceSolutions.set(toss, solution));
+    const launchVelocity = solveLaunchVelocity({ ...group, kind }, duration);
+    group.tosses.forEach(toss => launchVelocities.set(toss, launchVelocity));
   }
   return {
     beatsPerSecond,
     flights: tosses.map(toss =>
-      createFlight(toss, endpoints[toss.index], beatsPerSecond, bounceSolutions.get(toss)),
+      createFlight(toss, endpoints[toss.index], beatsPerSecond, launchVelocities.get(toss)),
     ),
     replacedHyperforceHeights: bounceGroups
       .filter(group => replacedHyperforces.has(group))

@@ -18,7 +18,7 @@ interface Totals {
   heightSum: number;
 }
 
-export interface AsyncNode extends Totals {
+interface AsyncNode extends Totals {
   kind: 'async';
   throws: ThrowNode[];
 }
