@@ -4,10 +4,9 @@ import { analyzeSiteswap } from './analyzeSiteswap';
 import { MAX_SITESWAP_LENGTH } from './limits';
 import { normalizeSiteswap } from './normalizeSiteswap';
 import { normalizeText } from './normalizeText';
-import { MULTI_DIGIT_LIST } from './siteswap/commonMistakes';
 import { expandSyntaxTree } from './siteswap/expandSyntaxTree';
 import { parseSiteswap } from './siteswap/parseSiteswap';
-import { listRewrites } from './suggestions/listRewrites';
+import { listRewrites, translateConvention } from './suggestions/listRewrites';
 import { listThrowEdits } from './suggestions/listThrowEdits';
 
 const MAX_SUGGESTION_COUNT = 3;
@@ -49,12 +48,13 @@ export function suggestSiteswaps(typedText: string): string[] {
   if (analysis.isValid || analysis.error.code === 'empty' || analysis.error.code === 'limit') {
     return [];
   }
-  const rewrites = listRewrites(text, analysis.error);
-  // When `10 8 6` is valid as `a86`, the digits of its 10 are not throws to edit.
-  const listNotation = MULTI_DIGIT_LIST.test(text) && findValidNotation(rewrites[0], text);
-  if (listNotation) {
-    return [listNotation];
+  // In another convention, the characters that the edits would change are not throws.
+  const translation = translateConvention(text);
+  const translatedNotation = translation && findValidNotation([translation], text);
+  if (translatedNotation) {
+    return [translatedNotation];
   }
+  const rewrites = listRewrites(text, analysis.error);
   const edits = analysis.error.code === 'syntax' ? [] : listEditsWithinBudget(text);
   const candidateGroups = [...rewrites, ...edits.map(edit => [edit])];
   const suggestions: string[] = [];

@@ -109,6 +109,7 @@ describe('errors', () => {
     ['543', 'The 5, 4 and 3 land on the same beat.'],
     ['(4x,4)', 'The 4x and 4 land in the right hand on the same beat.'],
     ['<3p|3>', 'The 3p and 3 land in juggler 2’s left hand on the same beat.'],
+    ['<3.5p|3.5p>', 'Heights are whole numbers, so Prechac passes such as 3.5p cannot be shown.'],
     ['4x', 'The 4x lands in the left hand on a beat when that hand does not throw.'],
   ])('has the error message for %s', (text, message) => {
     expect(getError(text).message).toBe(message);
@@ -120,6 +121,7 @@ describe('errors', () => {
     ['[6,6]', [',']],
     ['8,10,6', ['10']],
     ['5³1', ['³']],
+    ['<4.5p 3|4.5p 3>', ['4.5p']],
     ['3 😀', ['😀']],
     ['(4,4', ['(']],
     ['42 3H', ['3H']],

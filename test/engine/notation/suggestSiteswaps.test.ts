@@ -18,6 +18,7 @@ test.each([
   ['<3p,3|3p,3>', '<3p 3|3p 3>'],
   ['<3p 3|3p>', '<3p 3|3p 3>'],
   ['<3p|3>', '<3p|3p>'],
+  ['<3p 3|3p 3', '<3p 3|3p 3>'],
   ['3p|3p', '<3p|3p>'],
   ['(4,2x)', '(4,2x)*'],
   ['(4x,4)', '(4x,4x)'],
@@ -38,12 +39,19 @@ test('repairs every collision that one repeated throw causes', () => {
   expect(suggestSiteswaps('(532^20)')).toContain('(531^20)');
 });
 
-test.each(['531', '', '[]', '(((3^999)^999)^999)'])('suggests nothing for %j', text => {
-  expect(suggestSiteswaps(text)).toEqual([]);
-});
+test.each(['531', '', '[]', '<3.5p|3.5p>', '(((3^999)^999)^999)'])(
+  'suggests nothing for %j',
+  text => {
+    expect(suggestSiteswaps(text)).toEqual([]);
+  },
+);
 
 test('reads a spaced list with a two-digit height only as that list', () => {
   expect(suggestSiteswaps('10 8 6 4 2')).toEqual(['a8642']);
+});
+
+test.each(['3p 3 3', '3p33', '3P33'])('reads %s only as the sequence of both passers', text => {
+  expect(suggestSiteswaps(text)).toEqual(['<3p 3 3|3p 3 3>']);
 });
 
 test('edits a throw of digits that are only grouped by a space', () => {

@@ -154,7 +154,26 @@ test('reads a bare siteswap', () => {
 });
 
 test.each([
+  ['“531”', '531'],
+  ['`441`', '441'],
+  ['<3p|3p>.', '<3p|3p>'],
+  ['(4,4)!', '(4,4)!'],
+  ['db', 'db'],
+  ['(ax,ax)', '(ax,ax)'],
+  ['try <3p|3p><3|3> tonight', '<3p|3p><3|3>'],
+  ['The box is (4,2x) (2x,4), you know.', '(4,2x) (2x,4)'],
+  ['Look:\n(6x,4)*', '(6x,4)*'],
+])('reads the unlabelled text %j as %s', (text, siteswap) => {
+  expectTrick(text, { siteswap, handPreset: 'normal' });
+});
+
+test.each([
   ['', 'No trick'],
+  ['ok', 'No trick'],
+  ['(40)(40).', 'No trick'],
+  ['try (2x,4x)24 tonight', 'No trick'],
+  ['try (4,4) and (6,6)', 'No trick'],
+  ['bring both (a,a) please', 'No trick'],
   ['See you at the club', 'No trick'],
   ['531\n441', 'No trick'],
   ['532', 'average'],

@@ -1,6 +1,6 @@
 import { getCodePointText, type Cursor } from '../cursor';
 import { throwSyntaxError } from '../ParseError';
-import { MULTI_DIGIT_LIST, SUPERSCRIPT_DIGIT } from './commonMistakes';
+import { FRACTIONAL_PASS, MULTI_DIGIT_LIST, SUPERSCRIPT_DIGIT } from './commonMistakes';
 
 const BOUNCE_MESSAGE = 'A bounce goes straight after its throw, as in 3B, 3BF or 5BBHL.';
 
@@ -40,6 +40,15 @@ export function throwUnexpectedCharacter(cursor: Cursor): never {
     const start = cursor.text.search(/\d\d/);
     const message = 'Heights above 9 are written as letters: a is 10, b is 11, and so on.';
     throwSyntaxError(message, start, start + 2);
+  }
+  const fractionalPass = FRACTIONAL_PASS.exec(cursor.text);
+  if (fractionalPass) {
+    const message = 'Heights are whole numbers, so Prechac passes such as 3.5p cannot be shown.';
+    throwSyntaxError(
+      message,
+      fractionalPass.index,
+      fractionalPass.index + fractionalPass[0].length,
+    );
   }
   const character = getCodePointText(cursor);
   throwSyntaxError(describeCharacter(character), cursor.index, cursor.index + character.length);

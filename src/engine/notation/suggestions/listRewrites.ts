@@ -2,6 +2,7 @@
 
 import { formatHeight } from '../formatThrow';
 import {
+  FRACTIONAL_PASS,
   MULTI_DIGIT_LIST,
   SUPERSCRIPT_DIGIT,
   SUPERSCRIPT_DIGITS,
@@ -79,12 +80,28 @@ function listSyntaxRewrites(text: string, { ranges: [{ start, end }] }: Siteswap
 }
 
 /**
+ * Returns the notation for a `text` that follows another convention: decimal heights, as in
+ * `10 8 6`, or the one sequence that both passers throw, as in `3p 3 3`.
+ */
+export function translateConvention(text: string): string | undefined {
+  if (MULTI_DIGIT_LIST.test(text)) {
+    return text.replace(/\d\d/g, digits => formatHeight(Number(digits)));
+  }
+  if (/\dx?p/i.test(text) && !/[<|>]/.test(text)) {
+    const sequence = separatePassDigits(text.replace(/P/g, 'p'), 0);
+    return `<${sequence}|${sequence}>`;
+  }
+  return undefined;
+}
+
+/**
  * Returns groups of other readings of the invalid `text`, most probable first. The caller offers
  * the first valid reading of each group. `text` is normalised and is what `error.ranges` index.
  */
 export function listRewrites(text: string, error: SiteswapError): string[][] {
-  if (MULTI_DIGIT_LIST.test(text)) {
-    return [[text.replace(/\d\d/g, digits => formatHeight(Number(digits)))]];
+  // Deleting characters from these would give an unrelated pattern, such as `35p` for `3.5p`.
+  if (MULTI_DIGIT_LIST.test(text) || FRACTIONAL_PASS.test(text)) {
+    return [];
   }
   return [
     error.code === 'syntax' ? listSyntaxRewrites(text, error) : [],
