@@ -61,8 +61,8 @@ test('passing', async ({ page, phone }) => {
   await tapButton(page, 'Step forward');
   await phone.captureScreen('animation-passing');
   await tapButton(page, 'View');
-  await page.getByRole('radio', { name: 'Juggler 2' }).tap();
   await phone.captureScreen('animation-passing-view-sheet');
+  await page.getByRole('radio', { name: 'Juggler 2' }).tap();
   await closeSheet(page);
   await phone.captureScreen('animation-passing-own-view');
 });
@@ -126,10 +126,18 @@ test('deleted trick', async ({ page, phone }) => {
   await phone.launchApp({ data: 'sample' });
   await openFavourite(page, 'Tower');
   await tapButton(page, 'Save to list');
-  await tapButton(page, /^Summer show, /);
+  await tapButton(page, /^Warm-ups, /);
   await tapButton(page, 'Open');
   await tapButton(page, 'List options');
   await tapButton(page, 'Delete list');
   await tapButton(page, 'Delete');
+  await expect(page.getByText('This trick was deleted')).toBeVisible();
   await phone.captureScreen('animation-deleted-trick');
+});
+
+test('invalid pattern', async ({ page, phone }) => {
+  await phone.launchApp({ data: 'invalidTrick' });
+  await tapButton(page, /^Favourites, /);
+  await tapButton(page, /^Broken tower/);
+  await phone.captureScreen('animation-invalid');
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
 import { renderRoute } from '../support/renderRoute';
 import { moveSpeedSlider, pressButton, typeText } from '../support/uiHelpers';
@@ -35,6 +36,35 @@ test('explains an invalid hex code', async () => {
   await typeFloorColor('reddish');
 
   expect(screen.getByText(/Use 3 or 6 characters/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['#12', false],
+  ['#12X', true],
+  ['1234567', true],
+])('while %s is being typed, shows an error: %s', async (text, hasError) => {
+  await pressButton(/^Floor colour/);
+
+  await typeText('Hex code', text);
+
+  expect(screen.queryByText(/Use 3 or 6 characters/) !== null).toBe(hasError);
+});
+
+test('explains an incomplete hex code when the keyboard hides without a blur', async () => {
+  await pressButton(/^Floor colour/);
+  await typeText('Hex code', '#12');
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+
+  expect(screen.getByText(/Use 3 or 6 characters/)).toBeOnTheScreen();
+});
+
+test('replaces an invalid hex code by the chosen swatch', async () => {
+  await typeFloorColor('reddish');
+
+  await fireEvent.press(screen.getByRole('radio', { name: 'Red' }));
+
+  expect(screen.getByLabelText('Hex code')).toHaveDisplayValue('#FF0000');
 });
 
 test('rounds the single-precision value of the native slider', async () => {

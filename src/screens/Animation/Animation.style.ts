@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, gradients, radii, shadows, sizes, spacing } from '../../constants/theme';
 
 export const HEADER_HEIGHT = 68;
-/** With the framing's own margin, this keeps the feet above the gesture hint. */
-export const HINT_CLEARANCE = 20;
 /** Text over the canvas grows less than other text, so that the pattern stays visible. */
 export const MAX_FONT_SCALE = 1.2;
 
@@ -26,7 +24,7 @@ export const styles = StyleSheet.create({
   titlePlate: {
     flexShrink: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.large,
+    paddingHorizontal: spacing.medium,
     paddingVertical: spacing.tiny,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -38,6 +36,10 @@ export const styles = StyleSheet.create({
   roundButton: { borderRadius: radii.pill },
   hint: {
     alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 2,
     marginTop: 'auto',
     marginBottom: spacing.tiny,
     marginHorizontal: spacing.small,
@@ -47,7 +49,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.canvasControl,
     pointerEvents: 'none',
   },
-  hintText: { fontSize: 12, textAlign: 'center' },
+  hintText: { fontSize: 12 },
 
   panel: {
     gap: spacing.small,
@@ -59,6 +61,7 @@ export const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.canvasControl,
   },
+  panelWithoutActions: { paddingBottom: spacing.medium },
   notationArea: { flexGrow: 0 },
   notationContent: { gap: spacing.small },
   landscapePanel: {

@@ -12,7 +12,6 @@ import { colors } from '../../constants/theme';
 import type { PlayerStore } from '../../store/playerStore';
 import { formatCount } from '../../utils/formatCount';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
-import { GestureHint } from './GestureHint';
 import { TrickInfo } from './TrickInfo';
 import type { PlayedTrick } from './types';
 import { ViewOptions } from './ViewOptions';
@@ -21,7 +20,7 @@ interface CanvasOverlayProps extends PlayedTrick {
   playerStore: PlayerStore;
 }
 
-/** The header, the View and Info buttons with their sheets, and the gesture hint. */
+/** The header, and the View and Info buttons with their sheets. */
 export const CanvasOverlay = memo(function CanvasOverlayContent({
   reference,
   trick,
@@ -46,6 +45,8 @@ export const CanvasOverlay = memo(function CanvasOverlayContent({
           <AppText
             variant="heading"
             role="heading"
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.title}
@@ -77,7 +78,6 @@ export const CanvasOverlay = memo(function CanvasOverlayContent({
           onPress={() => setOpenSheet('info')}
         />
       </View>
-      <GestureHint playerStore={playerStore} />
       <Sheet isOpen={openSheet === 'view'} title="View" revealsScreen onClose={closeSheet}>
         <ViewOptions playerStore={playerStore} jugglerCount={jugglers} />
       </Sheet>

@@ -10,7 +10,7 @@ import { PlaybackControls } from './PlaybackControls';
 import { TrickActions } from './TrickActions';
 import type { PlayedTrick } from './types';
 
-/** Many lines of notation, or a warning, scroll within this share of the screen's height. */
+/** In portrait, many lines of notation, or a warning, scroll within this share of the screen's height. */
 const MAX_NOTATION_HEIGHT_FRACTION = 0.21;
 
 interface ControlPanelProps extends PlayedTrick {
@@ -23,11 +23,19 @@ export const ControlPanel = memo(function ControlPanelContent(
 ): ReactElement {
   const { reference, trick, animatedTrick, practiceStep, player, isLandscape } = props;
   const maxHeight = useSafeAreaFrame().height * MAX_NOTATION_HEIGHT_FRACTION;
+  // In landscape the panel is too low for both the step bar and the actions.
+  const hasActions = !(isLandscape && practiceStep);
   return (
-    <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
+    <View
+      style={[
+        styles.panel,
+        isLandscape && styles.landscapePanel,
+        !hasActions && styles.panelWithoutActions,
+      ]}
+    >
       {practiceStep && <PracticeStepBar {...practiceStep} />}
       <ScrollView
-        style={[styles.notationArea, { maxHeight }]}
+        style={[styles.notationArea, !isLandscape && { maxHeight }]}
         contentContainerStyle={styles.notationContent}
         alwaysBounceVertical={false}
         persistentScrollbar
@@ -43,7 +51,7 @@ export const ControlPanel = memo(function ControlPanelContent(
         ))}
       </ScrollView>
       <PlaybackControls player={player} />
-      <TrickActions reference={reference} trick={trick} />
+      {hasActions && <TrickActions reference={reference} trick={trick} />}
     </View>
   );
 });

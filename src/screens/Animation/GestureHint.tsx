@@ -12,13 +12,20 @@ import { colors } from '../../constants/theme';
 import type { PlayerStore } from '../../store/playerStore';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
 
+interface GestureHintProps {
+  playerStore: PlayerStore;
+  onHeightChange: (height: number) => void;
+}
+
+/** With large text the hint wraps between these. */
+const HINT_PARTS = ['Drag to turn · Pinch to zoom ·', 'Double-tap to reset'];
 const VISIBLE_DURATION_MS = 4000;
 
 /** All Animation screens share this until the app restarts. */
 let hasUsedGesture = false;
 
 /** Shows for a few seconds, and again after each gesture, when the way to reset is needed. */
-function FadingHint({ playerStore }: { playerStore: PlayerStore }): ReactElement {
+function FadingHint({ playerStore, onHeightChange }: GestureHintProps): ReactElement {
   const isCameraMoving = useStore(playerStore, state => state.isCameraMoving);
   const opacity = useSharedValue(1);
 
@@ -32,21 +39,28 @@ function FadingHint({ playerStore }: { playerStore: PlayerStore }): ReactElement
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View aria-hidden style={[styles.hint, animatedStyle]}>
-      <AppText
-        variant="detail"
-        color={colors.textSecondary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.hintText}
-      >
-        Drag to turn · Pinch to zoom · Double-tap to reset
-      </AppText>
+    <Animated.View
+      aria-hidden
+      style={[styles.hint, animatedStyle]}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
+    >
+      {HINT_PARTS.map(part => (
+        <AppText
+          key={part}
+          variant="detail"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.hintText}
+        >
+          {part}
+        </AppText>
+      ))}
     </Animated.View>
   );
 }
 
 /** Names the gestures, on every Animation screen up to the one where the user first makes one. */
-export function GestureHint({ playerStore }: { playerStore: PlayerStore }): ReactElement | null {
+export function GestureHint(props: GestureHintProps): ReactElement | null {
   const [isNeeded] = useState(!hasUsedGesture);
-  return isNeeded ? <FadingHint playerStore={playerStore} /> : null;
+  return isNeeded ? <FadingHint {...props} /> : null;
 }

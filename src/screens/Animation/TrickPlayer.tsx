@@ -5,11 +5,13 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { PatternCanvas } from '../../components/canvas/PatternCanvas';
 import { usePlayer } from '../../components/canvas/usePlayer';
 import { spacing } from '../../constants/theme';
+import { useToastAnchor } from '../../hooks/useToastAnchor';
 import { useSettingsStore } from '../../store/settingsStore';
 import { isLightColor } from '../../utils/isLightColor';
-import { HEADER_HEIGHT, HINT_CLEARANCE, styles } from './Animation.style';
+import { HEADER_HEIGHT, styles } from './Animation.style';
 import { CanvasOverlay } from './CanvasOverlay';
 import { ControlPanel } from './ControlPanel';
+import { GestureHint } from './GestureHint';
 import type { PlayedTrick } from './types';
 import { useWakeLock } from './useWakeLock';
 
@@ -22,10 +24,16 @@ export function TrickPlayer(props: PlayedTrick): ReactElement {
   const { width, height } = useSafeAreaFrame();
   const isLandscape = width > height;
   const [uncoveredArea, setUncoveredArea] = useState<LayoutRectangle>();
+  const [hintHeight, setHintHeight] = useState(0);
+  const coveredHeight = height - (uncoveredArea ? uncoveredArea.y + uncoveredArea.height : 0);
   useWakeLock(player.store);
+  useToastAnchor(uncoveredArea && coveredHeight);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ statusBarStyle: isLightColor(settings.bgColor) ? 'dark' : 'light' });
+    // Setting an option renders the navigator again, so the default style is left as it is.
+    if (isLightColor(settings.bgColor)) {
+      navigation.setOptions({ statusBarStyle: 'dark' });
+    }
   }, [navigation, settings.bgColor]);
 
   const canvasInsets = useMemo(
@@ -34,9 +42,9 @@ export function TrickPlayer(props: PlayedTrick): ReactElement {
         top: uncoveredArea.y + HEADER_HEIGHT,
         left: uncoveredArea.x,
         right: width - uncoveredArea.x - uncoveredArea.width,
-        bottom: height - uncoveredArea.y - uncoveredArea.height + HINT_CLEARANCE,
+        bottom: coveredHeight + hintHeight,
       },
-    [uncoveredArea, width, height],
+    [uncoveredArea, width, coveredHeight, hintHeight],
   );
   const safeAreaPadding = {
     paddingTop: safeArea.top,
@@ -54,6 +62,7 @@ export function TrickPlayer(props: PlayedTrick): ReactElement {
           onLayout={event => setUncoveredArea(event.nativeEvent.layout)}
         >
           <CanvasOverlay {...props} playerStore={player.store} />
+          <GestureHint playerStore={player.store} onHeightChange={setHintHeight} />
         </View>
         <ControlPanel {...props} player={player} isLandscape={isLandscape} />
       </View>

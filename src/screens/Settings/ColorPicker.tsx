@@ -2,11 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Entrance } from '../../components/ui/Entrance/Entrance';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { TextField } from '../../components/ui/TextField/TextField';
-import { parseHexColor } from '../../utils/parseHexColor';
+import { HexField } from './HexField';
 import { styles } from './Settings.style';
-
-const HEX_ERROR_MESSAGE = 'Use 3 or 6 characters from 0–9 and A–F, such as F00 or #FF0000.';
 
 interface ColorPickerProps {
   label: string;
@@ -15,30 +12,13 @@ interface ColorPickerProps {
   onChange: (color: string) => void;
 }
 
-interface HexEntry {
-  text: string;
-  /** Applies while `text` is invalid, so that a prefix such as `#FF0` of `#FF00` is not kept. */
-  previousColor: string;
-  errorMessage?: string;
-}
-
 export function ColorPicker({ label, palette, color, onChange }: ColorPickerProps): ReactElement {
-  const [entry, setEntry] = useState<HexEntry>();
+  // Each selection remounts the hex field, which discards text that was left in it.
+  const [selectionCount, setSelectionCount] = useState(0);
 
   function selectColor(paletteColor: string): void {
-    setEntry(undefined);
+    setSelectionCount(selectionCount + 1);
     onChange(paletteColor);
-  }
-
-  function changeText(text: string): void {
-    const previousColor = entry?.previousColor ?? color;
-    setEntry({ text, previousColor });
-    onChange(parseHexColor(text) ?? previousColor);
-  }
-
-  function finishEntry(): void {
-    const isInvalid = entry !== undefined && parseHexColor(entry.text) === undefined;
-    setEntry(isInvalid ? { ...entry, errorMessage: HEX_ERROR_MESSAGE } : undefined);
   }
 
   return (
@@ -60,18 +40,7 @@ export function ColorPicker({ label, palette, color, onChange }: ColorPickerProp
           </SpringPressable>
         ))}
       </View>
-      <TextField
-        label="Hex code"
-        isNotation
-        autoCapitalize="characters"
-        selectTextOnFocus
-        returnKeyType="done"
-        placeholder="#FF0000"
-        value={entry?.text ?? color}
-        errorMessage={entry?.errorMessage}
-        onChangeText={changeText}
-        onBlur={finishEntry}
-      />
+      <HexField key={selectionCount} color={color} onChange={onChange} />
     </Entrance>
   );
 }

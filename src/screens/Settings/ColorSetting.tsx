@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { FormField } from '../../components/ui/FormScrollView/FormField';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { updateSettings, useSettingsStore } from '../../store/settingsStore';
 import type { ColorOption } from './colorOptions';
 import { ColorPicker } from './ColorPicker';
 import { styles } from './Settings.style';
-import type { ViewRef } from './usePickerScroll';
 
 interface ColorSettingProps {
   option: ColorOption;
   isExpanded: boolean;
   onToggle: () => void;
-  pickerRef: ViewRef;
-  onPickerLayout: () => void;
 }
 
-export function ColorSetting(props: ColorSettingProps): ReactElement {
-  const { option, isExpanded, onToggle, pickerRef, onPickerLayout } = props;
+export function ColorSetting({ option, isExpanded, onToggle }: ColorSettingProps): ReactElement {
   const color = useSettingsStore(state => state.settings[option.key]);
   return (
     <View>
@@ -30,14 +27,14 @@ export function ColorSetting(props: ColorSettingProps): ReactElement {
         trailing={<View style={[styles.currentColor, { backgroundColor: color }]} />}
       />
       {isExpanded && (
-        <View ref={pickerRef} onLayout={onPickerLayout}>
+        <FormField isRevealedOnMount>
           <ColorPicker
             label={option.label}
             palette={option.palette}
             color={color}
             onChange={newColor => updateSettings({ [option.key]: newColor })}
           />
-        </View>
+        </FormField>
       )}
     </View>
   );

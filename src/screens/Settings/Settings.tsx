@@ -1,10 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { Dialog } from '../../components/ui/Dialog/Dialog';
 import { Entrance } from '../../components/ui/Entrance/Entrance';
+import { FormScrollView } from '../../components/ui/FormScrollView/FormScrollView';
 import { StackHeader } from '../../components/ui/Header/Header';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
@@ -16,11 +16,9 @@ import { ColorSetting } from './ColorSetting';
 import { DefaultSpeedSetting } from './DefaultSpeedSetting';
 import { styles } from './Settings.style';
 import { SettingsPreview } from './SettingsPreview';
-import { usePickerScroll } from './usePickerScroll';
 
 export function Settings(): ReactElement {
   const paddingBottom = useBottomPadding();
-  const { scrollViewProps, contentRef, pickerRef, revealPicker } = usePickerScroll();
   const [expandedKey, setExpandedKey] = useState<ColorKey>();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
@@ -34,43 +32,37 @@ export function Settings(): ReactElement {
     <Screen>
       <StackHeader title="Settings" />
       <SettingsPreview />
-      <ScrollView {...scrollViewProps} keyboardShouldPersistTaps="handled">
-        <View ref={contentRef} collapsable={false} style={[styles.content, { paddingBottom }]}>
-          <Entrance style={styles.section}>
-            <SectionTitle title="Colours" />
-            <Card style={styles.rowCard}>
-              {COLOR_OPTIONS.map(option => (
-                <ColorSetting
-                  key={option.key}
-                  option={option}
-                  isExpanded={option.key === expandedKey}
-                  onToggle={() =>
-                    setExpandedKey(option.key === expandedKey ? undefined : option.key)
-                  }
-                  pickerRef={pickerRef}
-                  onPickerLayout={revealPicker}
-                />
-              ))}
-            </Card>
-          </Entrance>
-          <Entrance index={1} style={styles.section}>
-            <SectionTitle title="Default speed" />
-            <DefaultSpeedSetting />
-          </Entrance>
-          <Entrance index={2}>
-            <Button
-              label="Reset to defaults"
-              icon={RotateCcw}
-              variant="secondary"
-              onPress={() => setIsConfirmingReset(true)}
-            />
-          </Entrance>
-          <Entrance index={3} style={styles.section}>
-            <SectionTitle title="About" />
-            <About />
-          </Entrance>
-        </View>
-      </ScrollView>
+      <FormScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+        <Entrance style={styles.section}>
+          <SectionTitle title="Colours" />
+          <Card style={styles.rowCard}>
+            {COLOR_OPTIONS.map(option => (
+              <ColorSetting
+                key={option.key}
+                option={option}
+                isExpanded={option.key === expandedKey}
+                onToggle={() => setExpandedKey(option.key === expandedKey ? undefined : option.key)}
+              />
+            ))}
+          </Card>
+        </Entrance>
+        <Entrance index={1} style={styles.section}>
+          <SectionTitle title="Default speed" />
+          <DefaultSpeedSetting />
+        </Entrance>
+        <Entrance index={2}>
+          <Button
+            label="Reset to defaults"
+            icon={RotateCcw}
+            variant="secondary"
+            onPress={() => setIsConfirmingReset(true)}
+          />
+        </Entrance>
+        <Entrance index={3} style={styles.section}>
+          <SectionTitle title="About" />
+          <About />
+        </Entrance>
+      </FormScrollView>
       {isConfirmingReset && (
         <Dialog
           icon={RotateCcw}
