@@ -28,7 +28,9 @@ export function getCatchVelocity({ arcs }: Flight): Vector3 {
   return { x: startVelocity.x, y: startVelocity.y, z: startVelocity.z - GRAVITY * duration };
 }
 
-/** Returns the seconds from the start of `arc` to its highest point, which may be one of its ends. */
+/**
+ * Returns the seconds from the start of `arc` to its highest point, which may be one of its ends.
+ */
 export function getApexTime({ startVelocity, duration }: FlightArc): number {
   return clampNumber(startVelocity.z / GRAVITY, 0, duration);
 }

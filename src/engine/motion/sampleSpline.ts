@@ -77,7 +77,9 @@ export function sampleSpline({ segments, period }: Spline, time: number): Vector
   return sampleSegment(findSpan(segments, wrappedTime), wrappedTime);
 }
 
-/** Returns the positions at the times `index * period / sampleCount`, in one pass over `segments`. */
+/**
+ * Returns the positions at the times `index * period / sampleCount`, in one pass over `segments`.
+ */
 export function sampleSplineEvenly({ segments, period }: Spline, sampleCount: number): Vector3[] {
   const positions = new Array<Vector3>(sampleCount);
   const step = period / sampleCount;

@@ -100,7 +100,9 @@ function projectElbowOutOfTorso(elbow: Vector3): Vector3 {
   return { x: elbow.x * factor, y: elbow.y * factor, z: elbow.z };
 }
 
-/** `hand` and the result are in chest space. `tilt` is how far the shoulders fall per metre of x. */
+/**
+ * `hand` and the result are in chest space. `tilt` is how far the shoulders fall per metre of x.
+ */
 export function solveArm(hand: Vector3, sideSign: number, tilt: number): ArmJoints {
   'worklet';
   const shoulder = getShoulderPosition(hand, sideSign, tilt);

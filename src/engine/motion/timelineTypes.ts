@@ -106,7 +106,9 @@ export interface JugglerTrack {
 /** One loop of a pattern as plain data. Time 0 is the throw on beat 0. */
 export interface Timeline {
   beatsPerSecond: number;
-  /** Timeline seconds per real second at speed 1.0×. Below 1 when the tempo is too fast to follow. */
+  /**
+   * Timeline seconds per real second at speed 1.0×. Below 1 when the tempo is too fast to follow.
+   */
   playbackFactor: number;
   /** Beats until the hands and bodies repeat. */
   loopBeatCount: number;

@@ -20,7 +20,9 @@ export function throwLimitError(message: string, start: number, end = start + 1)
   throw new ParseError('limit', message, [{ start, end }]);
 }
 
-/** Returns the failure for a `text` that is longer than `maxLength`. `subject` starts the message. */
+/**
+ * Returns the failure for a `text` that is longer than `maxLength`. `subject` starts the message.
+ */
 export function createLengthFailure(
   subject: string,
   text: string,

@@ -1,5 +1,6 @@
-// Typed text -> cleaned notation -> syntax tree -> throws by beat -> the average and collision tests.
-// The tree has the totals after `*` and `^`, so oversized patterns are refused before expansion.
+// Typed text -> cleaned notation -> syntax tree -> throws by beat -> the average and collision
+// tests. The tree has the totals after `*` and `^`, so oversized patterns are refused before
+// expansion.
 
 import { MAX_PROP_COUNT, MAX_SITESWAP_LENGTH } from './limits';
 import { normalizeSiteswap } from './normalizeSiteswap';

@@ -1,4 +1,5 @@
-// Which hand throws and catches on which beat, when a pattern repeats with or without swapping hands.
+// Which hand throws and catches on which beat, when a pattern repeats with or without swapping
+// hands.
 
 import type { Hand, ParsedPattern, Throw } from './types';
 
@@ -52,7 +53,9 @@ export function getSlotIndex(
   return ((beatIndex % period) * jugglers + jugglerIndex) * 2 + (isRightHand ? 1 : 0);
 }
 
-/** True when a throw with no `H` or `T` is held: a 1, or a 2 whose hand is idle on the next beat. */
+/**
+ * True when a throw with no `H` or `T` is held: a 1, or a 2 whose hand is idle on the next beat.
+ */
 export function isHeldByDefault(schedule: ThrowSchedule, beatIndex: number, toss: Throw): boolean {
   if (toss.height !== 1 && toss.height !== 2) {
     return false;

@@ -1,5 +1,5 @@
-// Typed text -> `hands=` and `body=` sections -> tokens with repeats expanded -> tokens by juggler and
-// beat -> entries.
+// Typed text -> `hands=` and `body=` sections -> tokens with repeats expanded -> tokens by juggler
+// and beat -> entries.
 
 import { groupTokens, type BeatTokens } from './coordinates/groupTokens';
 import {

@@ -1,7 +1,9 @@
 import { consumeInteger, skipSpace, type Cursor } from './cursor';
 import { throwSyntaxError } from './ParseError';
 
-/** Parses `^` and its count, or returns 1 when no `^` is next. The error message quotes `example`. */
+/**
+ * Parses `^` and its count, or returns 1 when no `^` is next. The error message quotes `example`.
+ */
 export function parseRepeatCount(cursor: Cursor, example: string): number {
   if (skipSpace(cursor) !== '^') {
     return 1;

@@ -1,4 +1,5 @@
-// Collects other readings of the text and small edits of its throws, and offers the first valid ones.
+// Collects other readings of the text and small edits of its throws, and offers the first valid
+// ones.
 
 import { analyzeSiteswap } from './analyzeSiteswap';
 import { MAX_SITESWAP_LENGTH } from './limits';

@@ -20,7 +20,9 @@ function isProse(text: string): boolean {
   return isWord || /[\r\n]/.test(text) || WORD_BESIDE_SPACE.test(text);
 }
 
-/** A digit elsewhere in `prose` could be a further throw or pattern, so then nothing is returned. */
+/**
+ * A digit elsewhere in `prose` could be a further throw or pattern, so then nothing is returned.
+ */
 function findBracketedPattern(prose: string): string | undefined {
   const pattern = BRACKETED_PATTERN.exec(prose)?.[0];
   const isOnlyNotation = pattern && /\d/.test(pattern) && !/\d/.test(prose.replace(pattern, ''));

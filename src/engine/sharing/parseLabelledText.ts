@@ -1,5 +1,6 @@
-// Reads the app's own `Trick:`, `Siteswap:`, `Hands:` and `Custom:` message. Only a name can contain
-// a label, so once the right `Siteswap:` is chosen, each later value runs to the next label.
+// Reads the app's own `Trick:`, `Siteswap:`, `Hands:` and `Custom:` message. Only a name can
+// contain a label, so once the right `Siteswap:` is chosen, each later value runs to the next
+// label.
 
 import { HAND_PRESETS, type HandPreset, type Movement } from '../../types/trick';
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
@@ -55,7 +56,9 @@ function findSiteswapIndex(text: string, fields: Field[]): number {
   );
 }
 
-/** Returns the label that introduces the name: on the nearest line, and not a word of a sentence. */
+/**
+ * Returns the label that introduces the name: on the nearest line, and not a word of a sentence.
+ */
 function findNameField(text: string, precedingFields: Field[]): Field | undefined {
   const nameFields = precedingFields.filter(({ label }) => label === 'trick');
   const lastLineStart = nameFields[nameFields.length - 1]?.lineStart;

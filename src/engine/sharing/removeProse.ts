@@ -5,7 +5,9 @@ import { parseCoordinates } from '../notation/parseCoordinates';
 /** A word of prose, or a character that notation never has, after a space. */
 const PROSE_START = /\s(?:[a-z'’]{2,}(?![^\s.,!?:])|[^\w\s()[\]{}<>|,!*^/])/i;
 export const TRAILING_PUNCTUATION = /(?:[.,;?"”’'`]|(?<!\))!){1,4}$/;
-/** Captures the text up to the last point, with its marks, that a space or a quotation mark follows. */
+/**
+ * Captures the text up to the last point, with its marks, that a space or a quotation mark follows.
+ */
 const LEADING_COORDINATES = /^(.*\d ?\)[-.)>}^\d]*)[\s"”]/;
 const POINT_START = /\(-?\d/;
 

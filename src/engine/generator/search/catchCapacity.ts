@@ -1,6 +1,6 @@
-// Decides whether a turn fits the slots (see catchSlots.ts) that the earlier turns left free. Beyond
-// its own two slots being free, three bounds prune turns after which the grid cannot be completed.
-// They follow from the heights having to add up to `balls * rowCount`:
+// Decides whether a turn fits the slots (see catchSlots.ts) that the earlier turns left free.
+// Beyond its own two slots being free, three bounds prune turns after which the grid cannot be
+// completed. They follow from the heights having to add up to `balls * rowCount`:
 //
 //   Height sum     The heights left must lie between the least and the most that the later turns
 //                  can add.

@@ -20,7 +20,9 @@ interface TurnSlots {
   firstSlot: number;
   secondSlot: number;
   heightSum: number;
-  /** 1 for a split (two first-prop slots), −1 for a lone joining hold (two second-prop slots), or 0. */
+  /**
+   * 1 for a split (two first-prop slots), −1 for a lone joining hold (two second-prop slots), or 0.
+   */
   splitSurplus: number;
 }
 
@@ -76,7 +78,10 @@ function listTurnSlots(
   });
 }
 
-/** Returns a table for each depth. Depth 0 is the grid's last cell, so later depths are earlier cells. */
+/**
+ * Returns a table for each depth. Depth 0 is the grid's last cell, so later depths are earlier
+ * cells.
+ */
 export function createSlotTables(state: SearchState, turns: Turn[]): SlotTable[] {
   const { rowCount, laneCount } = state.grid;
   const trackedSlotCount = countTrackedSlots(state);

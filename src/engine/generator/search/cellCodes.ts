@@ -1,4 +1,5 @@
-// A cell code is a turn and its targets as one number, so that patterns can be compared cell by cell:
+// A cell code is a turn and its targets as one number, so that patterns can be compared cell by
+// cell:
 //
 //   throwCode = height · LANE_RADIX + targetOffset
 //   cellCode  = greater throwCode · THROW_RADIX + lesser throwCode (0 for a single throw)

@@ -8,7 +8,9 @@ import type { Grid } from './grid';
 
 export interface GroundMasks {
   allRows: number;
-  /** For a hand's only prop, or the one of two from the greater height. Height 0 is an empty hand. */
+  /**
+   * For a hand's only prop, or the one of two from the greater height. Height 0 is an empty hand.
+   */
   getFirstPropMask(landingRow: number, height: number): number;
   /** The ground state has no hand with two props, so this clears every row during the flight. */
   getSecondPropMask(landingRow: number, height: number): number;

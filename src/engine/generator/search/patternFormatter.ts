@@ -2,7 +2,10 @@ import { formatThrow, joinMultiplex } from '../../notation/formatThrow';
 import { decodeCell, LANE_RADIX } from './cellCodes';
 import type { Grid } from './grid';
 
-/** True when `codes` repeats after `cellShift` cells, with each juggler's lanes swapped if `isMirrored`. */
+/**
+ * True when `codes` repeats after `cellShift` cells, with each juggler's lanes swapped if
+ * `isMirrored`.
+ */
 function repeatsAfter(codes: number[], cellShift: number, isMirrored: boolean): boolean {
   return codes.every((code, cell) => {
     const shiftedCell = (cell + cellShift) % codes.length;
@@ -13,7 +16,8 @@ function repeatsAfter(codes: number[], cellShift: number, isMirrored: boolean): 
 
 /**
  * Returns a function that writes the cell codes of a whole grid in their shortest form. There can
- * be a shorter one only when `isSymmetric`: some rotation or relabelling leaves the codes unchanged.
+ * be a shorter one only when `isSymmetric`: some rotation or relabelling leaves the codes
+ * unchanged.
  */
 export function createPatternFormatter(
   grid: Grid,

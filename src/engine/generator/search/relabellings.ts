@@ -35,8 +35,8 @@ export function listRelabellings(grid: Grid): Relabelling[] {
 
 /**
  * Compares a finished row with its images under `symmetries`, the relabellings that leave all
- * earlier choices unchanged. Returns those that leave this row unchanged too, or `undefined` when an
- * image is greater, because the search then reaches the same patterns through that image.
+ * earlier choices unchanged. Returns those that leave this row unchanged too, or `undefined` when
+ * an image is greater, because the search then reaches the same patterns through that image.
  */
 export function filterSymmetries(
   symmetries: Relabelling[],

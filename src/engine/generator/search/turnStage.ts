@@ -1,8 +1,8 @@
 // Stage 1: chooses the turns of each row, without lanes. A choice is an index into `turns`.
 //
-// Depth 0 fills the grid's last cell and the greatest depth its first. The indices within a row never
-// increase, so each multiset of turns is tried once, and the turn at depth 0 contains the highest
-// throw. A turn is accepted when it passes these tests, in order:
+// Depth 0 fills the grid's last cell and the greatest depth its first. The indices within a row
+// never increase, so each multiset of turns is tried once, and the turn at depth 0 contains the
+// highest throw. A turn is accepted when it passes these tests, in order:
 //
 //   catchCapacity      its props have free catches, and the later turns can fill the rest
 //   turnGroundFilter   the pattern can still pass through the ground state, when that is required

@@ -1,5 +1,6 @@
-// A turn is what one hand throws on one beat. The multiplex rule (apart from held 2s, the props that
-// reach a hand on one beat come from one hand at one height) allows a hand two props in two ways:
+// A turn is what one hand throws on one beat. The multiplex rule (apart from held 2s, the props
+// that reach a hand on one beat come from one hand at one height) allows a hand two props in two
+// ways:
 //
 //   stacked props   two props that are thrown, fly and are caught together, as in [33]
 //   joining hold    a held 2 that stays in its hand while that hand catches a single prop

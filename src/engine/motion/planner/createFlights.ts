@@ -1,5 +1,6 @@
 // A toss of height n flies for n − DWELL_BEATS beats, at constant horizontal velocity. Its vertical
-// launch velocity follows from that duration: directly for a parabola, and from bounce.ts otherwise.
+// launch velocity follows from that duration: directly for a parabola, and from bounce.ts
+// otherwise.
 
 import { DWELL_BEATS, GRAVITY, PROP_RADIUS, RESTITUTION } from '../dimensions';
 import { sampleArcPosition } from '../sampleFlight';

@@ -10,7 +10,10 @@ interface Cycle {
   loopCount: number;
 }
 
-/** Follows the cycle that starts with `firstHold`'s flight, and deletes its holds from `unlinkedHolds`. */
+/**
+ * Follows the cycle that starts with `firstHold`'s flight, and deletes its holds from
+ * `unlinkedHolds`.
+ */
 function linkCycle(
   firstHold: Hold,
   unlinkedHolds: Map<number, Hold>,

@@ -1,4 +1,5 @@
-// Unrolls a pattern over one loop, in beats. A held throw and a 0 give their hand a turn but no toss.
+// Unrolls a pattern over one loop, in beats. A held throw and a 0 give their hand a turn but no
+// toss.
 
 import { createByHand, getBeatThrows } from '../../notation/hands';
 import type { Hand, ParsedPattern, Throw } from '../../notation/types';

@@ -102,7 +102,9 @@ export function padPeriodicPoints(
   return [shiftPoint(points[points.length - 1], -1), ...points, shiftPoint(points[0], 1)];
 }
 
-/** Returns the Hermite spline through `points` that ends, one period later, `drift` from its start. */
+/**
+ * Returns the Hermite spline through `points` that ends, one period later, `drift` from its start.
+ */
 export function createPeriodicSpline(
   points: TimedPoint[],
   period: number,

@@ -21,7 +21,9 @@ export interface HandPlan extends HandSchedule {
   waypoints: Waypoint[];
 }
 
-/** Raises a waypoint that is too low, and limits its dip, so that held props stay above the floor. */
+/**
+ * Raises a waypoint that is too low, and limits its dip, so that held props stay above the floor.
+ */
 function clampWaypointToFloor(waypoint: Waypoint, minHeight: number): void {
   if (waypoint.position.z < minHeight + MIN_DIP) {
     waypoint.position = { ...waypoint.position, z: minHeight + MIN_DIP };
@@ -29,7 +31,9 @@ function clampWaypointToFloor(waypoint: Waypoint, minHeight: number): void {
   waypoint.maxDip = Math.min(waypoint.maxDip, waypoint.position.z - minHeight);
 }
 
-/** Returns the plans of one juggler's hands, from a preset or from that juggler's custom entries. */
+/**
+ * Returns the plans of one juggler's hands, from a preset or from that juggler's custom entries.
+ */
 export function planHands(
   schedules: Record<Hand, HandSchedule>,
   handSource: BuiltInPreset | HandEntry[],

@@ -1,6 +1,7 @@
 // Forearms slope down from the elbows, so where two of them cross, the one whose hand is further
 // forward is on top. Each interval of crossed arms therefore moves the upper hand forward and the
-// lower hand back, and limits how far each overshoots toward the other. The written x and z are kept.
+// lower hand back, and limits how far each overshoots toward the other. The written x and z are
+// kept.
 
 import { OPPOSITE_HAND } from '../../notation/hands';
 import type { Hand } from '../../notation/types';
@@ -16,11 +17,15 @@ const CROSSING_START_GAP = 0.06;
 const CROSSING_FULL_GAP = -0.06;
 const UPPER_HAND_DEPTH_SHIFT = 0.06;
 const LOWER_HAND_DEPTH_SHIFT = -0.03;
-/** Hands at equal heights have only depth to separate their forearms, so each moves this much more. */
+/**
+ * Hands at equal heights have only depth to separate their forearms, so each moves this much more.
+ */
 const LEVEL_HANDS_EXTRA_SHIFT = 0.05;
 /** The mean height difference from which there is no extra shift. */
 const UNLEVEL_HEIGHT_DIFFERENCE = 0.08;
-/** A mean height difference below this leaves the choice of the upper arm to the order of throws. */
+/**
+ * A mean height difference below this leaves the choice of the upper arm to the order of throws.
+ */
 const MIN_DECISIVE_HEIGHT_DIFFERENCE = 0.02;
 /** Hands that are written this far apart in depth, or in height, need no separation. */
 const SEPARATED_DEPTH_DIFFERENCE = UPPER_HAND_DEPTH_SHIFT - LOWER_HAND_DEPTH_SHIFT;
@@ -89,7 +94,9 @@ function findCrossings(samples: CrossingSample[]): CrossingSample[][] {
   return crossing.length > 0 ? [...crossings, crossing] : crossings;
 }
 
-/** The higher hand is on top. At equal heights, the first throw is made from under the other arm. */
+/**
+ * The higher hand is on top. At equal heights, the first throw is made from under the other arm.
+ */
 function chooseUpperHand(crossing: CrossingSample[], heightDifference: number): Hand {
   if (Math.abs(heightDifference) >= MIN_DECISIVE_HEIGHT_DIFFERENCE) {
     return heightDifference > 0 ? 'R' : 'L';

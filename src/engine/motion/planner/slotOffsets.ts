@@ -1,6 +1,6 @@
-// The props in a hand form a stack along the body's x axis. Stack index 0 is outermost; catches push
-// props on the inner side, and throws pop them from there. No two props exchange slots, so none
-// passes through another.
+// The props in a hand form a stack along the body's x axis. Stack index 0 is outermost; catches
+// push props on the inner side, and throws pop them from there. No two props exchange slots, so
+// none passes through another.
 
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
@@ -24,7 +24,9 @@ function getSlotPosition(hand: Hand, stackIndex: number, isZigzag: boolean): Vec
   };
 }
 
-/** Returns a prop's offset between events, when the hand is at the centre of its `propCount` props. */
+/**
+ * Returns a prop's offset between events, when the hand is at the centre of its `propCount` props.
+ */
 export function getCentredSlotOffset(hand: Hand, stackIndex: number, propCount: number): Vector3 {
   const isZigzag = propCount >= MIN_ZIGZAG_PROP_COUNT;
   const { x, y } = getSlotPosition(hand, stackIndex, isZigzag);

@@ -1,6 +1,6 @@
-// Follows each prop from its catch to its next throw. A held prop is at hand + offset, and the offset
-// blends from slot to slot as other props arrive and leave. At a multiplex event the offset also has
-// the prop's velocity relative to the hand, which decays within a few millimetres.
+// Follows each prop from its catch to its next throw. A held prop is at hand + offset, and the
+// offset blends from slot to slot as other props arrive and leave. At a multiplex event the offset
+// also has the prop's velocity relative to the hand, which decays within a few millimetres.
 
 import { DWELL_BEATS } from '../dimensions';
 import type { HeldPhase } from '../timelineTypes';

@@ -1,5 +1,5 @@
-// A waypoint is a point that a hand passes through on a known beat. Where the hand throws or catches
-// a toss, the waypoint has an event.
+// A waypoint is a point that a hand passes through on a known beat. Where the hand throws or
+// catches a toss, the waypoint has an event.
 
 import type { Vector3 } from '../poseTypes';
 import { getMeanVector } from '../vector';

@@ -1,5 +1,6 @@
 // An unbalanced pattern has slots (beat, juggler, hand) with more catches than throws, and slots
-// with fewer. Each edit redirects throws from the first kind to the second, or exchanges two throws.
+// with fewer. Each edit redirects throws from the first kind to the second, or exchanges two
+// throws.
 
 import { formatThrow } from '../formatThrow';
 import { getSlotIndex, getTargetHand } from '../hands';
@@ -31,7 +32,9 @@ const MAX_EXCHANGE_DISTANCE = 4;
 const MODIFIER_COST = 0.9;
 const EXCHANGE_COST = 1.5;
 const EXCHANGE_COST_PER_BEAT = 0.1;
-/** Heights that differ by a period land on the same beat. These are the nearest, lower and higher. */
+/**
+ * Heights that differ by a period land on the same beat. These are the nearest, lower and higher.
+ */
 const PERIOD_OFFSETS = [0, -1, 1, -2];
 
 /** Returns the ways in which one throw can land in the slot at `slotIndex`. */
@@ -64,7 +67,9 @@ function listRedirections(
   return redirections;
 }
 
-/** Redirects each surplus throw, in the order of `arrivals`, to the cheapest slot with a deficit. */
+/**
+ * Redirects each surplus throw, in the order of `arrivals`, to the cheapest slot with a deficit.
+ */
 function createGreedyEdit(
   expansion: Expansion,
   arrivals: ScheduledThrow[],
