@@ -1,5 +1,5 @@
 import { useTrickStore } from '../../src/store/trickStore';
-import { pressButton } from './uiHelpers';
+import { advanceMilliseconds, pressButton } from './uiHelpers';
 
 export function getStoredTricks() {
   return Array.from(useTrickStore.getState().tricksById.values());
@@ -8,4 +8,5 @@ export function getStoredTricks() {
 export async function saveToWarmups(buttonName = 'Save'): Promise<void> {
   await pressButton(buttonName);
   await pressButton(/^Warmups, /);
+  await advanceMilliseconds(0);
 }

@@ -31,9 +31,12 @@ export function useSaveDraft(): SaveDraft {
     if (editedTrick?.listId !== undefined && editedTrick.listId !== listId) {
       showToast({ tone: 'success', message: `Moved to “${getList(listId)?.name}”.` });
     }
-    clearDraft();
-    navigation.navigate('Tabs', { screen: 'MyLists' }, { pop: true });
-    navigation.navigate('List', { listId, savedTrickId });
+    // Saving and replacing the screens each render synchronously, so each gets its own task.
+    setTimeout(() => {
+      clearDraft();
+      navigation.navigate('Tabs', { screen: 'MyLists' }, { pop: true });
+      navigation.navigate('List', { listId, savedTrickId });
+    }, 0);
   }
 
   return { editedTrick, saveDraftToList };

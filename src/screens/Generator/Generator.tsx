@@ -24,7 +24,7 @@ import { useResultsScroll } from './useResultsScroll';
 /** Small batches keep each commit short while a search runs on the same thread. */
 const ROWS_PER_BATCH = 2;
 const INITIAL_ROW_COUNT = 3;
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 4;
 
 function renderResult({ item }: ListRenderItemInfo<GeneratorResult>): ReactElement {
   return <ResultRow result={item} />;
