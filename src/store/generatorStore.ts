@@ -23,8 +23,8 @@ interface GeneratorState {
   cause: NoResultCause | undefined;
 }
 
-/** Each store update renders synchronously, and restarts the background render of the thumbnails. */
-const PUBLISH_INTERVAL_MS = 150;
+/** Each store update renders synchronously, and restarts the background render of the rows. */
+const PUBLISH_INTERVAL_MS = 250;
 
 const INITIAL_STATE: GeneratorState = {
   status: 'idle',

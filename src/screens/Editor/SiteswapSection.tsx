@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
@@ -18,10 +18,13 @@ import { useDraftField } from './useDraftField';
 import { Warnings } from './Warnings';
 
 const GUIDE_TITLE = 'Notation guide';
+/** One line of the narrowest screen, at the default text size. */
 const MAX_LARGE_TEXT_LENGTH = 11;
+/** Two lines. */
 const MAX_MEDIUM_TEXT_LENGTH = 32;
 
-function getTextSize({ length }: string): TextSize {
+function getTextSize(text: string, fontScale: number): TextSize {
+  const length = text.length * fontScale;
   if (length <= MAX_LARGE_TEXT_LENGTH) {
     return 'large';
   }
@@ -51,6 +54,7 @@ export const SiteswapSection = memo(function SiteswapSectionContent({
   analysis: DraftAnalysis;
 }): ReactElement {
   const field = useDraftField('siteswap');
+  const { fontScale } = useWindowDimensions();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
 
   return (
@@ -61,7 +65,7 @@ export const SiteswapSection = memo(function SiteswapSectionContent({
         placeholder="e.g. 531"
         emptyMessage="Type a siteswap, or paste a shared trick."
         field={field}
-        textSize={getTextSize(field.inputProps.value)}
+        textSize={getTextSize(field.inputProps.value, fontScale)}
         keys={SITESWAP_KEYS}
         error={siteswapError}
         guideLabel={GUIDE_TITLE}

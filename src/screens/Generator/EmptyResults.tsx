@@ -12,9 +12,11 @@ const ILLUSTRATION_SIZE = 88;
 
 export function EmptyResults({ onGenerate }: { onGenerate: () => void }): ReactElement | null {
   const status = useGeneratorStore(state => state.status);
+  const hasResults = useGeneratorStore(state => state.results.length > 0);
   const cause = useGeneratorStore(state => state.cause);
 
-  if (status === 'running') {
+  // The list is still empty while its first rows render.
+  if (status === 'running' || hasResults) {
     return null;
   }
   if (status === 'idle') {

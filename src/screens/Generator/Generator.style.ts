@@ -61,13 +61,11 @@ export const styles = StyleSheet.create({
   },
   inlineInput: { textAlign: 'right', paddingRight: spacing.medium },
 
-  panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    padding: spacing.medium,
-  },
-  panelStatus: { flex: 1, gap: spacing.small, paddingLeft: spacing.tiny },
+  panel: { gap: spacing.medium, padding: spacing.medium },
+  panelRow: { flexDirection: 'row', alignItems: 'center' },
+  panelWithoutStatus: { padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
+  panelStatus: { gap: spacing.small, paddingHorizontal: spacing.tiny },
+  panelStatusInRow: { flex: 1, paddingRight: 0 },
   panelTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,22 +8,18 @@ import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { getGeneratorPrefs } from '../../store/generatorPrefsStore';
-import {
-  cancelSearch,
-  startSearch,
-  useGeneratorStore,
-  type GeneratorResult,
-} from '../../store/generatorStore';
+import { cancelSearch, startSearch, type GeneratorResult } from '../../store/generatorStore';
 import { EmptyResults } from './EmptyResults';
 import { styles } from './Generator.style';
 import { GeneratorForm } from './GeneratorForm';
 import { ResultRow } from './ResultRow';
 import { ResultsFooter } from './ResultsFooter';
+import { useDeferredResults } from './useDeferredResults';
 import { useResultsScroll } from './useResultsScroll';
 
-/** Small batches keep each commit short while a search runs on the same thread. */
+/** A screenful, which renders in the background. The list renders later batches without yielding. */
+const INITIAL_ROW_COUNT = 9;
 const ROWS_PER_BATCH = 2;
-const INITIAL_ROW_COUNT = 3;
 const WINDOW_SIZE = 4;
 
 function renderResult({ item }: ListRenderItemInfo<GeneratorResult>): ReactElement {
@@ -39,7 +35,7 @@ function getResultKey(result: GeneratorResult): string {
 }
 
 export function Generator(): ReactElement {
-  const results = useGeneratorStore(state => state.results);
+  const results = useDeferredResults();
   const scroll = useResultsScroll();
   const { revealResults } = scroll;
   const paddingBottom = useBottomPadding();
@@ -90,7 +86,7 @@ export function Generator(): ReactElement {
         }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={<EmptyResults onGenerate={generatePatterns} />}
-        ListFooterComponent={ResultsFooter}
+        ListFooterComponent={results.length > 0 ? ResultsFooter : undefined}
       />
     </Screen>
   );

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
 import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
 import { TrickRow } from '../../components/TrickRow/TrickRow';
+import { typography } from '../../constants/theme';
 import type { GeneratorResult } from '../../store/generatorStore';
 import { getStoredTrickName } from '../../store/textRules';
 import type { UnsavedTrick } from '../../types/trick';
 import { styles } from './Generator.style';
 
-/** A longer line would wrap at the normal size on most phones. */
-const MAX_SHORT_LINE_LENGTH = 19;
+/** The screen's margins and a row's thumbnail, star and padding. */
+const RESERVED_WIDTH = 160;
+/** The notation font's characters are 0.6 em wide. */
+const CHARACTER_WIDTH = 0.6 * typography.notation.fontSize;
 
 /** Shows the whole siteswap, because neighbouring results can differ in a single throw. */
 export const ResultRow = memo(function ResultRowContent({
@@ -18,10 +22,12 @@ export const ResultRow = memo(function ResultRowContent({
   result: GeneratorResult;
 }): ReactElement {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const { siteswap, isGroundState } = result;
   const name = getStoredTrickName('', siteswap);
   const unsavedTrick: UnsavedTrick = { name, siteswap, handPreset: 'normal', source: 'generated' };
-  const isLong = siteswap.split('|').some(line => line.length > MAX_SHORT_LINE_LENGTH);
+  const maxLineLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
+  const isLong = siteswap.split('|').some(line => line.length >= maxLineLength);
 
   return (
     <TrickRow

@@ -1,6 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
@@ -11,6 +11,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
 import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../store/generatorStore';
 import { styles } from './Generator.style';
+
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
 
 function formatSummary(status: SearchStatus, resultCount: number): string {
   switch (status) {
@@ -39,41 +41,51 @@ interface SearchPanelProps {
   onGenerate: () => void;
 }
 
-/** The Generate button, beside the state of the last search when there is one to show. */
+/**
+ * The Generate button, beside the state of the last search when there is one to show. The button
+ * stays mounted as it changes to Cancel, so that it keeps a screen reader's focus.
+ */
 export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): ReactElement {
   const { status, results, progress, searchedPrefs } = useGeneratorStore();
   const isOutdated = useGeneratorPrefsStore(state => !shallow(state.generatorPrefs, searchedPrefs));
+  const { fontScale } = useWindowDimensions();
   const isRunning = status === 'running';
   const summary = formatSummary(status, results.length);
+  const hasStatus = status !== 'idle' && (status !== 'exhausted' || results.length > 0);
+  const isStacked = fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   useAnnouncement(isRunning || status === 'idle' ? undefined : summary);
 
-  const generateProps = { label: 'Generate', disabled: !canGenerate, onPress: onGenerate };
-  if (status === 'idle' || (status === 'exhausted' && results.length === 0)) {
-    return <Button {...generateProps} icon={Sparkles} />;
-  }
-
   return (
-    <Card style={styles.panel}>
-      <View style={styles.panelStatus}>
-        <View style={styles.panelTexts}>
-          <AppText variant="row" style={styles.panelText} aria-live={isRunning ? 'off' : 'polite'}>
-            {summary}
-          </AppText>
-          <AppText
-            variant="detail"
-            color={isOutdated ? colors.accent : colors.textSecondary}
-            style={styles.panelText}
-          >
-            {isOutdated ? 'Settings changed' : formatProgress(progress)}
-          </AppText>
+    <Card
+      style={hasStatus ? [styles.panel, !isStacked && styles.panelRow] : styles.panelWithoutStatus}
+    >
+      {hasStatus && (
+        <View style={[styles.panelStatus, !isStacked && styles.panelStatusInRow]}>
+          <View style={styles.panelTexts}>
+            <AppText
+              variant="row"
+              style={styles.panelText}
+              aria-live={isRunning ? 'off' : 'polite'}
+            >
+              {summary}
+            </AppText>
+            <AppText
+              variant="detail"
+              color={isOutdated ? colors.accent : colors.textSecondary}
+              style={styles.panelText}
+            >
+              {isOutdated ? 'Settings changed' : formatProgress(progress)}
+            </AppText>
+          </View>
+          <ProgressBar label="Search progress" progress={progress} />
         </View>
-        <ProgressBar label="Search progress" progress={progress} />
-      </View>
+      )}
       <Button
         {...(isRunning
           ? { label: 'Cancel', variant: 'secondary', onPress: cancelSearch }
-          : generateProps)}
-        isCompact
+          : { label: 'Generate', disabled: !canGenerate, onPress: onGenerate })}
+        icon={hasStatus ? undefined : Sparkles}
+        isCompact={hasStatus}
         style={styles.panelButton}
       />
     </Card>

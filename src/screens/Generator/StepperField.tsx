@@ -67,7 +67,11 @@ export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactE
         </View>
         {field.errorMessage !== undefined && (
           <View style={styles.stepperError}>
-            <StatusMessage tone="error" message={field.errorMessage} />
+            <StatusMessage
+              tone="error"
+              message={field.errorMessage}
+              maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+            />
           </View>
         )}
       </Card>

@@ -17,6 +17,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.small,
   },
+  halfWidth: { flexBasis: '50%' },
   selected: { backgroundColor: colors.primary },
   label: { fontSize: 14 },
 });

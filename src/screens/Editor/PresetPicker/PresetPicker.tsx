@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
 import { colors } from '../../../constants/theme';
@@ -13,6 +13,8 @@ const PRESET_LABELS: Record<HandPreset, string> = {
   custom: 'Custom',
 };
 
+const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+
 interface PresetPickerProps {
   selectedPreset: HandPreset;
   onSelect: (preset: HandPreset) => void;
@@ -22,6 +24,7 @@ export const PresetPicker = memo(function PresetPickerContent({
   selectedPreset,
   onSelect,
 }: PresetPickerProps): ReactElement {
+  const hasTwoRows = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label="Hands" style={styles.track}>
       {HAND_PRESETS.map(preset => {
@@ -31,7 +34,7 @@ export const PresetPicker = memo(function PresetPickerContent({
             key={preset}
             role="radio"
             aria-checked={isSelected}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, hasTwoRows && styles.halfWidth, isSelected && styles.selected]}
             onPress={() => onSelect(preset)}
           >
             <AppText

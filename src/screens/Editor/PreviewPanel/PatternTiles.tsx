@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
@@ -29,8 +29,10 @@ interface PatternTilesProps {
 
 /** Siteswaps that replace the draft's when they are tapped. */
 export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const thumbnailSize = Math.min(panelHeight - RESERVED_HEIGHT, MAX_THUMBNAIL_SIZE);
-  const isLong = tiles.map(({ siteswap }) => siteswap).join('').length > MAX_LARGE_TEXT_LENGTH;
+  const isLong =
+    tiles.map(({ siteswap }) => siteswap).join('').length * fontScale > MAX_LARGE_TEXT_LENGTH;
   return (
     <View style={styles.centered}>
       {panelHeight >= MIN_TITLED_HEIGHT && (
