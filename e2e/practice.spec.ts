@@ -12,6 +12,28 @@ test('a beginner reaches the one-ball drill in two taps', async ({ page }) => {
   await expectDrawn(getCanvas(page), { propCount: 1, jugglerCount: 1 });
 });
 
+test('a beginner watches and ticks every step with one tap each', async ({ page }) => {
+  await tapButton(page, /^Start here/);
+  await tapButton(page, /^One ball.*, 1 prop$/);
+  for (const stepNumber of [2, 3, 4, 5, 6]) {
+    await tapButton(page, 'Done, next');
+    await expect(page.getByText(`Step ${stepNumber} of 6`)).toBeVisible();
+  }
+  await tapButton(page, 'Done');
+  await expect(page.getByText('All steps done')).toBeVisible();
+});
+
+test('the checklist opens at its next step on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tapButton(page, /^Start here/);
+  for (const stepNumber of [1, 2, 3, 4, 5]) {
+    await getStep(page, stepNumber).tap();
+  }
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Keep practising/);
+  await expect(getStep(page, 6)).toBeInViewport();
+});
+
 test('progress through the cascade’s steps survives restarts', async ({ page }) => {
   await tapButton(page, /^Start here/);
   await getStep(page, 1).tap();

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { getTrickSteps } from '../data/getTrickSteps';
 import type { PracticeStep } from '../engine/practice/types';
 import { selectGoalId } from '../store/goalIds';
@@ -16,20 +16,21 @@ export interface GoalProgress {
   nextStep?: PracticeStep;
 }
 
-/** Returns undefined when `goal` is undefined or its siteswap is invalid. */
+/**
+ * Returns undefined when `goal` is undefined or its siteswap is invalid. A tick is rendered in the
+ * background.
+ */
 export function usePracticeProgress(goal: Trick | undefined): GoalProgress | undefined {
   const steps = useMemo(() => goal && getTrickSteps(goal), [goal]);
-  const goalId = usePracticeStore(state => goal && selectGoalId(state, goal));
-  const doneStepIds = usePracticeStore(state => selectDoneStepIds(state, goalId));
-  if (!steps) {
-    return undefined;
-  }
-  const remainingSteps = steps.filter(step => !doneStepIds.includes(step.id));
-  return {
-    goalId,
-    steps,
-    doneStepIds,
-    doneCount: steps.length - remainingSteps.length,
-    nextStep: remainingSteps[0],
-  };
+  const practiceState = useDeferredValue(usePracticeStore());
+  const goalId = goal && selectGoalId(practiceState, goal);
+  const doneStepIds = selectDoneStepIds(practiceState, goalId);
+  return useMemo(() => {
+    if (!steps) {
+      return undefined;
+    }
+    const remainingSteps = steps.filter(step => !doneStepIds.includes(step.id));
+    const doneCount = steps.length - remainingSteps.length;
+    return { goalId, steps, doneStepIds, doneCount, nextStep: remainingSteps[0] };
+  }, [goalId, steps, doneStepIds]);
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteTrick } from '../../src/store/trickActions';
 import { putTricks } from '../../src/store/trickStore';
 import { renderApp, renderAppWithData } from '../support/renderApp';
+import { renderRoute } from '../support/renderRoute';
 import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
 import { getButton, pressButton } from '../support/uiHelpers';
 
@@ -56,18 +57,49 @@ test('a finished goal offers goals that build on it', async () => {
   expect(getButton(/^Over the top,/)).toBeOnTheScreen();
 });
 
+describe('while a step plays', () => {
+  test('"Done, next" plays the following step', async () => {
+    await openCascadeSteps();
+    await pressButton(/^One ball.*, 1 prop$/);
+    await pressButton('Done, next');
+    expect(screen.getByText('Step 2 of 6')).toBeOnTheScreen();
+  });
+
+  test('Back returns to the checklist with the watched steps ticked', async () => {
+    await openCascadeSteps();
+    await pressButton(/^One ball.*, 1 prop$/);
+    await pressButton('Done, next');
+    await pressButton('Done, next');
+    await pressButton('Back');
+    expect(screen.getByText('2/6')).toBeOnTheScreen();
+  });
+
+  test('"Next step" keeps the tick of a step that is done', async () => {
+    await openCascadeSteps();
+    await fireEvent.press(getStep(1));
+    await pressButton(/^One ball.*, 1 prop$/);
+    await pressButton('Next step');
+    await pressButton('Back');
+    expect(getStep(1)).toBeChecked();
+  });
+
+  test('the last step returns to the checklist', async () => {
+    await openCascadeSteps();
+    await pressButton(/^Six throws and stop,/);
+    await pressButton('Done');
+    expect(getStep(6)).toBeChecked();
+  });
+});
+
 test('ticks are stored per goal', async () => {
   await openCascadeSteps();
   await checkAllSteps();
-  await pressButton(/^Two-throw exchange,/);
-  await pressButton('Practice steps');
+  await pressButton(/^Over the top,/);
   expect(getStep(1)).not.toBeChecked();
 });
 
 test('the first drill has nothing to learn first', async () => {
-  await openCascadeSteps();
-  await pressButton(/^One ball.*, 1 prop$/);
-  await pressButton('Practice steps');
+  await renderRoute('Practice', { trickId: 'one-ball' });
   expect(screen.getByText('Nothing to learn first')).toBeOnTheScreen();
 });
 

@@ -55,7 +55,8 @@ export function TrickBrowser({
       renderItem={renderRow}
       strictMode
       initialNumToRender={INITIAL_ROW_COUNT}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={25}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

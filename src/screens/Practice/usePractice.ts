@@ -29,6 +29,10 @@ export function usePractice(reference: TrickReference): PracticeModel {
     },
     [recordGoal, navigation, reference],
   );
+  const openGoal = useCallback(
+    () => navigation.navigate('Animation', reference),
+    [navigation, reference],
+  );
 
   const finishedGoalId = progress?.nextStep ? undefined : progress?.goalId;
   return {
@@ -40,7 +44,7 @@ export function usePractice(reference: TrickReference): PracticeModel {
         : getFollowUpTricks(finishedGoalId).slice(0, MAX_FOLLOW_UP_COUNT),
     markStep,
     openStep,
-    openGoal: () => navigation.navigate('Animation', reference),
+    openGoal,
     openFollowUp: trick => navigation.push('Practice', { trickId: trick.id }),
     goBack: () => navigation.goBack(),
   };

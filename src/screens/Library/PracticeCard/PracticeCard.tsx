@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PatternPreview } from '../../../components/canvas/PatternPreview';
 import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
@@ -15,10 +15,17 @@ import { usePracticeCard, type PracticeCardModel } from './usePracticeCard';
 
 const ARROW_SIZE = 15;
 
-function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactElement {
+const GoalSummary = memo(function GoalSummaryContent({
+  goal,
+  label,
+  detail,
+  progress,
+}: PracticeCardModel): ReactElement {
   const navigation = useNavigation();
   const analysis = useTrickAnalysis(goal);
-  const footerText = counts ? `${counts.doneCount}/${counts.stepCount} done` : 'See the steps';
+  const footerText = progress
+    ? `${progress.doneCount}/${progress.steps.length} done`
+    : 'See the steps';
   return (
     <PressableCard
       aria-label={`${label}: ${goal.name}, ${detail}, ${footerText}`}
@@ -40,15 +47,18 @@ function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactE
           {detail}
         </AppText>
         <View style={styles.footer}>
-          {counts && (
+          {progress && (
             <View aria-hidden style={styles.bar}>
-              <ProgressBar label="Steps done" progress={counts.doneCount / counts.stepCount} />
+              <ProgressBar
+                label="Steps done"
+                progress={progress.doneCount / progress.steps.length}
+              />
             </View>
           )}
-          <AppText variant="label" color={counts ? colors.text : colors.accent}>
+          <AppText variant="label" color={progress ? colors.text : colors.accent}>
             {footerText}
           </AppText>
-          {!counts && <Icon icon={ArrowRight} size={ARROW_SIZE} color={colors.accent} />}
+          {!progress && <Icon icon={ArrowRight} size={ARROW_SIZE} color={colors.accent} />}
         </View>
       </View>
       <View aria-hidden style={styles.preview}>
@@ -59,7 +69,7 @@ function GoalSummary({ goal, label, detail, counts }: PracticeCardModel): ReactE
       </View>
     </PressableCard>
   );
-}
+});
 
 export function PracticeCard(): ReactElement {
   const model = usePracticeCard();

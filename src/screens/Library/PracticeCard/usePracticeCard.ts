@@ -1,6 +1,6 @@
 import { useDeferredValue } from 'react';
 import { requireCatalogTrick } from '../../../data/catalogQueries';
-import { usePracticeProgress } from '../../../hooks/usePracticeProgress';
+import { usePracticeProgress, type GoalProgress } from '../../../hooks/usePracticeProgress';
 import { selectRecentProgress, usePracticeStore } from '../../../store/practiceStore';
 import { selectIdentifiedTrick, type IdentifiedTrick } from '../../../store/trickLookup';
 import { useTrickStore } from '../../../store/trickStore';
@@ -13,7 +13,7 @@ export interface PracticeCardModel {
   label: string;
   detail: string;
   /** Absent before any practice. */
-  counts?: { doneCount: number; stepCount: number };
+  progress?: GoalProgress;
 }
 
 /** Skips progress whose goal the catalog lacks. */
@@ -40,11 +40,11 @@ export function usePracticeCard(): PracticeCardModel | undefined {
     const detail = 'Learn to juggle three balls, beginning with one.';
     return { goal: FIRST_GOAL, label: 'Start here', detail };
   }
-  const { steps, doneCount, nextStep } = progress;
+  const { nextStep } = progress;
   return {
     goal: lastGoal,
     label: nextStep ? 'Keep practising' : 'You’re ready',
     detail: nextStep ? `Next: ${nextStep.trick.name}` : 'Every step is done. Time to try it.',
-    counts: { doneCount, stepCount: steps.length },
+    progress,
   };
 }

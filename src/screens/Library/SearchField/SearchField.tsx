@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -6,8 +7,24 @@ import { Icon } from '../../../components/ui/Icon/Icon';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { TextField } from '../../../components/ui/TextField/TextField';
 import { colors } from '../../../constants/theme';
+import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { styles } from './SearchField.style';
+
+/** Android's back button clears the search too. */
+function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
+  useAndroidBackButton(useIsFocused(), onPress);
+  return (
+    <IconButton
+      icon={X}
+      label="Clear search"
+      variant="plain"
+      color={colors.textSecondary}
+      onPress={onPress}
+      style={styles.clearButton}
+    />
+  );
+}
 
 interface SearchFieldProps {
   query: string;
@@ -28,6 +45,7 @@ export function SearchField({ query, onChangeQuery, onFocus }: SearchFieldProps)
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        smartInsertDelete={false}
         enterKeyHint="search"
         value={query}
         onChangeText={onChangeQuery}
@@ -37,16 +55,7 @@ export function SearchField({ query, onChangeQuery, onFocus }: SearchFieldProps)
       <View aria-hidden style={styles.searchIcon}>
         <Icon icon={Search} color={colors.textPlaceholder} />
       </View>
-      {query !== '' && (
-        <IconButton
-          icon={X}
-          label="Clear search"
-          variant="plain"
-          color={colors.textSecondary}
-          onPress={() => onChangeQuery('')}
-          style={styles.clearButton}
-        />
-      )}
+      {query !== '' && <ClearButton onPress={() => onChangeQuery('')} />}
     </View>
   );
 }

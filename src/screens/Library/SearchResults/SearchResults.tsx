@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TrickBrowser } from '../../../components/TrickBrowser/TrickBrowser';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { searchTricks } from '../../../data/search/searchTricks';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTrickStore } from '../../../store/trickStore';
 import { formatCount } from '../../../utils/formatCount';
 import { selectSearchEntries } from '../searchEntries';
@@ -18,6 +19,8 @@ export const SearchResults = memo(function SearchResultsContent({
   // Storing a trick on a later screen must not wait for this search.
   const entries = selectSearchEntries(useDeferredValue(useTrickStore()));
   const { tricks, pattern } = useMemo(() => searchTricks(entries, query), [entries, query]);
+  const countText = formatCount(tricks.length, 'trick');
+  useAnnouncement(countText);
 
   const animateRow = pattern && <AnimateRow siteswap={pattern.notation} />;
   // Every letter is a valid siteswap, so the start of a name often is one by accident.
@@ -31,7 +34,7 @@ export const SearchResults = memo(function SearchResultsContent({
           {!isProbablyName && animateRow}
           {tricks.length > 0 && (
             <View aria-live="polite">
-              <SectionTitle title={formatCount(tricks.length, 'trick')} />
+              <SectionTitle title={countText} />
             </View>
           )}
         </View>

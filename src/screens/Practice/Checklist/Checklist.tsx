@@ -93,7 +93,7 @@ interface ChecklistProps extends StepHandlers {
 }
 
 /** The steps in order, ending with the goal itself. The rows are direct children of the parent. */
-export function Checklist({
+export const Checklist = memo(function ChecklistContent({
   goal,
   progress,
   onOpenGoal,
@@ -119,4 +119,4 @@ export function Checklist({
       </Entrance>
     </>
   );
-}
+});

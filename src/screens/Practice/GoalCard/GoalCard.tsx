@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
@@ -19,7 +19,10 @@ function getMessage({ doneCount, nextStep }: GoalProgress): string {
   return doneCount === 0 ? 'Tick a step when it feels easy.' : `Up next: ${nextStep.trick.name}`;
 }
 
-export function GoalCard({ name, progress }: GoalCardProps): ReactElement {
+export const GoalCard = memo(function GoalCardContent({
+  name,
+  progress,
+}: GoalCardProps): ReactElement {
   const isFinished = !progress.nextStep;
   return (
     <Card style={[styles.card, isFinished && styles.finishedCard]}>
@@ -41,4 +44,4 @@ export function GoalCard({ name, progress }: GoalCardProps): ReactElement {
       <ProgressRing doneCount={progress.doneCount} stepCount={progress.steps.length} />
     </Card>
   );
-}
+});
