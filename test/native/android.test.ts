@@ -95,6 +95,12 @@ describe('the application element', () => {
   });
 });
 
+// React Native reads the keyboard from WindowInsetsCompat, which needs adjustResize below API 30.
+test('the activity resizes for the keyboard', () => {
+  const [{ attributes }] = findElements(readXml(MAIN_MANIFEST_PATH), 'activity');
+  expect(attributes['android:windowSoftInputMode']).toBe('adjustResize');
+});
+
 test('the only signing configuration that the build names is the release one', () => {
   const references = readText('android/app/build.gradle').match(/signingConfigs\.\w+/g);
   expect(references).toEqual(['signingConfigs.release']);
