@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -12,10 +13,9 @@ const LONG_DURATION_MS = 8000;
 
 export function showToast(content: ToastContent): void {
   const needsResponse = content.tone === 'error' || content.action !== undefined;
-  Toast.show({
-    props: content,
-    visibilityTime: needsResponse ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  const visibilityTime = needsResponse ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  // The change that the toast reports is rendered first.
+  startTransition(() => Toast.show({ props: content, visibilityTime }));
   // Without `queue`, VoiceOver drops the message when a closing sheet moves its focus.
   AccessibilityInfo.announceForAccessibilityWithOptions(content.message, { queue: true });
 }

@@ -23,7 +23,7 @@ export function NewListDialog({ onCreate, onCancel }: NewListDialogProps): React
       icon={ListPlus}
       title="New list"
       fieldLabel="List name"
-      placeholder="Warm-ups, show routine…"
+      placeholder="Such as Warm-ups"
       confirmLabel="Create"
       findError={name => getListNameError(name)}
       onSubmit={submitName}

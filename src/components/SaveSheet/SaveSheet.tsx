@@ -83,7 +83,7 @@ function OpenSaveSheet({
             icon={Plus}
             label="New list"
             aria-label="New list"
-            detail={lists.length === 0 ? 'Name a list, and this trick goes into it' : undefined}
+            detail={lists.length === 0 ? 'Start one with this trick' : undefined}
             color={colors.accent}
             onPress={() => setIsNamingList(true)}
           />
@@ -105,7 +105,7 @@ function OpenSaveSheet({
   );
 }
 
-/** Asks for a list, existing or new. The caller saves or moves the trick. */
+/** Asks for a list, existing or new, and offers the last used one first. The caller saves or moves the trick. */
 export function SaveSheet({
   isOpen,
   ...sheetProps

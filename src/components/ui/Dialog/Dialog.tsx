@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../constants/theme';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { DoubleTapGuard } from '../DoubleTapGuard/DoubleTapGuard';
 import { Entrance } from '../Entrance/Entrance';
+import { FormScrollView } from '../FormScrollView/FormScrollView';
+import { Heading } from '../Heading/Heading';
 import { IconBubble } from '../IconBubble/IconBubble';
 import { getPromptPosition, styles } from './Dialog.style';
 
@@ -17,7 +19,7 @@ export interface DialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** Places the dialog near the top, because Android may not report a modal's keyboard. */
+  /** Positions the dialog near the top, because Android may not report a modal's keyboard. */
   isAboveKeyboard?: boolean;
   onConfirm: () => void;
   /** Also called by Android's back button. */
@@ -62,8 +64,7 @@ export function Dialog({
         onAccessibilityEscape={onCancel}
         style={styles.scrim}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           style={{ marginTop: top, marginBottom: bottom }}
           contentContainerStyle={[
             styles.scrollContent,
@@ -73,14 +74,7 @@ export function Dialog({
           <Entrance style={styles.dialog}>
             <View style={styles.titleRow}>
               <IconBubble icon={icon} color={isDestructive ? colors.error : colors.accent} />
-              <AppText
-                variant="heading"
-                role="heading"
-                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
+              <Heading style={styles.title}>{title}</Heading>
             </View>
             {message !== undefined && <AppText color={colors.textSecondary}>{message}</AppText>}
             {children}
@@ -99,7 +93,7 @@ export function Dialog({
               />
             </View>
           </Entrance>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
       <DoubleTapGuard />
     </Modal>

@@ -2,8 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { colors } from '../../../constants/theme';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Entrance } from '../Entrance/Entrance';
+import { Heading } from '../Heading/Heading';
 import { styles } from './EmptyState.style';
 
 const ICON_SIZE = 48;
@@ -13,7 +14,7 @@ const MIN_FULL_SIZE_HEIGHT = 600;
 interface EmptyStateProps {
   icon?: LucideIcon;
   iconColor?: string;
-  /** Shown in place of `icon`. */
+  /** Shown instead of `icon`. */
   illustration?: ReactNode;
   title: string;
   message?: string;
@@ -40,14 +41,7 @@ export function EmptyState({
           {Icon ? <Icon size={ICON_SIZE} color={iconColor} strokeWidth={1.6} /> : illustration}
         </View>
       </View>
-      <AppText
-        variant="heading"
-        role="heading"
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        style={styles.text}
-      >
-        {title}
-      </AppText>
+      <Heading style={styles.text}>{title}</Heading>
       {message !== undefined && (
         <AppText color={colors.textSecondary} style={styles.text}>
           {message}

@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../../constants/theme';
 import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { Heading } from '../Heading/Heading';
 import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Header.style';
 
@@ -24,15 +25,15 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />
       <View style={styles.centeredTitles}>
-        <AppText
+        <Heading
           variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'row' : 'heading'}
-          role="heading"
+
           numberOfLines={3}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+
           style={styles.centeredText}
         >
           {title}
-        </AppText>
+        </Heading>
         {subtitle !== undefined && (
           <AppText
             variant="detail"
@@ -50,26 +51,19 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
   );
 }
 
-interface TabHeaderProps {
-  title: string;
-  /** Icon buttons before the Settings button. */
-  actions?: ReactNode;
-}
-
-export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
+export function TabHeader({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <AppText
+      <Heading
         variant="title"
-        role="heading"
+
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+
         style={styles.tabTitle}
       >
         {title}
-      </AppText>
-      {actions}
+      </Heading>
       <IconButton
         icon={Settings}
         label="Settings"

@@ -59,6 +59,7 @@ export function PromptDialog({
         placeholder={placeholder}
         value={text}
         errorMessage={errorMessage}
+        autoComplete="off"
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"

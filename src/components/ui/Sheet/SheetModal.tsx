@@ -24,8 +24,8 @@ import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
 import { registerVisibleSheet } from '../../../store/sheetStore';
 import { hideToast } from '../../../utils/showToast';
 import { Deferred } from '../../Deferred/Deferred';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
 import { DoubleTapGuard } from '../DoubleTapGuard/DoubleTapGuard';
+import { Heading } from '../Heading/Heading';
 import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Sheet.style';
 import { Backdrop, Background, FaintBackdrop, Handle, NO_ACCESSIBILITY_PROPS } from './SheetParts';
@@ -42,6 +42,7 @@ export interface SheetModalProps {
   onClose: () => void;
   /** Dims the screen less, for a sheet whose controls change what is behind it. */
   revealsScreen?: boolean;
+  maxHeight?: number;
   /** Returns one of the library's scrollable components, with `header` as its first child. */
   renderScrollable: (
     header: ReactElement,
@@ -49,8 +50,8 @@ export interface SheetModalProps {
   ) => ReactElement;
 }
 
-/** Mounted from when a sheet starts to open until it has closed. */
-function Container({ children }: PropsWithChildren): ReactElement {
+/** Mounted from when a sheet starts to open until it has closed. Renders it in the background. */
+function SheetContainer({ children }: PropsWithChildren): ReactElement {
   useEffect(registerVisibleSheet, []);
   return (
     <>
@@ -68,19 +69,23 @@ export function SheetModal({
   title,
   onClose,
   revealsScreen = false,
+  maxHeight = Infinity,
   renderScrollable,
 }: SheetModalProps): ReactElement {
   const sheetRef = useRef<BottomSheetModal>(null);
   const titleRef = useRef<ComponentRef<typeof Text>>(null);
   const { top, right, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const topInset = top + spacing.section;
 
   useAndroidBackButton(true, onClose);
 
+  useEffect(hideToast, []);
+
+  // The cleanup must precede the portal's own, which would leave a sheet that has yet to slide in.
   useLayoutEffect(() => {
     const sheet = sheetRef.current;
     Keyboard.dismiss();
-    hideToast();
     sheet?.present();
     return () => sheet?.dismiss();
   }, []);
@@ -102,16 +107,15 @@ export function SheetModal({
   const header = (
     <View>
       <View style={styles.header}>
-        <AppText
+        <Heading
           ref={titleRef}
-          variant="heading"
-          role="heading"
+
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+
           style={styles.fill}
         >
           {title}
-        </AppText>
+        </Heading>
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
     </View>
@@ -122,9 +126,10 @@ export function SheetModal({
       ref={sheetRef}
       {...NO_ACCESSIBILITY_PROPS}
       stackBehavior="push"
-      topInset={top + spacing.section}
+      topInset={topInset}
+      maxDynamicContentSize={Math.min(maxHeight, height - topInset)}
       animationConfigs={SLIDE_TIMING}
-      containerComponent={Container}
+      containerComponent={SheetContainer}
       backdropComponent={revealsScreen ? FaintBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

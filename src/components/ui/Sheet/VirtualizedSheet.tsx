@@ -4,8 +4,9 @@ import { View, type ListRenderItem } from 'react-native';
 import { styles } from './Sheet.style';
 import { SheetModal, type SheetModalProps } from './SheetModal';
 
-/** Enough menu rows to fill the tallest phone, so that a sheet does not grow after it has opened. */
-const INITIAL_ROW_COUNT = 14;
+const MAX_HEIGHT = 570;
+/** Enough menu rows to fill `MAX_HEIGHT`, so that the sheet does not grow after it has opened. */
+const INITIAL_ROW_COUNT = 8;
 
 interface VirtualizedSheetProps<Item> extends Omit<SheetModalProps, 'renderScrollable'> {
   /** Stays in view with the title. */
@@ -24,6 +25,7 @@ export function VirtualizedSheet<Item extends { id: string }>({
   return (
     <SheetModal
       {...modalProps}
+      maxHeight={MAX_HEIGHT}
       renderScrollable={(header, scrollableProps) => (
         <BottomSheetFlatList
           {...scrollableProps}

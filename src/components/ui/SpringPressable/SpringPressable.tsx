@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { createPressAnimation, createReleaseAnimation, styles } from './SpringPressable.style';
+import { getPressAnimations, styles } from './SpringPressable.style';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -34,8 +34,7 @@ export function SpringPressable({
       style={[
         style,
         phase === 'pressed' && styles.pressed,
-        phase === 'pressed' && isAnimated && createPressAnimation(pressedScale),
-        phase === 'released' && isAnimated && createReleaseAnimation(pressedScale),
+        phase !== 'idle' && isAnimated && getPressAnimations(pressedScale)[phase],
         pressableProps.disabled && styles.disabled,
       ]}
     />

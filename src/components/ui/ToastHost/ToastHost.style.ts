@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
     boxShadow: shadows.overlay,
   },
   hidden: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.medium, fontSize: 15, lineHeight: 20 },
+  message: { flex: 1, marginVertical: spacing.medium, fontSize: 15, lineHeight: 20 },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
