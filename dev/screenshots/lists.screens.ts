@@ -1,7 +1,16 @@
+import type { Page } from '@playwright/test';
 import { expect, getButton, getField, tapButton, tapTab } from '../../e2e/support/app';
 import { getCenter } from '../../e2e/support/touch';
 import { LONG_LIST_NAME, LONG_TRICK_NAME } from '../scenario/longText';
 import { test } from './support/test';
+
+async function openMillsMess(page: Page): Promise<void> {
+  await page.getByRole('searchbox').fill('Mills Mess');
+  await getButton(page, /^Mills Mess, /)
+    .first()
+    .tap();
+  await tapButton(page, 'Pause');
+}
 
 test('first list', async ({ page, phone }) => {
   await phone.launchApp();
@@ -57,7 +66,7 @@ test('trick options', async ({ page, phone }) => {
   await tapButton(page, 'Move to another list');
   await phone.captureScreen('list-move');
   await tapButton(page, /^Summer show, /);
-  await phone.captureScreen('list-moved-toast');
+  await phone.captureScreen('list-moved-undo-toast');
   await tapButton(page, 'Options for Tower');
   await tapButton(page, 'Delete trick');
   await phone.captureScreen('list-delete-trick');
@@ -105,11 +114,7 @@ test('storage problems', async ({ page, phone }) => {
 test('save sheet', async ({ page, phone }) => {
   async function openSaveSheet(data: 'empty' | 'large'): Promise<void> {
     await phone.launchApp({ data });
-    await page.getByRole('searchbox').fill('Mills Mess');
-    await getButton(page, /^Mills Mess, /)
-      .first()
-      .tap();
-    await tapButton(page, 'Pause');
+    await openMillsMess(page);
     await tapButton(page, 'Save to list');
   }
 
@@ -117,10 +122,20 @@ test('save sheet', async ({ page, phone }) => {
   await phone.captureScreen('save-sheet-first-use');
   await openSaveSheet('large');
   await phone.captureScreen('save-sheet-many-lists');
-  await getButton(page, /^List 14, /).scrollIntoViewIfNeeded();
+  await getButton(page, /^List 12, /).scrollIntoViewIfNeeded();
   await phone.captureScreen('save-sheet-scrolled');
-  await tapButton(page, /^List 14, /);
+  await tapButton(page, /^List 12, /);
   await phone.captureScreen('save-sheet-saved-toast');
   await tapButton(page, 'Open');
   await phone.captureScreen('list-saved-trick');
+});
+
+test('save sheet in landscape', async ({ page, phone }) => {
+  await phone.launchApp({ data: 'sample' });
+  await openMillsMess(page);
+  await phone.rotateToLandscape();
+  await tapButton(page, 'Save to list');
+  await phone.captureScreen('save-sheet-landscape');
+  await tapButton(page, 'New list');
+  await phone.captureScreen('save-sheet-new-list-landscape');
 });

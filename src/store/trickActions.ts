@@ -172,12 +172,20 @@ export function renameTrick(trickId: string, name: string): void {
   }
 }
 
-/** Moves a trick to the end of another list. */
-export function moveTrickToList(trickId: string, listId: string): void {
+/** Moves a trick to the end of another list. If it moved, returns a function that moves it back. */
+export function moveTrickToList(trickId: string, listId: string): (() => void) | undefined {
   const trick = getStoredTrick(trickId);
-  if (trick && trick.listId !== listId && getList(listId)) {
-    updateTrick(trick, getEndPosition(listId));
+  const sourceListId = trick?.listId;
+  if (!trick || sourceListId === undefined || sourceListId === listId || !getList(listId)) {
+    return undefined;
   }
+  const sourceIndex = getListTricks(sourceListId).indexOf(trick);
+  updateTrick(trick, getEndPosition(listId));
+  return () => {
+    if (moveTrickToList(trickId, sourceListId)) {
+      reorderTrick(trickId, sourceIndex);
+    }
+  };
 }
 
 /** Moves a trick to `toIndex` within its list. Does nothing for an index outside the list. */

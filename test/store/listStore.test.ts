@@ -1,5 +1,11 @@
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
-import { createList, renameList, selectLists, useListStore } from '../../src/store/listStore';
+import {
+  createList,
+  moveListToTop,
+  renameList,
+  selectLists,
+  useListStore,
+} from '../../src/store/listStore';
 import { setStoredData } from '../../src/store/storedData';
 import { deleteList } from '../../src/store/trickActions';
 import { addList } from '../support/storeHelpers';
@@ -16,6 +22,14 @@ test('a new list comes last, also after a deletion', () => {
   deleteList(listId);
   addList('A');
   expect(getListNames()).toEqual(['B', 'A']);
+});
+
+test('a list that moves to the top leaves the others in order', () => {
+  addList('A');
+  addList('B');
+  moveListToTop(addList('C').listId);
+  addList('D');
+  expect(getListNames()).toEqual(['C', 'A', 'B', 'D']);
 });
 
 test('stores the name trimmed', () => {

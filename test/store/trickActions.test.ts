@@ -205,6 +205,22 @@ describe('arranging', () => {
     expect(getTrickNames(show.listId)).toEqual(['3', '4', '441']);
   });
 
+  test('undoing a move restores the index of the trick', () => {
+    const warmups = addList('Warmups', ['3', '4', '5']);
+    const undoMove = requireDefined(moveTrickToList(warmups.trickIds[1], addList('Show').listId));
+    undoMove();
+    expect(getTrickNames(warmups.listId)).toEqual(['3', '4', '5']);
+  });
+
+  test('undoing a move out of a deleted list changes nothing', () => {
+    const warmups = addList('Warmups', ['441']);
+    const show = addList('Show', ['3']);
+    const undoMove = requireDefined(moveTrickToList(warmups.trickIds[0], show.listId));
+    deleteList(warmups.listId);
+    undoMove();
+    expect(getTrickNames(show.listId)).toEqual(['3', '441']);
+  });
+
   test.each([' ', 'a'.repeat(61)])('does not rename a trick to %j', name => {
     const { listId, trickIds } = addList('Warmups', ['441']);
     renameTrick(trickIds[0], name);

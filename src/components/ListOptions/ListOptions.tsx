@@ -3,7 +3,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { colors } from '../../constants/theme';
-import { moveListToTop } from '../../store/listStore';
 import { deleteList } from '../../store/trickActions';
 import { selectTrickCount, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
@@ -15,17 +14,18 @@ import { Sheet } from '../ui/Sheet/Sheet';
 
 interface ListOptionsProps {
   list: PatternList;
-  canMoveToTop?: boolean;
   isOpen: boolean;
   onClose: () => void;
+  /** Adds the row "Move to top". */
+  onMoveToTop?: (listId: string) => void;
 }
 
 /** The menu of a list, and the dialogs that rename and delete it. */
 export function ListOptions({
   list,
-  canMoveToTop = false,
   isOpen,
   onClose,
+  onMoveToTop,
 }: ListOptionsProps): ReactElement {
   const trickCount = useTrickStore(state => selectTrickCount(state, list.id));
   const [dialog, setDialog] = useState<'rename' | 'delete'>();
@@ -46,10 +46,10 @@ export function ListOptions({
 
   function moveToTop(): void {
     onClose();
-    moveListToTop(list.id);
+    onMoveToTop?.(list.id);
   }
 
-  const consequence =
+  const deletionMessage =
     trickCount === 0
       ? `“${list.name}” has no tricks in it.`
       : `“${list.name}” and its ${formatCount(trickCount, 'trick')} will be deleted, along with any stars and practice progress. This cannot be undone.`;
@@ -58,7 +58,7 @@ export function ListOptions({
     <>
       <Sheet isOpen={isOpen} title={list.name} onClose={onClose}>
         <MenuRow icon={Pencil} label="Rename list" onPress={() => openDialog('rename')} />
-        {canMoveToTop && <MenuRow icon={ArrowUpToLine} label="Move to top" onPress={moveToTop} />}
+        {onMoveToTop && <MenuRow icon={ArrowUpToLine} label="Move to top" onPress={moveToTop} />}
         <MenuRow
           icon={Trash}
           label="Delete list"
@@ -71,7 +71,7 @@ export function ListOptions({
         <Dialog
           icon={Trash}
           title="Delete this list?"
-          message={consequence}
+          message={deletionMessage}
           confirmLabel="Delete"
           isDestructive
           onConfirm={confirmDeletion}

@@ -6,13 +6,16 @@ import type { ReactElement } from 'react';
 import { MenuRow } from '../../components/ui/MenuRow/MenuRow';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
+import { setRecentList } from '../../store/recentListStore';
 
 interface AddTrickSheetProps {
+  /** The list that the save sheet then offers first. */
+  listId: string;
   isOpen: boolean;
   onClose: () => void;
 }
 
-export function AddTrickSheet({ isOpen, onClose }: AddTrickSheetProps): ReactElement {
+export function AddTrickSheet({ listId, isOpen, onClose }: AddTrickSheetProps): ReactElement {
   const navigation = useNavigation();
   const openEditor = useOpenEditor();
   const sources = [
@@ -44,6 +47,7 @@ export function AddTrickSheet({ isOpen, onClose }: AddTrickSheetProps): ReactEle
           {...rowProps}
           onPress={() => {
             onClose();
+            setRecentList(listId);
             openSource();
           }}
         />

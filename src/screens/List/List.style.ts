@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { HANDLE_WIDTH, ROW_GAP } from './ReorderableList/ReorderableList.style';
 
 /** A name of two lines and the details, at the default font size. */
@@ -16,6 +16,14 @@ export const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1 },
   row: { flex: 1 },
   rowWithHandle: { paddingLeft: HANDLE_WIDTH - TRICK_ROW_PADDING },
+  savedOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
   bottomBar: {
     paddingTop: spacing.medium,
     paddingHorizontal: spacing.screenEdge,

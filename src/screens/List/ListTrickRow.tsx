@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { TrickRow } from '../../components/TrickRow/TrickRow';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { colors } from '../../constants/theme';
 import type { StoredTrick } from '../../types/trick';
 import { styles } from './List.style';
-import { stepTrick } from './stepTrick';
+import { shiftTrick } from './shiftTrick';
 
 const ACCESSIBILITY_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -19,7 +19,7 @@ interface ListTrickRowProps {
   onOpenMenu: (trick: StoredTrick) => void;
 }
 
-export const ListTrickRow = memo(function ListTrickRowContent({
+const MemoizedRow = memo(function MemoizedRowContent({
   trick,
   isReorderable,
   onOpen,
@@ -31,7 +31,7 @@ export const ListTrickRow = memo(function ListTrickRowContent({
       style={[styles.row, isReorderable && styles.rowWithHandle]}
       accessibilityActions={isReorderable ? ACCESSIBILITY_ACTIONS : undefined}
       onAccessibilityAction={({ nativeEvent }) =>
-        stepTrick(trick, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        shiftTrick(trick, nativeEvent.actionName === 'moveUp' ? -1 : 1)
       }
       onPress={() => onOpen(trick)}
       onLongPress={() => onOpenMenu(trick)}
@@ -47,3 +47,8 @@ export const ListTrickRow = memo(function ListTrickRowContent({
     />
   );
 });
+
+/** A drop replaces the record of every row that it shifts, so rows update in the background. */
+export function ListTrickRow({ trick, ...rowProps }: ListTrickRowProps): ReactElement {
+  return <MemoizedRow trick={useDeferredValue(trick)} {...rowProps} />;
+}

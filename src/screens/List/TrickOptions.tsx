@@ -18,7 +18,7 @@ import { getTrickNameError } from '../../store/textRules';
 import { deleteTrick, moveTrickToList, renameTrick } from '../../store/trickActions';
 import type { StoredTrick } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
-import { stepTrick } from './stepTrick';
+import { shiftTrick } from './shiftTrick';
 
 interface TrickOptionsProps {
   trick: StoredTrick;
@@ -59,9 +59,13 @@ export function TrickOptions({
 
   function moveToList(listId: string): void {
     if (listId !== trick.listId) {
-      moveTrickToList(trick.id, listId);
+      const undoMove = moveTrickToList(trick.id, listId);
       haptics.playEvent('save');
-      showToast({ tone: 'success', message: `Moved to “${getList(listId)?.name}”.` });
+      showToast({
+        tone: 'success',
+        message: `Moved to “${getList(listId)?.name}”.`,
+        action: undoMove && { label: 'Undo', onPress: undoMove },
+      });
     }
   }
 
@@ -92,14 +96,14 @@ export function TrickOptions({
           <MenuRow
             icon={ArrowUp}
             label="Move up"
-            onPress={createMenuHandler(() => stepTrick(trick, -1))}
+            onPress={createMenuHandler(() => shiftTrick(trick, -1))}
           />
         )}
         {canMoveDown && (
           <MenuRow
             icon={ArrowDown}
             label="Move down"
-            onPress={createMenuHandler(() => stepTrick(trick, 1))}
+            onPress={createMenuHandler(() => shiftTrick(trick, 1))}
           />
         )}
         <MenuRow

@@ -1,41 +1,34 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { useItemMenu, type ItemMenu } from '../../hooks/useItemMenu';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useListStore } from '../../store/listStore';
 import { selectListTricks, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
 import type { StoredTrick } from '../../types/trick';
 
-type ListSheet = 'listOptions' | 'addTrick' | undefined;
-
-interface ListModel {
-  /** Undefined while the screen of a deleted list closes. */
+interface ListContent {
+  /** Undefined only if the list was deleted before the screen opened. */
   list: PatternList | undefined;
   tricks: readonly StoredTrick[];
-  trickMenu: ItemMenu<StoredTrick>;
-  sheet: ListSheet;
-  setSheet: (sheet: ListSheet) => void;
-  openTrick: (trick: StoredTrick) => void;
 }
 
-export function useList(listId: string): ListModel {
+/** When the list is deleted, closes the screen and keeps its last content for the transition. */
+export function useList(listId: string): ListContent {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const list = useListStore(({ listsById }) => listsById.get(listId));
   const tricks = useTrickStore(state => selectListTricks(state, listId));
-  const trickMenu = useItemMenu<StoredTrick>();
-  const [sheet, setSheet] = useState<ListSheet>();
+  const [content, setContent] = useState<ListContent>({ list, tricks });
+  if (list && (list !== content.list || tricks !== content.tricks)) {
+    setContent({ list, tricks });
+  }
 
+  // Deferred, so that deleting the tricks and unmounting their rows are separate tasks.
+  const isDeleted = useDeferredValue(list === undefined);
   useEffect(() => {
-    if (!list && isFocused) {
+    if (isDeleted && isFocused) {
       navigation.goBack();
     }
-  }, [isFocused, list, navigation]);
+  }, [isDeleted, isFocused, navigation]);
 
-  const openTrick = useCallback(
-    (trick: StoredTrick) => navigation.navigate('Animation', { trickId: trick.id }),
-    [navigation],
-  );
-
-  return { list, tricks, trickMenu, sheet, setSheet, openTrick };
+  return content;
 }

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
   card: { gap: spacing.medium, backgroundImage: gradients.featureCard },
   texts: { gap: 2, paddingRight: sizes.touchTarget - spacing.small },
   menuButton: { position: 'absolute', top: spacing.medium, right: spacing.tiny },
-  strip: { flexDirection: 'row', gap: spacing.small },
+  strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   tile: {
     flexShrink: 1,
     width: THUMBNAIL_SIZE + spacing.small,
@@ -18,4 +18,11 @@ export const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.field,
   },
+  emptyTile: {
+    flexShrink: 0,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  hint: { flex: 1, marginLeft: spacing.tiny },
 });

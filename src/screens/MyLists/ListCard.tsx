@@ -1,9 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
-import { AppText } from '../../components/ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../../components/ui/AppText/AppText';
 import { PressableCard } from '../../components/ui/Card/Card';
+import { Icon } from '../../components/ui/Icon/Icon';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { colors } from '../../constants/theme';
 import { selectListTricks, useTrickStore } from '../../store/trickStore';
@@ -34,6 +36,19 @@ function ThumbnailStrip({ tricks }: { tricks: readonly StoredTrick[] }): ReactEl
   );
 }
 
+function EmptyStrip(): ReactElement {
+  return (
+    <View style={styles.strip} aria-hidden>
+      <View style={[styles.tile, styles.emptyTile]}>
+        <Icon icon={Plus} color={colors.textSecondary} />
+      </View>
+      <AppText variant="detail" color={colors.textSecondary} style={styles.hint}>
+        Open it to add a trick
+      </AppText>
+    </View>
+  );
+}
+
 interface ListCardProps {
   list: PatternList;
   onOpen: (listId: string) => void;
@@ -52,17 +67,18 @@ export const ListCard = memo(function ListCardContent({
       <PressableCard
         aria-label={`${list.name}, ${countText}`}
         onPress={() => onOpen(list.id)}
+        onLongPress={() => onOpenMenu(list)}
         style={styles.card}
       >
         <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {list.name}
           </AppText>
           <AppText variant="detail" color={colors.textSecondary}>
             {countText}
           </AppText>
         </View>
-        {tricks.length > 0 && <ThumbnailStrip tricks={tricks} />}
+        {tricks.length > 0 ? <ThumbnailStrip tricks={tricks} /> : <EmptyStrip />}
       </PressableCard>
       <IconButton
         icon={Ellipsis}

@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.screenEdge },
-  header: { gap: spacing.section, marginBottom: spacing.medium },
-  item: { marginBottom: spacing.medium },
+  content: { flexGrow: 1 },
+  header: { gap: spacing.large },
+  titleRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  item: { marginHorizontal: spacing.screenEdge, marginBottom: spacing.medium },
   generatorCard: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -14,7 +15,6 @@ export const styles = StyleSheet.create({
   texts: { flex: 1 },
   notice: {
     gap: spacing.small,
-    marginBottom: spacing.medium,
     borderColor: colors.error,
     backgroundColor: colors.errorSurface,
   },

@@ -18,7 +18,7 @@ export function StorageNotice(): ReactElement | null {
     return null;
   }
   return (
-    <Card style={styles.notice}>
+    <Card style={[styles.item, styles.notice]}>
       <View style={styles.noticeTitleRow}>
         <TriangleAlert size={sizes.icon} color={colors.error} />
         <AppText variant="row" role="heading" style={styles.texts}>

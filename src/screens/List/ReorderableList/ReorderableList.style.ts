@@ -31,7 +31,8 @@ export const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: spacing.screenEdge + HANDLE_WIDTH - sizes.touchTarget,
+    // The margin to the left belongs to the system's back swipe.
+    left: spacing.screenEdge,
     width: sizes.touchTarget,
   },
 });

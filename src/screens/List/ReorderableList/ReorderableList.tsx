@@ -6,7 +6,7 @@ import { styles } from './ReorderableList.style';
 import { RowCell, RowLayoutContext } from './RowCell';
 import { useRowDrag } from './useRowDrag';
 
-const ROWS_ABOVE_INITIAL_ITEM = 1;
+const ROW_COUNT_ABOVE_INITIAL_ITEM = 1;
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -16,6 +16,7 @@ interface ReorderableListProps<Item> {
   hasHandles: boolean;
   /** The item that the list scrolls to when it is first laid out. */
   initialItemId?: string;
+  /** Should keep its identity, so that a drag renders only the rows that move. */
   renderItem: ListRenderItem<Item>;
   onReorder: (item: Item, toIndex: number) => void;
 }
@@ -51,7 +52,8 @@ export function ReorderableList<Item extends { id: string }>({
 
   // `initialScrollIndex` would leave the earlier rows unrendered in a list too short to scroll.
   function scrollToInitialItem(): void {
-    const topIndex = items.findIndex(item => item.id === initialItemId) - ROWS_ABOVE_INITIAL_ITEM;
+    const topIndex =
+      items.findIndex(item => item.id === initialItemId) - ROW_COUNT_ABOVE_INITIAL_ITEM;
     if (!isLaidOutRef.current && topIndex > 0) {
       listRef.current?.scrollToOffset({ offset: topIndex * rowHeight, animated: false });
     }
@@ -64,12 +66,14 @@ export function ReorderableList<Item extends { id: string }>({
         <FlatList
           ref={listRef}
           data={displayedItems}
-          keyExtractor={item => item.id}
           renderItem={renderItem}
           CellRendererComponent={RowCell}
           getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
           contentContainerStyle={{ height: items.length * rowHeight }}
-          windowSize={5}
+          strictMode
+          initialNumToRender={8}
+          maxToRenderPerBatch={3}
+          windowSize={3}
           removeClippedSubviews={false}
           scrollEnabled={pendingMove === undefined}
           scrollEventThrottle={16}

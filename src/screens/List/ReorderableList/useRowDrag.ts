@@ -19,6 +19,8 @@ const SCROLL_ZONE_HEIGHT = 80;
 const MAX_SCROLL_POINTS_PER_MS = 0.9;
 const MAX_FRAME_MS = 50;
 const ACTIVATION_DISTANCE = 4;
+/** A touch that first moves this far sideways is left to the iOS back swipe. */
+const FAILURE_DISTANCE = 10;
 
 export interface RowMove {
   fromIndex: number;
@@ -126,6 +128,7 @@ export function useRowDrag({ rowCount, rowHeight, onDrop }: RowDragOptions): Row
   const gesture = usePanGesture({
     testID: 'row-drag',
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetX: [-FAILURE_DISTANCE, FAILURE_DISTANCE],
     maxPointers: 1,
     onBegin: ({ y }) => {
       'worklet';
@@ -134,6 +137,8 @@ export function useRowDrag({ rowCount, rowHeight, onDrop }: RowDragOptions): Row
       if (fromIndex < 0 || fromIndex >= rowCount) {
         return;
       }
+      // The touch is outside the scroll view, so it does not stop a fling by itself.
+      scrollTo(listRef, 0, scrollOffset.get(), false);
       const grabOffset = contentY - fromIndex * rowHeight;
       draggedTop.set(fromIndex * rowHeight);
       activeDrag.set({ fromIndex, toIndex: fromIndex, startY: y, pointerY: y, grabOffset });
