@@ -23,8 +23,12 @@ export function requireCatalogTrick(trickId: string): CatalogTrick {
   return trick;
 }
 
-export function getCategory(categoryId: string): Category | undefined {
-  return catalog.categories.find(category => category.id === categoryId);
+export function requireCategory(categoryId: string): Category {
+  const category = catalog.categories.find(({ id }) => id === categoryId);
+  if (!category) {
+    throw new Error(`The catalog has no category with categoryId "${categoryId}".`);
+  }
+  return category;
 }
 
 /** Returns the category's tricks, easiest first. */

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../constants/theme';
-import { AppText } from '../ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../ui/AppText/AppText';
 import { styles } from './DifficultyMeter.style';
 
 const MAX_DIFFICULTY = 10;
-const MAX_FONT_SCALE = 1.3;
 /** Each band covers two ratings. */
 const BANDS = [
   { name: 'Beginner', color: colors.info },
@@ -34,7 +33,7 @@ export function DifficultyMeter({ difficulty }: { difficulty: number }): ReactEl
       <AppText
         variant="detail"
         color={colors.textSecondary}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         style={styles.label}
       >
         {`${name} · ${difficulty}/${MAX_DIFFICULTY}`}

@@ -6,7 +6,7 @@ import type { IdentifiedTrick } from '../../store/trickLookup';
 import { describeDifficulty, DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
 import { FavouriteButton } from '../FavouriteButton/FavouriteButton';
 import { TrickRow } from '../TrickRow/TrickRow';
-import { AppText } from '../ui/AppText/AppText';
+import { AppText, MAX_TITLE_FONT_SCALE } from '../ui/AppText/AppText';
 import { StarButton } from '../ui/StarButton/StarButton';
 import { styles } from './TrickBrowser.style';
 
@@ -35,7 +35,12 @@ export const BrowserRow = memo(function BrowserRowContent({
         isBundled ? (
           <DifficultyMeter difficulty={trick.difficulty} />
         ) : (
-          <AppText variant="detail" color={colors.textSecondary} numberOfLines={1}>
+          <AppText
+            variant="detail"
+            color={colors.textSecondary}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {listText}
           </AppText>
         )

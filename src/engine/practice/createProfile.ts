@@ -20,7 +20,7 @@ export interface Profile {
   level: number;
 }
 
-/** The level is an estimate for normal hands, which `practiceIndex` adjusts. */
+/** The level is an estimate for normal hands, which `resolveProfile` and the index adjust. */
 export function createProfile(pattern: ParsedPattern, movement: Movement): Profile {
   const skills = getSkills(pattern);
   const statistics = getHeightStatistics(pattern);

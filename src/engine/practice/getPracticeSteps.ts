@@ -6,7 +6,8 @@ import { CASCADE_PROP_COUNT, getBaseDrills } from './getBaseDrills';
 import { getSimplifiedDrills } from './getSimplifiedDrills';
 import { isFlight } from './getSkills';
 import { getTrickKey } from './getTrickKey';
-import { resolveProfile, type CatalogProfile, type PracticeIndex } from './practiceIndex';
+import type { CatalogProfile, PracticeIndex } from './practiceIndex';
+import { resolveProfile } from './resolveProfile';
 import type { Drill, PracticeStep } from './types';
 
 const MIN_STEP_COUNT = 2;

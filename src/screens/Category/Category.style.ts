@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { gradients, spacing } from '../../constants/theme';
+import { gradients, sizes, spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
   list: { flex: 1 },
   filters: { marginBottom: spacing.medium },
-  chip: { marginRight: spacing.tiny },
+  chip: { minWidth: sizes.touchTarget, marginRight: spacing.tiny },
   creditCard: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { getCategory, getCategoryTricks, getCollectionTricks } from '../../data/catalogQueries';
+import { getCategoryTricks, getCollectionTricks, requireCategory } from '../../data/catalogQueries';
 import { COLLECTIONS } from '../../data/collections';
 import type { RootStackParamList } from '../../navigation/routes';
 import type { CatalogTrick } from '../../types/catalog';
@@ -27,7 +27,7 @@ function getCategoryContent(params: CategoryParams): CategoryContent {
     return { ...COLLECTIONS[params.collectionId], filters };
   }
   const filters = createTrickFilters(getCategoryTricks(params.categoryId));
-  return { name: getCategory(params.categoryId)?.name ?? '', filters };
+  return { name: requireCategory(params.categoryId).name, filters };
 }
 
 export function useCategory(params: CategoryParams): CategoryModel {

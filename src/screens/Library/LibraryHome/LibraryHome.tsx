@@ -5,7 +5,6 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Entrance } from '../../../components/ui/Entrance/Entrance';
-import { IconBubble } from '../../../components/ui/IconBubble/IconBubble';
 import { SectionTitle } from '../../../components/ui/SectionTitle/SectionTitle';
 import { colors } from '../../../constants/theme';
 import { catalog, getCollectionTricks } from '../../../data/catalogQueries';
@@ -25,7 +24,9 @@ function FavouritesShortcut(): ReactElement {
   const favouriteCount = useFavouriteTricks().length;
   return (
     <ShortcutCard
-      icon={<IconBubble icon={Star} color={colors.accent} isIconFilled />}
+      icon={Star}
+      iconColor={colors.accent}
+      isIconFilled
       title="Favourites"
       detail={formatCount(favouriteCount, 'trick')}
       onPress={() => navigation.navigate('Favourites')}
@@ -40,13 +41,15 @@ function Shortcuts(): ReactElement {
     <Entrance index={1} style={styles.grid}>
       <FavouritesShortcut />
       <ShortcutCard
-        icon={<IconBubble icon={WandSparkles} color={colors.info} />}
+        icon={WandSparkles}
+        iconColor={colors.info}
         title="Generator"
         detail="Find patterns"
         onPress={() => navigation.navigate('Generator')}
       />
       <ShortcutCard
-        icon={<IconBubble icon={Award} color={colors.success} />}
+        icon={Award}
+        iconColor={colors.success}
         title={COLLECTIONS.jugglemaster.name}
         detail={`${formatCount(classicCount, 'trick')} from Ken Matsuoka’s simulator`}
         onPress={() => navigation.navigate('Category', { collectionId: 'jugglemaster' })}

@@ -1,4 +1,4 @@
-import { getThumbnail } from '../../../src/engine/scene/thumbnail/getThumbnail';
+import { getThumbnail } from '../../../../src/engine/scene/thumbnail/getThumbnail';
 
 test('returns the cached thumbnail for an equal trick', () => {
   const thumbnail = getThumbnail({ siteswap: '531', handPreset: 'normal' });

@@ -1,12 +1,12 @@
-import { loadCatalog } from '../../../src/data/loadCatalog';
+import { loadCatalog } from '../../../../src/data/loadCatalog';
 import {
   buildThumbnail,
   type HeightPath,
-} from '../../../src/engine/scene/thumbnail/buildThumbnail';
-import type { Movement } from '../../../src/types/trick';
-import { buildTrick } from '../../support/motionHelpers';
+} from '../../../../src/engine/scene/thumbnail/buildThumbnail';
+import type { Movement } from '../../../../src/types/trick';
+import { buildTrick } from '../../../support/motionHelpers';
 
-function getThumbnail(siteswap: string, movement: Movement = { handPreset: 'normal' }) {
+function buildPaths(siteswap: string, movement: Movement = { handPreset: 'normal' }) {
   return buildThumbnail(buildTrick({ siteswap, ...movement }).timeline);
 }
 
@@ -20,39 +20,39 @@ function countSubpaths(heightPaths: HeightPath[]): number {
 }
 
 test('draws one flight path per throw height, highest first', () => {
-  expect(getThumbnail('531').flights.map(flight => flight.height)).toEqual([5, 3, 1]);
+  expect(buildPaths('531').flights.map(flight => flight.height)).toEqual([5, 3, 1]);
 });
 
 test('draws the two arcs of a cascade once each', () => {
-  expect(countSubpaths(getThumbnail('333').flights)).toBe(2);
+  expect(countSubpaths(buildPaths('333').flights)).toBe(2);
 });
 
 test('draws every prop', () => {
-  expect(countSubpaths(getThumbnail('97531').props)).toBe(5);
+  expect(countSubpaths(buildPaths('97531').props)).toBe(5);
 });
 
 test('distinguishes 55500 from 50505 by the positions of the props', () => {
-  expect(getThumbnail('55500').props).not.toEqual(getThumbnail('50505').props);
+  expect(buildPaths('55500').props).not.toEqual(buildPaths('50505').props);
 });
 
 test('draws a floor only under a bounce', () => {
-  expect(getThumbnail('3').floor).toBe('');
-  expect(getThumbnail('3B').floor).not.toBe('');
+  expect(buildPaths('3').floor).toBe('');
+  expect(buildPaths('3B').floor).not.toBe('');
 });
 
 test('marks jugglers only in a passing pattern', () => {
-  expect(getThumbnail('3').jugglers).toBe('');
-  expect(getThumbnail('<3p|3p>').jugglers).not.toBe('');
+  expect(buildPaths('3').jugglers).toBe('');
+  expect(buildPaths('<3p|3p>').jugglers).not.toBe('');
 });
 
 test('follows custom hand coordinates', () => {
   const crossedArms = { handPreset: 'custom', customHands: '(-20)(10).' } as const;
 
-  expect(getThumbnail('3', crossedArms).flights).not.toEqual(getThumbnail('3').flights);
+  expect(buildPaths('3', crossedArms).flights).not.toEqual(buildPaths('3').flights);
 });
 
 test('draws nothing for a pattern without props', () => {
-  expect(getThumbnail('0')).toEqual({
+  expect(buildPaths('0')).toEqual({
     flights: [],
     props: [],
     carries: '',
@@ -63,7 +63,7 @@ test('draws nothing for a pattern without props', () => {
 
 test('starts every subpath of every catalog trick inside the square of 1,000 units', () => {
   for (const trick of loadCatalog().tricks) {
-    const pathData = JSON.stringify(getThumbnail(trick.siteswap, trick));
+    const pathData = JSON.stringify(buildPaths(trick.siteswap, trick));
     const coordinates = [...pathData.matchAll(/M(\S+) (-?\w+?)[ a]/g)].flatMap(match => [
       Number(match[1]),
       Number(match[2]),
