@@ -236,3 +236,12 @@ test('the coordinates stay in view when a starting point lengthens them', async 
   await expect(page.getByText('The coordinates are ready.')).toBeVisible();
   await expect(getButton(page, 'Insert full stop')).toBeInViewport({ ratio: 1 });
 });
+
+test('starting a passing pattern scrolls its keys into view', async ({ page }) => {
+  await expect(getButton(page, 'Insert p')).not.toBeInViewport();
+
+  await typeText(page, 'Siteswap', '<');
+
+  await expect(getButton(page, 'Insert vertical bar')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Insert p')).toBeInViewport({ ratio: 1 });
+});

@@ -19,7 +19,7 @@ interface GeneratorState {
   progress: number;
   /** The preferences that `results` belong to. */
   searchedPrefs: GeneratorPrefs | undefined;
-  /** Arrives shortly after a search ends without results, when a cause is known. */
+  /** Set shortly after a search ends without results, when a cause is known. */
   cause: NoResultCause | undefined;
 }
 
@@ -53,7 +53,7 @@ function startCauseSearch(prefs: GeneratorPrefs): void {
 export function startSearch(prefs: GeneratorPrefs): void {
   stopSteps?.();
   const { limit } = resolveSettings(prefs);
-  // One result past the limit tells a list that is complete from one that was cut short.
+  // One result past the limit distinguishes a complete list from a truncated one.
   const search = createPatternSearch({ ...prefs, limit: limit + 1 });
   useGeneratorStore.setState({ ...INITIAL_STATE, status: 'running', searchedPrefs: prefs });
 

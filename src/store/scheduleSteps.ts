@@ -1,19 +1,19 @@
-/** No new step starts after this much of a task, so touches and frames get their turn. */
+/** No new step starts after this much of a task, so that touches and renders can run. */
 const TIME_SLICE_MS = 6;
 
 /** Calls `runStep` in later tasks until it returns true. Returns a function that stops it. */
 export function scheduleSteps(runStep: () => boolean): () => void {
-  let timer = setTimeout(runTimeSlice, 0);
+  let timeoutId = setTimeout(runTimeSlice, 0);
 
   function runTimeSlice(): void {
     const deadline = Date.now() + TIME_SLICE_MS;
     while (!runStep()) {
       if (Date.now() >= deadline) {
-        timer = setTimeout(runTimeSlice, 0);
+        timeoutId = setTimeout(runTimeSlice, 0);
         return;
       }
     }
   }
 
-  return () => clearTimeout(timer);
+  return () => clearTimeout(timeoutId);
 }

@@ -12,7 +12,7 @@ import { styles } from './Editor.style';
 import { SITESWAP_GUIDE } from './examples';
 import { GuideSheet } from './GuideSheet/GuideSheet';
 import { NotationField, type TextSize } from './NotationField/NotationField';
-import { SITESWAP_KEYS } from './NotationKeys/keys';
+import { LAST_PASSING_CHARACTER, SITESWAP_KEYS } from './NotationKeys/keys';
 import type { DraftAnalysis } from './useDraftAnalysis';
 import { useDraftField } from './useDraftField';
 import { Warnings } from './Warnings';
@@ -67,6 +67,7 @@ export const SiteswapSection = memo(function SiteswapSectionContent({
         field={field}
         textSize={getTextSize(field.inputProps.value, fontScale)}
         keys={SITESWAP_KEYS}
+        revealedCharacter={siteswap.includes('<') ? LAST_PASSING_CHARACTER : undefined}
         error={siteswapError}
         guideLabel={GUIDE_TITLE}
         onOpenGuide={() => setIsGuideOpen(true)}

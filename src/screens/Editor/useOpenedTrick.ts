@@ -33,7 +33,7 @@ function hasUnsavedChanges(draft: EditorDraft): boolean {
   return editedTrick ? !hasDraftContent(draft, editedTrick) : !isDraftEmpty(draft);
 }
 
-/** Loads the trick that `params` names into the draft, and asks first if that would lose work. */
+/** Loads the trick that `params` names into the draft, and asks first if that would discard changes. */
 export function useOpenedTrick(params: EditorParams): OpenedTrick {
   const [isDraftLoaded, setIsDraftLoaded] = useState(false);
   const [pendingDraft, setPendingDraft] = useState<EditorDraft>();
@@ -60,7 +60,7 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
       setPendingDraft(openedDraft);
     }
     return () => {
-      // A trick that was opened and left unchanged is not work in progress.
+      // A trick that was opened and left unchanged leaves no draft.
       if (params && hasDraftContent(getDraft(), openedDraft)) {
         clearDraft();
       }

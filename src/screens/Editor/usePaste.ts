@@ -32,7 +32,7 @@ export function usePaste(): Paste {
       return;
     }
     const { trick, warnings } = result;
-    // A bare siteswap says nothing about the hands, so the chosen preset stays.
+    // A bare siteswap has no hand preset, so the draft's stays.
     const isBare =
       trick.name === undefined && trick.handPreset === 'normal' && !containsSharedText(text);
     const draft = getDraft();

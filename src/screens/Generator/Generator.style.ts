@@ -1,82 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../../constants/theme';
+import { spacing, typography } from '../../constants/theme';
 
-export const MAX_FIELD_FONT_SCALE = 1.3;
-
-const GAP = 10;
-const STEP_TILE_SIZE = 36;
+const ROW_GAP = 10;
 
 export const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.screenEdge },
   header: { paddingBottom: spacing.medium },
-  fields: { gap: GAP, paddingBottom: spacing.medium },
-  fieldRow: { flexDirection: 'row', gap: GAP },
-  chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  chip: { flexGrow: 1, paddingHorizontal: spacing.small },
-
-  stepperField: { flex: 1 },
-  stepper: { flexGrow: 1, padding: spacing.tiny, paddingTop: spacing.small },
-  stepperLabel: { paddingHorizontal: spacing.small },
-  stepperError: { padding: spacing.tiny },
-  // The input overlaps the margins of the step tiles, so that it is 44 wide on the narrowest screen.
-  stepperInput: {
-    marginHorizontal: (STEP_TILE_SIZE - sizes.touchTarget) / 2,
-    textAlign: 'center',
-    fontSize: typography.heading.fontSize,
-  },
-  stepButton: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  stepTile: {
-    width: STEP_TILE_SIZE,
-    height: STEP_TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.small,
-    backgroundColor: colors.control,
-  },
-  controlRow: { flexDirection: 'row', alignItems: 'center' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    padding: 0,
-  },
-  focused: { borderColor: colors.textPlaceholder },
-  invalid: { borderColor: colors.error },
-
-  excludedField: { flex: 3 },
-  limitField: { flex: 2 },
-  inlineField: { gap: spacing.small },
-  inlineBox: {
-    gap: spacing.tiny,
-    paddingLeft: spacing.medium,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.field,
-  },
-  inlineInput: { textAlign: 'right', paddingRight: spacing.medium },
-
-  panel: { gap: spacing.medium, padding: spacing.medium },
-  panelRow: { flexDirection: 'row', alignItems: 'center' },
-  panelWithoutStatus: { padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
-  panelStatus: { gap: spacing.small, paddingHorizontal: spacing.tiny },
-  panelStatusInRow: { flex: 1, paddingRight: 0 },
-  panelTexts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
-  panelText: { flexShrink: 1 },
-  panelButton: { minWidth: 100 },
-
   footer: { textAlign: 'center', paddingVertical: spacing.small },
-  resultRow: { marginBottom: GAP },
+  resultRow: { marginBottom: ROW_GAP },
   longSiteswap: { ...typography.notationDetail, lineHeight: 18 },
 });

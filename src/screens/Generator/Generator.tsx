@@ -11,7 +11,7 @@ import { getGeneratorPrefs } from '../../store/generatorPrefsStore';
 import { cancelSearch, startSearch, type GeneratorResult } from '../../store/generatorStore';
 import { EmptyResults } from './EmptyResults';
 import { styles } from './Generator.style';
-import { GeneratorForm } from './GeneratorForm';
+import { GeneratorForm } from './GeneratorForm/GeneratorForm';
 import { ResultRow } from './ResultRow';
 import { ResultsFooter } from './ResultsFooter';
 import { useDeferredResults } from './useDeferredResults';

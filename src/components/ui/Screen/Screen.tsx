@@ -9,6 +9,7 @@ import { styles } from './Screen.style';
  */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  // Android needs `padding` as iOS does, because the keyboard resizes no edge-to-edge window.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.background}>
       <View style={[styles.content, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

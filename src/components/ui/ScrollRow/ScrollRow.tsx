@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import type { ComponentRef, ReactElement, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { styles } from './ScrollRow.style';
 
-/** A row that extends to the screen's edges, so that a cut item shows that it scrolls. */
-export function ScrollRow({ children }: { children: ReactNode }): ReactElement {
+interface ScrollRowProps extends ScrollViewProps {
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
+}
+
+/**
+ * A horizontal scroll view whose taps leave the keyboard open. By default it extends to the screen's
+ * edges, so that a clipped item shows that it scrolls.
+ */
+export function ScrollRow(scrollProps: ScrollRowProps): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -11,8 +18,7 @@ export function ScrollRow({ children }: { children: ReactNode }): ReactElement {
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
       contentContainerStyle={styles.row}
-    >
-      {children}
-    </ScrollView>
+      {...scrollProps}
+    />
   );
 }

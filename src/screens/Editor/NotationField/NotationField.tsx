@@ -28,6 +28,8 @@ interface NotationFieldProps {
   field: DraftField;
   textSize: TextSize;
   keys: NotationKey[];
+  /** The key that the row of keys scrolls to. */
+  revealedCharacter?: string;
   /** Undefined for valid text. */
   error: SiteswapError | undefined;
   isRevealedOnMount?: boolean;
@@ -56,6 +58,7 @@ export function NotationField({
   field,
   textSize,
   keys,
+  revealedCharacter,
   error,
   isRevealedOnMount,
   guideLabel,
@@ -117,7 +120,11 @@ export function NotationField({
             children
           )}
         </View>
-        <NotationKeys keys={keys} onPressKey={field.insertText} />
+        <NotationKeys
+          keys={keys}
+          revealedCharacter={revealedCharacter}
+          onPressKey={field.insertText}
+        />
       </FormField>
     </View>
   );

@@ -32,4 +32,6 @@ function createKeys(characters: string): NotationKey[] {
 }
 
 export const SITESWAP_KEYS = createKeys('[](),x*<|>pBFHL!^{}');
+/** The rightmost of the keys that a passing pattern needs. */
+export const LAST_PASSING_CHARACTER = 'p';
 export const COORDINATE_KEYS = createKeys('(),.-C|;=^');

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { AppText } from '../../../components/ui/AppText/AppText';
+import { ScrollRow } from '../../../components/ui/ScrollRow/ScrollRow';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
 import { colors } from '../../../constants/theme';
 import { updateDraft } from '../../../store/draftStore';
@@ -31,8 +32,8 @@ interface PatternTilesProps {
 export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const thumbnailSize = Math.min(panelHeight - RESERVED_HEIGHT, MAX_THUMBNAIL_SIZE);
-  const isLong =
-    tiles.map(({ siteswap }) => siteswap).join('').length * fontScale > MAX_LARGE_TEXT_LENGTH;
+  const characterCount = tiles.reduce((count, { siteswap }) => count + siteswap.length, 0);
+  const isLong = characterCount * fontScale > MAX_LARGE_TEXT_LENGTH;
   return (
     <View style={styles.centered}>
       {panelHeight >= MIN_TITLED_HEIGHT && (
@@ -44,13 +45,7 @@ export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): 
           {title}
         </AppText>
       )}
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-        style={styles.tileScroll}
-        contentContainerStyle={styles.tiles}
-      >
+      <ScrollRow style={styles.tileScroll} contentContainerStyle={styles.tiles}>
         {tiles.map(({ siteswap, before, changed, after }, tileIndex) => (
           <SpringPressable
             key={tileIndex}
@@ -75,7 +70,7 @@ export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): 
             </AppText>
           </SpringPressable>
         ))}
-      </ScrollView>
+      </ScrollRow>
     </View>
   );
 }

@@ -2,15 +2,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { AppText } from '../../components/ui/AppText/AppText';
-import { Button } from '../../components/ui/Button/Button';
-import { Card } from '../../components/ui/Card/Card';
-import { ProgressBar } from '../../components/ui/ProgressBar/ProgressBar';
-import { colors } from '../../constants/theme';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
-import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../store/generatorStore';
-import { styles } from './Generator.style';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Button } from '../../../components/ui/Button/Button';
+import { Card } from '../../../components/ui/Card/Card';
+import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
+import { colors } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useGeneratorPrefsStore } from '../../../store/generatorPrefsStore';
+import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../../store/generatorStore';
+import { styles } from './SearchPanel.style';
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
 
@@ -57,22 +57,19 @@ export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): Reac
 
   return (
     <Card
-      style={hasStatus ? [styles.panel, !isStacked && styles.panelRow] : styles.panelWithoutStatus}
+      collapsable={false}
+      style={hasStatus ? [styles.card, !isStacked && styles.row] : styles.cardWithoutStatus}
     >
       {hasStatus && (
-        <View style={[styles.panelStatus, !isStacked && styles.panelStatusInRow]}>
-          <View style={styles.panelTexts}>
-            <AppText
-              variant="row"
-              style={styles.panelText}
-              aria-live={isRunning ? 'off' : 'polite'}
-            >
+        <View style={[styles.status, !isStacked && styles.statusInRow]}>
+          <View style={styles.texts}>
+            <AppText variant="row" style={styles.text} aria-live={isRunning ? 'off' : 'polite'}>
               {summary}
             </AppText>
             <AppText
               variant="detail"
               color={isOutdated ? colors.accent : colors.textSecondary}
-              style={styles.panelText}
+              style={styles.text}
             >
               {isOutdated ? 'Settings changed' : formatProgress(progress)}
             </AppText>
@@ -86,7 +83,7 @@ export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): Reac
           : { label: 'Generate', disabled: !canGenerate, onPress: onGenerate })}
         icon={hasStatus ? undefined : Sparkles}
         isCompact={hasStatus}
-        style={styles.panelButton}
+        style={styles.button}
       />
     </Card>
   );

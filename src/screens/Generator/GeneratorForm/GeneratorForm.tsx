@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { Chip } from '../../components/ui/Chip/Chip';
-import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
-import type { NumberFieldName } from '../../engine/generator/types';
-import { listFormNotes } from './formFields';
-import { styles } from './Generator.style';
+import { Chip } from '../../../components/ui/Chip/Chip';
+import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
+import type { NumberFieldName } from '../../../engine/generator/types';
+import { SearchPanel } from '../SearchPanel/SearchPanel';
+import { styles } from './GeneratorForm.style';
 import { InlineField } from './InlineField';
-import { SearchPanel } from './SearchPanel';
+import { listFormNotes } from './listFormNotes';
 import { StepperField } from './StepperField';
 import { useGeneratorForm } from './useGeneratorForm';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import {
   AppTextInput,
   type AppTextInputProps,
-} from '../../components/ui/AppTextInput/AppTextInput';
+} from '../../../components/ui/AppTextInput/AppTextInput';
 import type { FieldState } from './formFields';
-import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
+import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
 
 export interface FieldInputProps extends AppTextInputProps {
   label: string;

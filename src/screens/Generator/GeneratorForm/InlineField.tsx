@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { AppText } from '../../components/ui/AppText/AppText';
-import { FormField } from '../../components/ui/FormScrollView/FormField';
-import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
-import { colors } from '../../constants/theme';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { FormField } from '../../../components/ui/FormScrollView/FormField';
+import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
+import { colors } from '../../../constants/theme';
 import { FieldInput, type FieldInputProps } from './FieldInput';
-import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
+import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
 
 interface InlineFieldProps extends Omit<FieldInputProps, 'style'> {
   style: StyleProp<ViewStyle>;

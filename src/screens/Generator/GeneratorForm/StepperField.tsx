@@ -2,17 +2,17 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/ui/AppText/AppText';
-import { Card } from '../../components/ui/Card/Card';
-import { FormField } from '../../components/ui/FormScrollView/FormField';
-import { Icon } from '../../components/ui/Icon/Icon';
-import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
-import { colors } from '../../constants/theme';
-import type { NumberFieldName } from '../../engine/generator/types';
+import { AppText } from '../../../components/ui/AppText/AppText';
+import { Card } from '../../../components/ui/Card/Card';
+import { FormField } from '../../../components/ui/FormScrollView/FormField';
+import { Icon } from '../../../components/ui/Icon/Icon';
+import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
+import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
+import { colors } from '../../../constants/theme';
+import type { NumberFieldName } from '../../../engine/generator/types';
 import { FieldInput, type FieldInputProps } from './FieldInput';
 import { getSteppedValue } from './formFields';
-import { MAX_FIELD_FONT_SCALE, styles } from './Generator.style';
+import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
 
 const ICON_SIZE = 18;
 
@@ -23,6 +23,7 @@ interface StepperFieldProps extends FieldInputProps {
 /** A number that can be typed, stepped or cleared. */
 export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactElement {
   const { label, field } = inputProps;
+  const displayedText = field.text || field.placeholder;
   const [isFocused, setIsFocused] = useState(false);
 
   function renderStepButton(offset: 1 | -1): ReactElement {
@@ -30,7 +31,8 @@ export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactE
     return (
       <SpringPressable
         aria-label={`${offset > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
-        disabled={steppedText === (field.text || field.placeholder)}
+        aria-valuetext={displayedText}
+        disabled={steppedText === displayedText}
         pressedScale={0.88}
         onPress={() => field.onChangeText(steppedText)}
         style={styles.stepButton}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { NUMBER_FIELD_RANGES } from '../../engine/generator/resolveSettings';
-import type { GeneratorPrefs, NumberFieldName } from '../../engine/generator/types';
-import { updateGeneratorPrefs, useGeneratorPrefsStore } from '../../store/generatorPrefsStore';
-import { clearEmptySearch } from '../../store/generatorStore';
+import { NUMBER_FIELD_RANGES } from '../../../engine/generator/resolveSettings';
+import type { GeneratorPrefs, NumberFieldName } from '../../../engine/generator/types';
+import { updateGeneratorPrefs, useGeneratorPrefsStore } from '../../../store/generatorPrefsStore';
+import { clearEmptySearch } from '../../../store/generatorStore';
 import { getExcludedError, readNumberField, type FieldState } from './formFields';
 
 interface GeneratorFormState {
@@ -13,7 +13,7 @@ interface GeneratorFormState {
   updatePrefs: (changes: Partial<GeneratorPrefs>) => void;
 }
 
-/** The stored preferences are the form's state. Only numbers that are not valid are kept apart. */
+/** The stored preferences are the form's state. Only invalid number texts are local state. */
 export function useGeneratorForm(): GeneratorFormState {
   const prefs = useGeneratorPrefsStore(state => state.generatorPrefs);
   const [invalidTexts, setInvalidTexts] = useState<Partial<Record<NumberFieldName, string>>>({});
