@@ -1,4 +1,4 @@
-const HEIGHT_FRACTION = 0.28;
+const HEIGHT_FRACTION = 0.3;
 /** One row of suggestions without thumbnails. */
 const MIN_HEIGHT = 54;
 const MAX_HEIGHT = 260;
