@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, tapButton, test } from './support/app';
+import { expect, launchApp, tapButton, test } from './support/app';
 import { expectDrawn, getCanvas, readProps, recordFrames } from './support/canvas';
 import { openPattern } from './support/editor';
 import { dragSpeedSlider } from './support/slider';
@@ -10,6 +10,7 @@ const CANVAS_CENTER = { x: 195, y: 380 };
 const CASCADE_BEATS_PER_SECOND = 3.81;
 /** The clock treats a longer frame as a stall. */
 const MAX_FRAME_MS = 100;
+const LIT_TEXT_COLOR = 'rgb(36, 16, 79)';
 
 async function countDistinctFrames(page: Page): Promise<number> {
   const frames = await recordFrames(getCanvas(page), 10);
@@ -99,8 +100,9 @@ test('a step highlights the next throw', async ({ page }) => {
   await openPattern(page, '531');
   const tokens = page.getByRole('img', { name: 'Siteswap 531' }).getByText(/^\d$/);
   const getHighlightedIndex = () =>
-    tokens.evaluateAll(elements =>
-      elements.findIndex(element => getComputedStyle(element).color === 'rgb(36, 16, 79)'),
+    tokens.evaluateAll(
+      (elements, color) => elements.findIndex(element => getComputedStyle(element).color === color),
+      LIT_TEXT_COLOR,
     );
   await tapButton(page, 'Pause');
   await expect.poll(() => countDistinctFrames(page)).toBe(1);
@@ -109,6 +111,20 @@ test('a step highlights the next throw', async ({ page }) => {
   await tapButton(page, 'Step forward');
 
   await expect.poll(getHighlightedIndex).toBe((pausedIndex + 1) % 3);
+});
+
+test('the last throw of a 600-beat pattern is lit and in view after stepping back to it', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await launchApp(page);
+  await openPattern(page, '(3^598)42');
+  const lastToken = page.getByTestId('notation-viewport').getByText('2');
+
+  await tapButton(page, 'Step back');
+
+  await expect(lastToken).toBeInViewport();
+  await expect(lastToken).toHaveCSS('color', LIT_TEXT_COLOR);
 });
 
 test('a sheet opens again after its backdrop closed it', async ({ page }) => {

@@ -9,7 +9,7 @@ import {
   type DrawnCircle,
 } from './support/canvas';
 import { openPattern } from './support/editor';
-import { doubleTapPoint, dragFinger, pinchFingers } from './support/touch';
+import { doubleTapPoint, dragFinger, getCenter, pinchFingers } from './support/touch';
 
 const VIEWPORT = { x: 0, y: 0, width: 390, height: 844 };
 const CANVAS_POINT = { x: 195, y: 330 };
@@ -67,6 +67,26 @@ test('a drag turns the juggler side-on, and a double tap restores the view', asy
 
   await doubleTapPoint(page, CANVAS_POINT);
   await expect.poll(() => readProps(page)).toEqual(props);
+});
+
+test('a drag from the edge of the screen is left to the back gesture', async ({ page }) => {
+  const props = await openHeldBalls(page);
+
+  await dragFinger(page, { x: 10, y: 330 }, { x: 210, y: 330 });
+
+  expect(await readProps(page)).toEqual(props);
+});
+
+test("a juggler's number stands above that juggler's head", async ({ page }) => {
+  await openPattern(page, '<2|2>');
+  await expectDrawn(getCanvas(page), { propCount: 4, jugglerCount: 2 });
+  // The home camera shows the first juggler on the right.
+  const [, head] = (await readFrame(getCanvas(page))).heads;
+
+  const label = await getCenter(page.getByTestId('canvas-juggler-label').filter({ hasText: '1' }));
+
+  expect(Math.abs(label.x - head.x)).toBeLessThan(head.radius);
+  expect(label.y).toBeLessThan(head.y - 3 * head.radius);
 });
 
 test('the animated SVG covers at most 40% of the screen, before and after a drag', async ({

@@ -1,9 +1,11 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import type { Size } from '../../engine/scene/camera';
 import { NO_INSETS, type Crop } from '../../engine/scene/framing';
-import type { Palette } from '../../engine/scene/palette';
+import type { Palette, SceneColors } from '../../engine/scene/palette';
 import { useSettingsStore } from '../../store/settingsStore';
+import type { Settings } from '../../types/storedData';
 import { SceneView } from './SceneView';
 import { Surface } from './Surface';
 import { usePlayer, type Player } from './usePlayer';
@@ -23,6 +25,11 @@ interface FixedSceneProps {
   palette: Palette;
 }
 
+function selectColors({ settings }: { settings: Settings }): SceneColors {
+  const { bgColor, propColor, jugglerColor, floorColor } = settings;
+  return { bgColor, propColor, jugglerColor, floorColor };
+}
+
 function FixedScene({ player, crop, viewport, palette }: FixedSceneProps): ReactElement {
   const stage = useStage(player, viewport, NO_INSETS, crop);
   return <SceneView player={player} stage={stage} palette={palette} />;
@@ -34,15 +41,19 @@ export const PatternPreview = memo(function PatternPreviewContent({
   crop = 'upperBody',
   bgColor,
 }: PatternPreviewProps): ReactElement {
-  const settings = useSettingsStore(state => state.settings);
-  const player = usePlayer(timeline, settings.defaultSpeed);
+  const colors = useDeferredValue(useSettingsStore(useShallow(selectColors)));
+  const player = usePlayer(timeline, useSettingsStore.getState().settings.defaultSpeed);
   const { setSpeed } = player.store.getState();
-  useEffect(() => setSpeed(settings.defaultSpeed), [setSpeed, settings.defaultSpeed]);
+  // A subscription follows the speed slider without a render.
+  useEffect(
+    () => useSettingsStore.subscribe(({ settings }) => setSpeed(settings.defaultSpeed)),
+    [setSpeed],
+  );
   return (
     <Surface
       testID="pattern-preview"
       timeline={timeline}
-      colors={{ ...settings, bgColor: bgColor ?? settings.bgColor }}
+      colors={{ ...colors, bgColor: bgColor ?? colors.bgColor }}
       insets={NO_INSETS}
       renderScene={(viewport, palette) => (
         <FixedScene player={player} crop={crop} viewport={viewport} palette={palette} />

@@ -21,6 +21,10 @@ export interface Extents {
 
 /** Spheres of one size whose centres round to the same multiple of this length are stored once. */
 const GRID_SIZE = 0.02;
+/** The radix of a cell's key: more cells than any scene spans along x or y. */
+const GRID_RADIX = 10_000;
+/** More cells than the largest radius. */
+const RADIUS_RADIX = 32;
 const PROP_CLEARANCE = 0.07;
 const HAND_CLEARANCE = 0.14;
 const HAND_SAMPLES_PER_BEAT = 6;
@@ -65,19 +69,20 @@ function getFootPoints(body: BodyPlacement, reach: number): Vector3[] {
 }
 
 function addBoundingSphere(
-  spheres: Map<string, BoundingSphere>,
+  spheres: Map<number, BoundingSphere>,
   center: Vector3,
   radius: number,
 ): void {
   const x = Math.round(center.x / GRID_SIZE);
   const y = Math.round(center.y / GRID_SIZE);
   const z = Math.round(center.z / GRID_SIZE);
-  spheres.set(`${x} ${y} ${z} ${Math.round(radius / GRID_SIZE)}`, { center, radius });
+  const cellKey = (z * GRID_RADIX + y) * GRID_RADIX + x;
+  spheres.set(cellKey * RADIUS_RADIX + Math.round(radius / GRID_SIZE), { center, radius });
 }
 
 export function measureExtents(timeline: Timeline): Extents {
-  const upper = new Map<string, BoundingSphere>();
-  const floor = new Map<string, BoundingSphere>();
+  const upper = new Map<number, BoundingSphere>();
+  const floor = new Map<number, BoundingSphere>();
   const addPropPoint = (point: Vector3, clearance: number): void => {
     addBoundingSphere(upper, point, clearance);
     addBoundingSphere(floor, { x: point.x, y: point.y, z: 0 }, FOOT_CLEARANCE);

@@ -1,5 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
 import { Dialog } from '../../components/ui/Dialog/Dialog';
@@ -22,6 +22,10 @@ export function Settings(): ReactElement {
   const [expandedKey, setExpandedKey] = useState<ColorKey>();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 
+  function togglePicker(key: ColorKey): void {
+    startTransition(() => setExpandedKey(openKey => (openKey === key ? undefined : key)));
+  }
+
   function confirmReset(): void {
     resetSettings();
     setExpandedKey(undefined);
@@ -41,7 +45,7 @@ export function Settings(): ReactElement {
                 key={option.key}
                 option={option}
                 isExpanded={option.key === expandedKey}
-                onToggle={() => setExpandedKey(option.key === expandedKey ? undefined : option.key)}
+                onToggle={() => togglePicker(option.key)}
               />
             ))}
           </Card>

@@ -97,6 +97,16 @@ test.each([
   expect(screen.getByRole('img', { name: description })).toBeOnTheScreen();
 });
 
+test('changes the speed of a preview with the default speed', async () => {
+  const timeline = buildPresetTimeline('3');
+  const getLastTime = () => jest.mocked(renderFrame).mock.lastCall![2];
+  await renderScreen(() => <PatternPreview timeline={timeline} />);
+  await act(async () => updateSettings({ defaultSpeed: 2 }));
+  const startTime = getLastTime();
+  await advanceMilliseconds(1000);
+  expect(getLastTime() - startTime).toBeCloseTo(2, 1);
+});
+
 test("repaints a preview when the user's colours change", async () => {
   const timeline = buildPresetTimeline('3');
   await renderScreen(() => <PatternPreview timeline={timeline} />);
