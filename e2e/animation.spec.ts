@@ -10,7 +10,7 @@ const CANVAS_CENTER = { x: 195, y: 380 };
 const CASCADE_BEATS_PER_SECOND = 3.81;
 /** The clock treats a longer frame as a stall. */
 const MAX_FRAME_MS = 100;
-const LIT_TEXT_COLOR = 'rgb(36, 16, 79)';
+const HIGHLIGHTED_TEXT_COLOR = 'rgb(36, 16, 79)';
 
 async function countDistinctFrames(page: Page): Promise<number> {
   const frames = await recordFrames(getCanvas(page), 10);
@@ -42,6 +42,7 @@ test.describe('acceptance check 7: view controls', () => {
   test.beforeEach(async ({ page }) => {
     await openPattern(page, '3');
     await expectDrawn(getCanvas(page), { propCount: 3, jugglerCount: 1 });
+    await getCanvas(page).tap({ trial: true });
   });
 
   test('a pinch zooms the view', async ({ page }) => {
@@ -102,7 +103,7 @@ test('a step highlights the next throw', async ({ page }) => {
   const getHighlightedIndex = () =>
     tokens.evaluateAll(
       (elements, color) => elements.findIndex(element => getComputedStyle(element).color === color),
-      LIT_TEXT_COLOR,
+      HIGHLIGHTED_TEXT_COLOR,
     );
   await tapButton(page, 'Pause');
   await expect.poll(() => countDistinctFrames(page)).toBe(1);
@@ -113,7 +114,7 @@ test('a step highlights the next throw', async ({ page }) => {
   await expect.poll(getHighlightedIndex).toBe((pausedIndex + 1) % 3);
 });
 
-test('the last throw of a 600-beat pattern is lit and in view after stepping back to it', async ({
+test('the last throw of a 600-beat pattern is highlighted and in view after stepping back to it', async ({
   page,
 }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -124,7 +125,7 @@ test('the last throw of a 600-beat pattern is lit and in view after stepping bac
   await tapButton(page, 'Step back');
 
   await expect(lastToken).toBeInViewport();
-  await expect(lastToken).toHaveCSS('color', LIT_TEXT_COLOR);
+  await expect(lastToken).toHaveCSS('color', HIGHLIGHTED_TEXT_COLOR);
 });
 
 test('a sheet opens again after its backdrop closed it', async ({ page }) => {

@@ -98,6 +98,7 @@ test('the animated SVG covers at most 40% of the screen, before and after a drag
   };
   await openPattern(page, '3');
   await expectDrawn(getCanvas(page), { propCount: 3, jugglerCount: 1 });
+  await getCanvas(page).tap({ trial: true });
   const homeBox = await readSceneBox(page);
   expect(await readAreaFraction()).toBeLessThanOrEqual(0.4);
 

@@ -21,7 +21,7 @@ function JugglerLabel(props: JugglerLabelsProps & { jugglerIndex: number }): Rea
   const { time } = player;
   const { sharedTimeline, projection } = stage;
   const { isMoving } = player.timeline.jugglers[jugglerIndex].body;
-  // A constant time spares the label of a standing juggler an update on every frame.
+  // With a constant time, the label of a standing juggler is not updated on every frame.
   const bodyTime = useDerivedValue(() => (isMoving ? time.get() : 0));
   const animatedStyle = useAnimatedStyle(() => {
     const timeline = sharedTimeline.get();

@@ -22,7 +22,7 @@ interface SurfaceProps {
 }
 
 /** Returns the centre of the uncovered area in percent of the viewport. */
-function getGlowCenter(viewport: Size | null, { top, right, bottom, left }: Insets): Point {
+function getGradientCenter(viewport: Size | null, { top, right, bottom, left }: Insets): Point {
   return viewport === null
     ? { x: 50, y: 50 }
     : {
@@ -58,7 +58,7 @@ export function Surface(props: SurfaceProps): ReactElement {
   };
   const backdrop = {
     backgroundColor: bgColor,
-    backgroundImage: getBackdropGradient(palette, getGlowCenter(viewport, insets)),
+    backgroundImage: getBackdropGradient(palette, getGradientCenter(viewport, insets)),
   };
   return (
     <View

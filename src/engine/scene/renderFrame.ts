@@ -17,7 +17,7 @@ export interface Scene {
   timeline: Timeline;
   palette: Palette;
   viewAids: ViewAids;
-  /** The viewport in pixels. A part outside it is left out, which spares native code its path. */
+  /** The viewport in pixels. A part outside it is omitted, so native code does not parse its path. */
   visibleBounds: Bounds;
 }
 

@@ -21,7 +21,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.screenEdge,
     pointerEvents: 'box-none',
   },
-  titlePlate: {
+  titleContainer: {
     flexShrink: 1,
     alignItems: 'center',
     paddingHorizontal: spacing.medium,

@@ -41,7 +41,7 @@ export const CanvasOverlay = memo(function CanvasOverlayContent({
           variant="overCanvas"
           onPress={() => navigation.goBack()}
         />
-        <View style={styles.titlePlate}>
+        <View style={styles.titleContainer}>
           <AppText
             variant="heading"
             role="heading"

@@ -5,7 +5,7 @@ import type { Player } from '../../components/canvas/usePlayer';
 import { PracticeStepBar } from '../../components/PracticeStepBar/PracticeStepBar';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
-import { LitNotation } from './LitNotation';
+import { HighlightedNotation } from './HighlightedNotation';
 import { PlaybackControls } from './PlaybackControls';
 import { TrickActions } from './TrickActions';
 import type { PlayedTrick } from './types';
@@ -40,7 +40,7 @@ export const ControlPanel = memo(function ControlPanelContent(
         alwaysBounceVertical={false}
         persistentScrollbar
       >
-        <LitNotation pattern={animatedTrick.pattern} player={player} />
+        <HighlightedNotation pattern={animatedTrick.pattern} player={player} />
         {animatedTrick.warnings.map(warning => (
           <StatusMessage
             key={warning}

@@ -4,30 +4,30 @@ import { colors, getThrowColor } from '../../constants/theme';
 import type { NotationToken } from '../../engine/notation/types';
 import { MAX_FONT_SCALE } from './Animation.style';
 import { TOKEN_GAP, type NotationLayout } from './layOutNotation';
-import { styles } from './LitNotation.style';
+import { styles } from './HighlightedNotation.style';
 
-interface LitTokenProps {
+interface HighlightedTokenProps {
   token: NotationToken;
   layout: NotationLayout;
   currentBeatIndex: DerivedValue<number>;
 }
 
-const { card: UNLIT_BACKGROUND, onAccent: LIT_TEXT } = colors;
+const { card: PLAIN_BACKGROUND, onAccent: HIGHLIGHTED_TEXT } = colors;
 
-/** One turn of one juggler, in its beats' columns. It is lit during those beats. */
-export const LitToken = memo(function LitTokenContent({
+/** One turn of one juggler, in its beats' columns. It is highlighted during those beats. */
+export const HighlightedToken = memo(function HighlightedTokenContent({
   token,
   layout,
   currentBeatIndex,
-}: LitTokenProps): ReactElement {
+}: HighlightedTokenProps): ReactElement {
   const { fontSize, lineHeight, beatOffsets } = layout;
   const startIndex = token.beatIndex;
   const endIndex = token.beatIndex + token.beatCount;
   const throwColor = getThrowColor(token.height);
   const animatedStyle = useAnimatedStyle(() =>
     currentBeatIndex.get() >= startIndex && currentBeatIndex.get() < endIndex
-      ? { backgroundColor: throwColor, color: LIT_TEXT }
-      : { backgroundColor: UNLIT_BACKGROUND, color: throwColor },
+      ? { backgroundColor: throwColor, color: HIGHLIGHTED_TEXT }
+      : { backgroundColor: PLAIN_BACKGROUND, color: throwColor },
   );
   const layoutStyle = {
     fontSize,

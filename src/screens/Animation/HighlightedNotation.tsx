@@ -14,24 +14,24 @@ import type { ParsedPattern } from '../../engine/notation/types';
 import { getBeatIndex } from '../../engine/scene/clock';
 import { MAX_FONT_SCALE } from './Animation.style';
 import { getScrollOffset, layOutNotation, selectPageTokens, TOKEN_GAP } from './layOutNotation';
-import { styles } from './LitNotation.style';
-import { LitToken } from './LitToken';
+import { styles } from './HighlightedNotation.style';
+import { HighlightedToken } from './HighlightedToken';
 
 const SCROLL_TIMING = { duration: 140 };
 
-interface LitNotationProps {
+interface HighlightedNotationProps {
   pattern: ParsedPattern;
   player: Player;
 }
 
 /**
- * One line of notation per juggler, with the current throws lit and scrolled into view. Only the
+ * One line of notation per juggler, with the current throws highlighted and in view. Only the
  * tokens near the view are mounted, so a long pattern costs one React render per page of scrolling.
  */
-export const LitNotation = memo(function LitNotationContent({
+export const HighlightedNotation = memo(function HighlightedNotationContent({
   pattern,
   player,
-}: LitNotationProps): ReactElement {
+}: HighlightedNotationProps): ReactElement {
   const { period } = pattern;
   const { time } = player;
   const { beatsPerSecond } = player.timeline;
@@ -83,7 +83,7 @@ export const LitNotation = memo(function LitNotationContent({
           {lines.map((tokens, jugglerIndex) => (
             <View key={jugglerIndex} style={{ height: scaledLineHeight }}>
               {selectPageTokens(tokens, beatOffsets, pageIndex, visibleWidth).map(token => (
-                <LitToken
+                <HighlightedToken
                   key={token.beatIndex}
                   token={token}
                   layout={layout}
