@@ -24,8 +24,8 @@ function getHomeAngles(timeline: Timeline, isOwnView: boolean): [yaw: number, pi
     return [isOwnView ? 180 : 0, 8];
   }
   if (isOwnView) {
-    // A little to one side, so that the partner is not directly behind the juggler's own arms.
-    return [jugglerCount === 2 ? 196 : 180, 16];
+    // A little to one side, so that an opposite partner is not directly behind the juggler's own arms.
+    return [jugglerCount % 2 === 0 ? 196 : 180, 16];
   }
   if (jugglerCount === 2) {
     return [30, 25];

@@ -3,8 +3,12 @@ import { createContext } from 'node:vm';
 import * as gestureHandler from 'react-native-gesture-handler';
 import * as reanimated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { usePlayer } from '../../../src/components/canvas/usePlayer';
 import { renderFrame } from '../../../src/engine/scene/renderFrame';
-import { buildCustomTimeline } from '../../support/motionHelpers';
+import { HighlightedNotation } from '../../../src/screens/Animation/HighlightedNotation';
+import { getScrollOffset } from '../../../src/screens/Animation/layOutNotation';
+import { buildCustomTimeline, buildPresetTimeline } from '../../support/motionHelpers';
+import { getPattern } from '../../support/notationHelpers';
 import { setUpScene } from '../../support/sceneHelpers';
 import {
   copyToRuntime,
@@ -12,11 +16,12 @@ import {
   listFirstArguments,
   type Worklet,
 } from '../../support/worklets';
-import { renderCanvas } from './renderCanvas';
+import { renderCanvas, renderScreen } from './renderCanvas';
 
 jest.mock('react-native-reanimated', () =>
   require('../../support/spyOnHooks').spyOnHooks('react-native-reanimated', [
     'useAnimatedProps',
+    'useAnimatedReaction',
     'useAnimatedStyle',
     'useDerivedValue',
     'useFrameCallback',
@@ -68,6 +73,22 @@ test('every frame and gesture callback reaches only worklets', async () => {
       'traceHandPaths',
     ]),
   );
+});
+
+test("the notation's highlight and scroll reach only worklets", async () => {
+  const pattern = getPattern('531');
+  const timeline = buildPresetTimeline('531');
+  jest.clearAllMocks();
+  await renderScreen(function NotationScreen() {
+    return <HighlightedNotation pattern={pattern} player={usePlayer(timeline, 1)} />;
+  });
+
+  const { useAnimatedReaction, useAnimatedStyle, useDerivedValue, withTiming } = reanimated;
+  const roots = listFirstArguments(useAnimatedReaction, useAnimatedStyle, useDerivedValue);
+  const visited = new Set<unknown>([withTiming]);
+
+  expect(findWorkletViolations(roots, 'notation', visited)).toEqual([]);
+  expect(visited).toContain(getScrollOffset);
 });
 
 test('the closure walk finds a plain function', () => {
