@@ -9,7 +9,6 @@ async function openMillsMess(page: Page): Promise<void> {
   await getButton(page, /^Mills Mess, /)
     .first()
     .tap();
-  await tapButton(page, 'Pause');
 }
 
 test('first list', async ({ page, phone }) => {
