@@ -8,7 +8,7 @@ function getStep(page: Page, stepNumber: number): Locator {
 
 test('a beginner reaches the one-ball drill in two taps', async ({ page }) => {
   await tapButton(page, /^Start here/);
-  await tapButton(page, /^One ball.*, 1 prop$/);
+  await tapButton(page, 'Watch');
   await expectDrawn(getCanvas(page), { propCount: 1, jugglerCount: 1 });
 });
 

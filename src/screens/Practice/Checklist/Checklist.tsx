@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
@@ -47,6 +48,7 @@ interface StepRowProps extends StepHandlers {
 const StepRow = memo(function StepRowContent(props: StepRowProps): ReactElement {
   const { step, stepNumber, status, onMarkStep, onOpenStep, onNextStepLayout } = props;
   const isNext = status === 'next';
+  const openStep = (): void => onOpenStep(step);
   const toggleStep = (): void => onMarkStep(step, status !== 'done');
   return (
     <View onLayout={isNext ? onNextStepLayout : undefined}>
@@ -57,20 +59,27 @@ const StepRow = memo(function StepRowContent(props: StepRowProps): ReactElement 
           status={status}
           onPress={toggleStep}
         />
-        <StepCard
-          trick={step.trick}
-          badge={isNext ? 'Next' : undefined}
-          onPress={() => onOpenStep(step)}
-        >
+        <StepCard trick={step.trick} badge={isNext ? 'Next' : undefined} onPress={openStep}>
           {isNext && (
             <Advice trick={step.trick} reason={step.reason}>
-              <Button
-                isCompact
-                variant="secondary"
-                icon={Check}
-                label="Mark as done"
-                onPress={toggleStep}
-              />
+              <View style={styles.actions}>
+                <Button
+                  isCompact
+                  icon={Play}
+                  label="Watch"
+                  onPress={openStep}
+                  style={styles.action}
+                />
+                <Button
+                  isCompact
+                  variant="secondary"
+                  icon={Check}
+                  label="Done"
+                  aria-label="Mark as done"
+                  onPress={toggleStep}
+                  style={styles.action}
+                />
+              </View>
             </Advice>
           )}
         </StepCard>

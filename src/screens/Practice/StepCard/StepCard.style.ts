@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
   row: { borderWidth: 0, backgroundColor: 'transparent' },
   badge: {
     position: 'absolute',
-    top: -9,
+    top: -11,
     right: spacing.large,
     paddingHorizontal: 10,
     paddingVertical: 1,
