@@ -18,8 +18,8 @@ function OtherScreen(): null {
   return null;
 }
 
-/** Renders `Screen`, which holds one canvas, at a phone's size. */
-export async function renderScreen(Screen: () => ReactElement) {
+/** Renders `Screen`, and gives the one view that matches `measuredTestId` a phone's size. */
+export async function renderScreen(Screen: () => ReactElement, measuredTestId = /^pattern-/) {
   const navigation = createNavigationContainerRef<Routes>();
   const onCommit = jest.fn();
   await render(
@@ -34,7 +34,9 @@ export async function renderScreen(Screen: () => ReactElement) {
       </GestureHandlerRootView>
     </Profiler>,
   );
-  await fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: VIEWPORT } });
+  await fireEvent(screen.getByTestId(measuredTestId), 'layout', {
+    nativeEvent: { layout: VIEWPORT },
+  });
   await advanceMilliseconds(100);
   return { navigation, onCommit };
 }

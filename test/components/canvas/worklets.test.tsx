@@ -81,7 +81,7 @@ test("the notation's highlight and scroll reach only worklets", async () => {
   jest.clearAllMocks();
   await renderScreen(function NotationScreen() {
     return <HighlightedNotation pattern={pattern} player={usePlayer(timeline, 1)} />;
-  });
+  }, /^notation-viewport$/);
 
   const { useAnimatedReaction, useAnimatedStyle, useDerivedValue, withTiming } = reanimated;
   const roots = listFirstArguments(useAnimatedReaction, useAnimatedStyle, useDerivedValue);
