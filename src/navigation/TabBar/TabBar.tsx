@@ -8,10 +8,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
 import { colors, spacing } from '../../constants/theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { TabParamList } from '../routes';
 import { styles } from './TabBar.style';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const isKeyboardVisible = useIsKeyboardVisible();
+
   function renderTab(routeName: keyof TabParamList, label: string, Icon: LucideIcon): ReactElement {
     const isSelected = state.routes[state.index].name === routeName;
     const color = isSelected ? colors.accent : colors.textPlaceholder;
@@ -31,6 +34,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     );
   }
 
+  // Where the window shrinks for the keyboard, the bar would cover the search results.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.small) }]}>
       {renderTab('Library', 'Library', LibraryBig)}
