@@ -35,10 +35,10 @@ function renderScreenLayout({
   children: ReactElement;
 }): ReactElement {
   return (
-    <>
-      <ScreenLayout onGoBack={() => navigation.goBack()}>{children}</ScreenLayout>
+    <ScreenLayout onGoBack={() => navigation.goBack()}>
+      {children}
       <DoubleTapGuard />
-    </>
+    </ScreenLayout>
   );
 }
 
