@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Dialog } from '../../src/components/ui/Dialog/Dialog';
 
 test.each([
@@ -9,15 +8,13 @@ test.each([
 ])('%s cancels a dialog', async (_name, handlerName) => {
   const onCancel = jest.fn();
   await render(
-    <GestureHandlerRootView>
-      <Dialog
-        icon={Trash}
-        title="Delete?"
-        confirmLabel="Delete"
-        onConfirm={jest.fn()}
-        onCancel={onCancel}
-      />
-    </GestureHandlerRootView>,
+    <Dialog
+      icon={Trash}
+      title="Delete?"
+      confirmLabel="Delete"
+      onConfirm={jest.fn()}
+      onCancel={onCancel}
+    />,
   );
   const [target] = screen.container.queryAll(({ props }) => props[handlerName] !== undefined);
   await fireEvent(target, handlerName);

@@ -1,5 +1,4 @@
 import { render, screen } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SaveSheet } from '../../src/components/SaveSheet/SaveSheet';
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { ServicesContext } from '../../src/hooks/useServices';
@@ -16,16 +15,14 @@ async function renderSheet(data: StoredData, currentListId?: string) {
   const onSelectList = jest.fn();
   setStoredData(data);
   await render(
-    <GestureHandlerRootView>
-      <ServicesContext value={createFakeServices()}>
-        <SaveSheet
-          isOpen
-          currentListId={currentListId}
-          onSelectList={onSelectList}
-          onClose={jest.fn()}
-        />
-      </ServicesContext>
-    </GestureHandlerRootView>,
+    <ServicesContext value={createFakeServices()}>
+      <SaveSheet
+        isOpen
+        currentListId={currentListId}
+        onSelectList={onSelectList}
+        onClose={jest.fn()}
+      />
+    </ServicesContext>,
   );
   return onSelectList;
 }

@@ -1,18 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { View } from 'react-native';
+import { styles } from './DoubleTapGuard.style';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
-
-/** On Android, only a view with a gesture hides the gestures below it. */
-function TouchBlocker(): ReactElement {
-  const ignoredTap = useTapGesture({});
-  return (
-    <GestureDetector gesture={ignoredTap}>
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
-    </GestureDetector>
-  );
-}
 
 /**
  * Covers its earlier siblings just after it mounts, so that the second tap of a double tap does not
@@ -26,5 +16,5 @@ export function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return isBlocking ? <TouchBlocker /> : null;
+  return isBlocking ? <View style={styles.cover} /> : null;
 }
