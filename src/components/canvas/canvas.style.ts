@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
   scene: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   overlay: { position: 'absolute', left: 0, top: 0 },
   // Without `overflow`, iOS draws the border into a bitmap, which blurs when it is scaled.
-  floorRing: { borderWidth: 1.5, borderRadius: radii.pill, overflow: 'hidden' },
+  floorRing: { borderWidth: 2, borderRadius: radii.pill, overflow: 'hidden' },
   badge: {
     width: JUGGLER_BADGE_SIZE,
     height: JUGGLER_BADGE_SIZE,
