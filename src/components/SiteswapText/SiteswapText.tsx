@@ -4,6 +4,7 @@ import { colors, getThrowColor } from '../../constants/theme';
 import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
 import { splitNotation, type NotationSpan } from '../../engine/notation/splitNotation';
 import { AppText } from '../ui/AppText/AppText';
+import { mergeSpans } from './mergeSpans';
 
 /** More than one line of a phone shows. Each coloured span is a component of its own. */
 const MAX_SINGLE_LINE_SPAN_COUNT = 60;
@@ -22,7 +23,7 @@ export function SiteswapText({
 }: SiteswapTextProps): ReactElement {
   const spans = useMemo((): NotationSpan[] => {
     const analysis = analyzeSiteswap(siteswap);
-    return analysis.isValid ? splitNotation(analysis.pattern) : [{ text: siteswap }];
+    return analysis.isValid ? mergeSpans(splitNotation(analysis.pattern)) : [{ text: siteswap }];
   }, [siteswap]);
   const coloredSpanCount = textProps.numberOfLines === 1 ? MAX_SINGLE_LINE_SPAN_COUNT : Infinity;
 
