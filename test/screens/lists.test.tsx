@@ -98,7 +98,7 @@ describe('a list', () => {
     await pressButton('List options');
     await pressButton('Delete list');
     await pressButton('Delete');
-    expect(screen.getByRole('heading', { name: 'My Lists' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'My Lists' })).toBeOnTheScreen();
   });
 
   test('deletes a trick after confirmation', async () => {

@@ -41,7 +41,8 @@ export function ListOptions({
 
   function confirmDeletion(): void {
     closeDialog();
-    deleteList(list.id);
+    // A later task, so that the dialog closes before a long list's tricks are removed.
+    setTimeout(() => deleteList(list.id), 0);
   }
 
   function moveToTop(): void {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, gradients, radii, sizes, spacing } from '../../constants/theme';
 import { scaleSize } from '../../utils/scaleSize';
 
-export const THUMBNAIL_SIZE = scaleSize(46);
+export const THUMBNAIL_SIZE = scaleSize(50);
 
 export const styles = StyleSheet.create({
   card: { gap: spacing.medium, backgroundImage: gradients.featureCard },
@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
   menuButton: { position: 'absolute', top: spacing.medium, right: spacing.tiny },
   strip: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   tile: {
-    flexShrink: 1,
     width: THUMBNAIL_SIZE + spacing.small,
     height: THUMBNAIL_SIZE + spacing.small,
     alignItems: 'center',
@@ -19,7 +18,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   emptyTile: {
-    flexShrink: 0,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

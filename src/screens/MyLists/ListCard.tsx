@@ -14,7 +14,7 @@ import type { StoredTrick } from '../../types/trick';
 import { formatCount } from '../../utils/formatCount';
 import { styles, THUMBNAIL_SIZE } from './ListCard.style';
 
-const MAX_TILE_COUNT = 5;
+const MAX_TILE_COUNT = 4;
 
 function ThumbnailStrip({ tricks }: { tricks: readonly StoredTrick[] }): ReactElement {
   const shownCount = tricks.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : tricks.length;
