@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../constants/theme';
+import { Deferred } from '../../Deferred/Deferred';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { DoubleTapGuard } from '../DoubleTapGuard/DoubleTapGuard';
@@ -50,52 +51,54 @@ export function Dialog({
   // On iOS the modal decides the orientation, which must not turn a portrait screen behind it.
   const [isLandscape] = useState(width > height);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={isLandscape ? ['portrait', 'landscape'] : ['portrait']}
-      aria-label={title}
-      onRequestClose={onCancel}
-      onShow={onShow}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onCancel}
-        style={styles.scrim}
+    <Deferred>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        supportedOrientations={isLandscape ? ['portrait', 'landscape'] : ['portrait']}
+        aria-label={title}
+        onRequestClose={onCancel}
+        onShow={onShow}
       >
-        <FormScrollView
-          style={{ marginTop: top, marginBottom: bottom }}
-          contentContainerStyle={[
-            styles.scrollContent,
-            isAboveKeyboard && getPromptPosition(height),
-          ]}
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onCancel}
+          style={styles.scrim}
         >
-          <Entrance style={styles.dialog}>
-            <View style={styles.titleRow}>
-              <IconBubble icon={icon} color={isDestructive ? colors.error : colors.accent} />
-              <Heading style={styles.title}>{title}</Heading>
-            </View>
-            {message !== undefined && <AppText color={colors.textSecondary}>{message}</AppText>}
-            {children}
-            <View style={styles.buttons}>
-              <Button
-                label={cancelLabel}
-                variant="secondary"
-                onPress={onCancel}
-                style={styles.button}
-              />
-              <Button
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={onConfirm}
-                style={styles.button}
-              />
-            </View>
-          </Entrance>
-        </FormScrollView>
-      </KeyboardAvoidingView>
-      <DoubleTapGuard />
-    </Modal>
+          <FormScrollView
+            style={{ marginTop: top, marginBottom: bottom }}
+            contentContainerStyle={[
+              styles.scrollContent,
+              isAboveKeyboard && getPromptPosition(height),
+            ]}
+          >
+            <Entrance style={styles.dialog}>
+              <View style={styles.titleRow}>
+                <IconBubble icon={icon} color={isDestructive ? colors.error : colors.accent} />
+                <Heading style={styles.title}>{title}</Heading>
+              </View>
+              {message !== undefined && <AppText color={colors.textSecondary}>{message}</AppText>}
+              {children}
+              <View style={styles.buttons}>
+                <Button
+                  label={cancelLabel}
+                  variant="secondary"
+                  onPress={onCancel}
+                  style={styles.button}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'destructive' : 'primary'}
+                  onPress={onConfirm}
+                  style={styles.button}
+                />
+              </View>
+            </Entrance>
+          </FormScrollView>
+        </KeyboardAvoidingView>
+        <DoubleTapGuard />
+      </Modal>
+    </Deferred>
   );
 }
