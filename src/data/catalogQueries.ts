@@ -1,9 +1,10 @@
 import type { CatalogTrick, Category, CollectionId } from '../types/catalog';
+import { indexBy } from '../utils/maps';
 import { loadCatalog } from './loadCatalog';
 
 export const catalog = loadCatalog();
 
-const tricksById = new Map(catalog.tricks.map(trick => [trick.id, trick]));
+const tricksById = indexBy(catalog.tricks, trick => trick.id);
 
 /** Tricks of equal difficulty keep their file order. */
 export const tricksByDifficulty: readonly CatalogTrick[] = [...catalog.tricks].sort(

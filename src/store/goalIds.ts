@@ -1,8 +1,7 @@
-import { catalog } from '../data/catalogQueries';
 import type { TrickReference } from '../types/trick';
 import { usePracticeStore, type PracticeState } from './practiceStore';
 import { ensureTrickId } from './trickActions';
-import { hasSameMovement, type Trick } from './trickLookup';
+import { findCatalogOriginal, type Trick } from './trickLookup';
 
 function getOwnId(goal: Trick): string | undefined {
   return 'id' in goal ? goal.id : undefined;
@@ -14,9 +13,7 @@ function selectOriginalId({ progressByTrickId }: PracticeState, goal: Trick): st
   if (ownId !== undefined && progressByTrickId.has(ownId)) {
     return undefined;
   }
-  return catalog.tricks.find(
-    trick => trick.siteswap === goal.siteswap && hasSameMovement(trick, goal),
-  )?.id;
+  return findCatalogOriginal(goal)?.id;
 }
 
 /** Returns the id under which the progress of `goal` is stored, if it has one. */

@@ -9,7 +9,7 @@ import type {
   UnsavedTrick,
 } from '../types/trick';
 import { moveElement } from '../utils/moveElement';
-import { updateDraft, useDraftStore } from './draftStore';
+import { getDraft, updateDraft } from './draftStore';
 import { getFavourite, putFavourite, removeFavourites } from './favouriteStore';
 import { getList, removeList } from './listStore';
 import { getProgress, putProgress, removeProgress } from './practiceStore';
@@ -76,7 +76,7 @@ function isUnreferenced(trick: IdentifiedTrick): trick is StoredTrick {
     isUnlisted(trick) &&
     !getFavourite(trick.id) &&
     !getProgress(trick.id) &&
-    useDraftStore.getState().draft.editedTrickId !== trick.id
+    getDraft().editedTrickId !== trick.id
   );
 }
 
@@ -167,7 +167,7 @@ export function renameTrick(trickId: string, name: string): void {
   }
   const storedName = getStoredTrickName(name, trick.siteswap);
   updateTrick(trick, { name: storedName });
-  if (useDraftStore.getState().draft.editedTrickId === trickId) {
+  if (getDraft().editedTrickId === trickId) {
     updateDraft({ name: storedName });
   }
 }
@@ -208,7 +208,7 @@ function deleteTricks(trickIds: readonly string[]): void {
   removeFavourites(trickIds);
   removeProgress(trickIds);
   removeTricks(trickIds);
-  const { editedTrickId } = useDraftStore.getState().draft;
+  const { editedTrickId } = getDraft();
   if (editedTrickId !== undefined && trickIds.includes(editedTrickId)) {
     updateDraft({ editedTrickId: undefined });
   }

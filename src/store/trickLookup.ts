@@ -1,9 +1,10 @@
-import { getCatalogTrick } from '../data/catalogQueries';
+import { catalog, getCatalogTrick } from '../data/catalogQueries';
 import type { CatalogTrick } from '../types/catalog';
 import type {
   Movement,
   StoredTrick,
   TrickContent,
+  TrickPattern,
   TrickReference,
   UnsavedTrick,
 } from '../types/trick';
@@ -26,6 +27,13 @@ export function hasSameContent(left: TrickContent, right: TrickContent): boolean
     left.siteswap === right.siteswap &&
     left.description === right.description &&
     hasSameMovement(left, right)
+  );
+}
+
+/** Returns the catalog trick that has the siteswap and the movement of `trickPattern`. */
+export function findCatalogOriginal(trickPattern: TrickPattern): CatalogTrick | undefined {
+  return catalog.tricks.find(
+    trick => trick.siteswap === trickPattern.siteswap && hasSameMovement(trick, trickPattern),
   );
 }
 

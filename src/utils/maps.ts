@@ -8,13 +8,12 @@ export function indexBy<Value>(
   return valuesByKey;
 }
 
-export type Groups<Value> = ReadonlyMap<string, readonly Value[]>;
-
-function groupBy<Value>(
+/** Groups `values` by key, in their order. A value whose key is undefined belongs to no group. */
+export function groupBy<Value, Key>(
   values: readonly Value[],
-  getKey: (value: Value) => string | undefined,
-): Groups<Value> {
-  const groups = new Map<string, Value[]>();
+  getKey: (value: Value) => Key | undefined,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
   values.forEach(value => {
     const key = getKey(value);
     if (key === undefined) {
@@ -29,6 +28,8 @@ function groupBy<Value>(
   });
   return groups;
 }
+
+export type Groups<Value> = ReadonlyMap<string, readonly Value[]>;
 
 /**
  * Returns a copy of `groups` without `removedValues` and with `addedValues`. A value whose key is

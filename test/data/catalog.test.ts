@@ -6,6 +6,7 @@ import { getTrickKey } from '../../src/engine/practice/getTrickKey';
 import { getDescriptionError, getTrickNameError } from '../../src/store/textRules';
 import type { CatalogTrick } from '../../src/types/catalog';
 import { HAND_PRESETS } from '../../src/types/trick';
+import { groupBy } from '../../src/utils/maps';
 import { getPattern } from '../support/notationHelpers';
 
 const { tricks } = loadCatalog();
@@ -19,12 +20,9 @@ function findDuplicates(
   getKey: (trick: CatalogTrick) => string,
   candidates: CatalogTrick[] = tricks,
 ): string[][] {
-  const idsByKey = new Map<string, string[]>();
-  for (const trick of candidates) {
-    const key = getKey(trick);
-    idsByKey.set(key, [...(idsByKey.get(key) ?? []), trick.id]);
-  }
-  return [...idsByKey.values()].filter(ids => ids.length > 1);
+  return [...groupBy(candidates, getKey).values()]
+    .filter(group => group.length > 1)
+    .map(group => group.map(trick => trick.id));
 }
 
 test('ids are unique', () => {

@@ -1,3 +1,4 @@
+import { isPass } from './throwKinds';
 import type { BounceKind, Throw } from './types';
 
 /** The index of a character is its height. */
@@ -25,7 +26,7 @@ export function formatThrow(
     return '0';
   }
   let text = formatHeight(toss.height) + (toss.cross ? 'x' : '');
-  if (toss.toJuggler !== toss.fromJuggler) {
+  if (isPass(toss)) {
     text += jugglerCount === 2 ? 'p' : `p${toss.toJuggler + 1}`;
   }
   if (toss.bounces > 0) {

@@ -1,8 +1,9 @@
 import { formatHeight } from '../notation/formatThrow';
+import { isFlight, isPass } from '../notation/throwKinds';
 import type { Throw } from '../notation/types';
 import type { Profile } from './createProfile';
 import { parseIfValid } from './editSchedule';
-import { isFlight, isPass, ONE_HAND } from './getSkills';
+import { ONE_HAND } from './getSkills';
 import { NORMAL_HANDS, type Drill } from './types';
 
 export const CASCADE_PROP_COUNT = 3;

@@ -1,10 +1,10 @@
 import type { TrickContent, UnsavedTrick } from '../../types/trick';
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
+import { isFlight } from '../notation/throwKinds';
 import type { Profile } from './createProfile';
 import { findRelatedTricks } from './findRelatedTricks';
 import { CASCADE_PROP_COUNT, getBaseDrills } from './getBaseDrills';
 import { getSimplifiedDrills } from './getSimplifiedDrills';
-import { isFlight } from './getSkills';
 import { getTrickKey } from './getTrickKey';
 import type { CatalogProfile, PracticeIndex } from './practiceIndex';
 import { resolveProfile } from './resolveProfile';

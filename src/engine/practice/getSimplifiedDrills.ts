@@ -1,11 +1,12 @@
 import { formatCount } from '../../utils/formatCount';
 import { formatHeight } from '../notation/formatThrow';
+import { isFlight } from '../notation/throwKinds';
 import type { ParsedPattern } from '../notation/types';
 import type { Profile } from './createProfile';
 import { buildIfValid, mapThrows, parseIfValid, rotateToHighestThrow } from './editSchedule';
 import { findLoops } from './findLoops';
 import { CASCADE_PROP_COUNT } from './getBaseDrills';
-import { getSkills, hasSkillKind, isFlight } from './getSkills';
+import { getSkills, hasSkillKind } from './getSkills';
 import { removeProps } from './removeProps';
 import { NORMAL_HANDS, type Drill } from './types';
 

@@ -1,4 +1,5 @@
 import { formatHeight } from '../notation/formatThrow';
+import { isFlight, isPass } from '../notation/throwKinds';
 import type { ParsedPattern, Throw } from '../notation/types';
 
 export type SkillKind =
@@ -9,14 +10,6 @@ export type Skills = Map<string, SkillKind>;
 
 export const ONE_HAND = 'juggling in one hand';
 const IDLE_SEQUENCE = /^[02 ]+$/;
-
-export function isFlight(toss: Throw): boolean {
-  return toss.height > 0 && !toss.isHeld;
-}
-
-export function isPass(toss: Throw): boolean {
-  return toss.fromJuggler !== toss.toJuggler;
-}
 
 /** A synchronous `2x` is the same hand-across as a `1`. */
 function getThrowSkill(toss: Throw): string {

@@ -1,4 +1,5 @@
 import type { CatalogTrick, PracticePath } from '../../types/catalog';
+import { groupBy, indexBy } from '../../utils/maps';
 import { analyzeSiteswap } from '../notation/analyzeSiteswap';
 import { createProfile, type Profile } from './createProfile';
 
@@ -62,12 +63,8 @@ export function createPracticeIndex(
   profiles: CatalogProfile[],
   practicePaths: readonly PracticePath[],
 ): PracticeIndex {
-  const profilesById = new Map(profiles.map(profile => [profile.trick.id, profile]));
-  const profilesBySignature = new Map<string, CatalogProfile[]>();
-  for (const profile of profiles) {
-    const signature = getSignature(profile);
-    profilesBySignature.set(signature, [...(profilesBySignature.get(signature) ?? []), profile]);
-  }
+  const profilesById = indexBy(profiles, profile => profile.trick.id);
+  const profilesBySignature = groupBy(profiles, getSignature);
   const writtenStepsById = new Map(
     practicePaths.map(({ targetTrickId, stepTrickIds }) => [
       targetTrickId,

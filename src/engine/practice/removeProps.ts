@@ -1,9 +1,10 @@
 // An orbit is a cycle of throws in which each prop that one throw delivers leaves on the next. Its
 // heights sum to its prop count times the period, and replacing them with 0 leaves a valid pattern.
+import { groupBy } from '../../utils/maps';
 import { getSlotIndex, type ThrowSchedule } from '../notation/hands';
+import { isFlight } from '../notation/throwKinds';
 import type { ParsedPattern, Throw } from '../notation/types';
 import { buildIfValid, sliceSchedule } from './editSchedule';
-import { isFlight } from './getSkills';
 
 const MAX_GAP_PATTERN_PERIOD = 9;
 const MAX_RESULT_COUNT = 2;
@@ -14,16 +15,12 @@ interface Orbit {
 }
 
 function traceOrbits(schedule: ThrowSchedule): Orbit[] {
-  const unvisitedBySlot = new Map<number, { toss: Throw; beatIndex: number }[]>();
-  schedule.beats.forEach((beat, beatIndex) => {
-    for (const toss of beat.filter(({ height }) => height > 0)) {
-      const slotIndex = getSlotIndex(schedule, beatIndex, toss.fromJuggler, toss.fromHand);
-      unvisitedBySlot.set(slotIndex, [
-        ...(unvisitedBySlot.get(slotIndex) ?? []),
-        { toss, beatIndex },
-      ]);
-    }
-  });
+  const propThrows = schedule.beats.flatMap((beat, beatIndex) =>
+    beat.filter(({ height }) => height > 0).map(toss => ({ toss, beatIndex })),
+  );
+  const unvisitedBySlot = groupBy(propThrows, ({ toss, beatIndex }) =>
+    getSlotIndex(schedule, beatIndex, toss.fromJuggler, toss.fromHand),
+  );
 
   const orbits: Orbit[] = [];
   unvisitedBySlot.forEach((startThrows, startSlotIndex) => {

@@ -2,6 +2,7 @@
 // toss.
 
 import { createByHand, getBeatThrows } from '../../notation/hands';
+import { isPass } from '../../notation/throwKinds';
 import type { Hand, ParsedPattern, Throw } from '../../notation/types';
 
 /** A throw of the loop that leaves the hand. */
@@ -78,7 +79,7 @@ function createToss(writtenThrow: Throw, beatThrows: Throw[], turn: Turn, index:
     toHand,
     isSynchronous: turn.isSynchronous,
     hasOncomingPass:
-      fromJuggler !== toJuggler && beatThrows.some(other => isOncomingPass(writtenThrow, other)),
+      isPass(writtenThrow) && beatThrows.some(other => isOncomingPass(writtenThrow, other)),
     bounces,
     bounceKind,
   };

@@ -2,6 +2,7 @@
 // each class of throw its own vertical plane.
 
 import type { HandPreset } from '../../../types/trick';
+import { isPass } from '../../notation/throwKinds';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
 import { DWELL_BEATS, HAND_REST_HEIGHT } from '../dimensions';
@@ -77,7 +78,7 @@ export function getRestPosition(hand: Hand): Vector3 {
 
 /** Synchronous crossings and crossing bounces fly further out from the right hand than the left. */
 export function getMirrorDepthOffset(toss: Toss): number {
-  const isCrossing = toss.fromJuggler === toss.toJuggler && toss.fromHand !== toss.toHand;
+  const isCrossing = !isPass(toss) && toss.fromHand !== toss.toHand;
   return isCrossing && (toss.isSynchronous || toss.bounces > 0)
     ? getSideSign(toss.fromHand) * MIRROR_OFFSET
     : 0;
@@ -98,7 +99,7 @@ function createHighThrowPoints(height: number, isCrossing: boolean): PointPair {
 }
 
 function getNormalPoints(toss: Toss): PointPair {
-  if (toss.fromJuggler !== toss.toJuggler) {
+  if (isPass(toss)) {
     return toss.hasOncomingPass ? ONCOMING_PASS : PASS;
   }
   const isCrossing = toss.fromHand !== toss.toHand;
@@ -122,7 +123,7 @@ export function getPresetPosition(
   isMultiplex: boolean,
 ): Vector3 {
   const hand = kind === 'throw' ? toss.fromHand : toss.toHand;
-  if (preset === 'windmill' && toss.fromJuggler === toss.toJuggler) {
+  if (preset === 'windmill' && !isPass(toss)) {
     const { outward, depth, lift } = WINDMILL[hand][kind];
     return { x: getSideSign(hand) * outward, y: depth, z: HAND_REST_HEIGHT + lift };
   }
