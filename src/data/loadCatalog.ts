@@ -13,7 +13,7 @@ import threeBallSiteswaps from './catalog/three-ball-siteswaps.json';
 import threeBallTricks from './catalog/three-ball-tricks.json';
 import practicePaths from './practicePaths.json';
 
-export interface Catalog {
+interface Catalog {
   categories: Category[];
   /** In category order, then in file order. */
   tricks: CatalogTrick[];

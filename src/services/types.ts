@@ -14,12 +14,12 @@ export interface Haptics {
   playEvent(event: HapticEvent): void;
 }
 
-export interface Clipboard {
+interface Clipboard {
   /** Resolves with an empty string when the clipboard holds no text. */
   readText(): Promise<string>;
 }
 
-export interface WakeLock {
+interface WakeLock {
   acquire(): void;
   release(): void;
 }

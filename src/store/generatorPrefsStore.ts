@@ -11,10 +11,8 @@ export function getGeneratorPrefs(): GeneratorPrefs {
   return useGeneratorPrefsStore.getState().generatorPrefs;
 }
 
-export function setGeneratorPrefs(generatorPrefs: GeneratorPrefs): void {
-  useGeneratorPrefsStore.setState({ generatorPrefs });
-}
-
 export function updateGeneratorPrefs(changedFields: Partial<GeneratorPrefs>): void {
-  setGeneratorPrefs({ ...getGeneratorPrefs(), ...changedFields });
+  useGeneratorPrefsStore.setState(({ generatorPrefs }) => ({
+    generatorPrefs: { ...generatorPrefs, ...changedFields },
+  }));
 }

@@ -3,7 +3,7 @@ import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { SqliteStorageRepo } from '../../src/db/SqliteStorageRepo';
 import { clearDraft, updateDraft } from '../../src/store/draftStore';
 import { toggleFavourite } from '../../src/store/favouriteActions';
-import { setGeneratorPrefs } from '../../src/store/generatorPrefsStore';
+import { updateGeneratorPrefs } from '../../src/store/generatorPrefsStore';
 import { createList, renameList } from '../../src/store/listStore';
 import {
   DRAFT_DEBOUNCE_MS,
@@ -75,7 +75,10 @@ const CHANGES: [string, () => unknown][] = [
   ['unmarking a step', () => setStepDone('trick-tower', 'step-a', false)],
   ['changing a setting', () => updateSettings({ defaultSpeed: 0.1 })],
   ['resetting the settings', resetSettings],
-  ['emptying generator fields', () => setGeneratorPrefs(EMPTY_STORED_DATA.generatorPrefs)],
+  [
+    'emptying generator fields',
+    () => updateGeneratorPrefs({ balls: undefined, excluded: undefined }),
+  ],
   ['typing an invalid draft', () => updateDraft({ siteswap: '5\u0000(\ud83e' })],
   ['clearing the draft', clearDraft],
 ];

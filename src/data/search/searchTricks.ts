@@ -9,7 +9,7 @@ import {
   type SearchEntry,
 } from './searchEntry';
 
-export interface SearchResult<Trick> {
+interface SearchResult<Trick> {
   /** Best match first. Equal matches keep the order of the entries. */
   tricks: Trick[];
   /** Present when the query is a valid siteswap. */

@@ -6,7 +6,7 @@
 import type { ParsedPattern } from '../notation/types';
 import type { SkillKind, Skills } from './getSkills';
 
-export interface HeightStatistics {
+interface HeightStatistics {
   maxHeight: number;
   /** Props per juggler, counting only the highest throw of each multiplex. */
   load: number;

@@ -12,7 +12,7 @@ import {
 import { getMovementSkills } from './getMovementSkills';
 import type { CatalogProfile, PracticeIndex } from './practiceIndex';
 
-export interface RelatedTrick {
+interface RelatedTrick {
   profile: CatalogProfile;
   reason: string;
 }

@@ -4,7 +4,7 @@ import type { BoundingSphere } from './extents';
 import { projectPoint, type Projection } from './projection';
 
 /** A circle on the floor near the line of sight projects to an ellipse with a horizontal axis. */
-export interface FloorEllipse {
+interface FloorEllipse {
   center: Point;
   radiusX: number;
   radiusY: number;

@@ -18,7 +18,7 @@ export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** `upperBody` lets the legs leave the picture, so that the pattern is larger. */
 export type Crop = 'wholeFigure' | 'upperBody';
 
-export interface FramingOptions {
+interface FramingOptions {
   viewport: Size;
   insets: Insets;
   crop: Crop;

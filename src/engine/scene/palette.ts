@@ -15,7 +15,7 @@ export type Material = readonly string[];
 
 type CelMaterial = readonly [shade: string, lit: string];
 
-export interface PropMaterials {
+interface PropMaterials {
   ball: readonly [shade: string, lit: string, highlight: string];
   trail: readonly [long: string, short: string];
 }

@@ -48,7 +48,7 @@ function createSilhouettePart(parts: Part[], material: Material): Part {
   return { order: 0, bounds, material, paths: [parts.map(part => part.paths.join('')).join('')] };
 }
 
-export interface Figure {
+interface Figure {
   jugglerIndex: number;
   pose: JugglerPose;
   skeleton: Skeleton;

@@ -27,7 +27,7 @@ import {
 import type { Side } from './gait';
 import type { Skeleton } from './skeleton';
 
-export interface LegShapes {
+interface LegShapes {
   trousers: CelShape;
   shoes: CelShape;
 }

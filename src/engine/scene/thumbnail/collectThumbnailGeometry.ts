@@ -13,13 +13,13 @@ const MOVING_BODY_BEAT_COUNT = 5;
 const HELD_HEIGHT = 2;
 
 /** A parabola through three points that are equally spaced in time. */
-export interface ThumbnailArc {
+interface ThumbnailArc {
   height: number;
   points: [Vector3, Vector3, Vector3];
 }
 
 /** What a thumbnail shows, in world space. */
-export interface ThumbnailGeometry {
+interface ThumbnailGeometry {
   arcs: ThumbnailArc[];
   /** The paths of held props. */
   carries: Vector3[][];
