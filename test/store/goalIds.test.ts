@@ -3,12 +3,12 @@ import { ensureGoalId, selectGoalId } from '../../src/store/goalIds';
 import { usePracticeStore } from '../../src/store/practiceStore';
 import { setStoredData } from '../../src/store/storedData';
 import { getStoredTrick, useTrickStore } from '../../src/store/trickStore';
-import type { UnsavedTrick } from '../../src/types/trick';
 import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
+import { createReference } from '../support/storeHelpers';
 
 function ensureUnsavedGoalId(siteswap: string): string | undefined {
-  const goal: UnsavedTrick = { name: siteswap, siteswap, handPreset: 'normal', source: 'user' };
-  return ensureGoalId(goal, { unsavedTrick: goal });
+  const reference = createReference(siteswap);
+  return ensureGoalId(reference.unsavedTrick, reference);
 }
 
 beforeEach(() => setStoredData(EMPTY_STORED_DATA));

@@ -1,8 +1,9 @@
+import { EMPTY_GENERATOR_PREFS } from '../../src/constants/storedDefaults';
 import { createPatternSearch } from '../../src/engine/generator/createPatternSearch';
 import type { GeneratorPrefs, SearchStep } from '../../src/engine/generator/types';
 
 export function createPrefs(prefs: Partial<GeneratorPrefs> = {}): GeneratorPrefs {
-  return { sync: false, multiplex: false, groundOnly: false, ...prefs };
+  return { ...EMPTY_GENERATOR_PREFS, ...prefs };
 }
 
 export function collectSteps(prefs: Partial<GeneratorPrefs>): SearchStep[] {

@@ -8,6 +8,9 @@ import type { HandPreset, TrickPattern } from '../../src/types/trick';
 
 export type PositionSampler = (timeSeconds: number) => Vector3;
 
+export const BUILT_IN_PRESETS = ['normal', 'reverse', 'windmill'] as const;
+export const MILLS_MESS = '(-25)(2.5).(25)(-2.5).(-25)(0).';
+
 const DIFFERENCE_STEP_SECONDS = 1e-7;
 
 /** Throws when the siteswap or the coordinates of `trick` are invalid. */

@@ -1,4 +1,5 @@
 import { analyzeSiteswap } from '../../src/engine/notation/analyzeSiteswap';
+import { formatPattern } from '../../src/engine/notation/formatPattern';
 import type { ParsedPattern, SiteswapError } from '../../src/engine/notation/types';
 
 export function getPattern(text: string): ParsedPattern {
@@ -23,4 +24,10 @@ export function getMarkedParts(text: string, { ranges }: SiteswapError): string[
 
 export function hasRangesInside(text: string, { ranges }: SiteswapError): boolean {
   return ranges.every(({ start, end }) => start >= 0 && start < end && end <= text.length);
+}
+
+export function expectRoundTrip(text: string): void {
+  const pattern = getPattern(text);
+  const notation = formatPattern(pattern);
+  expect(getPattern(notation)).toEqual({ ...pattern, notation });
 }

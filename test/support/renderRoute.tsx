@@ -11,8 +11,8 @@ import { createFakeServices } from './fakeServices';
 export async function renderRoute<Name extends keyof RootStackParamList>(
   name: Name,
   params?: RootStackParamList[Name],
-  services = createFakeServices(),
 ) {
+  const services = createFakeServices();
   await render(
     <GestureHandlerRootView>
       <ServicesContext value={services}>

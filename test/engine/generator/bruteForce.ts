@@ -1,5 +1,5 @@
 // The generator's definitions, applied to complete patterns. Shares no code with the search.
-import { analyzeSiteswap } from '../../../src/engine/notation/analyzeSiteswap';
+import { getPattern } from '../../support/notationHelpers';
 
 export interface Settings {
   balls: number;
@@ -30,11 +30,7 @@ const listTurns = (settings: Settings) =>
 
 /** Parses a result and repeats it to fill the period of `settings`. */
 export function readTosses(siteswap: string, settings: Settings): Toss[] {
-  const analysis = analyzeSiteswap(siteswap);
-  if (!analysis.isValid) {
-    throw new Error(`Expected siteswap "${siteswap}" to be valid: ${analysis.error.message}`);
-  }
-  const { beats, period } = analysis.pattern;
+  const { beats, period } = getPattern(siteswap);
   const getHand = (juggler: number, side: string) =>
     settings.sync ? 2 * juggler + Number(side === 'R') : juggler;
   return createRange(settings.period).flatMap(beat =>

@@ -10,15 +10,17 @@ import {
   subtractVectors,
 } from '../../../src/engine/motion/vector';
 import {
+  BUILT_IN_PRESETS,
+  MILLS_MESS,
   buildCustomTimeline,
   buildPresetTimeline,
   listLoopTimes,
 } from '../../support/motionHelpers';
-import { CUSTOM_TRICKS, MILLS_MESS } from './namedTricks';
+import { CUSTOM_TRICKS } from './namedTricks';
 
 const PRESET_TIMELINES = ['3', '4', '441', '(4x,4x)', '[54]24', '5BHF', '<3p 3|3p 3>'].flatMap(
   siteswap =>
-    (['normal', 'reverse', 'windmill'] as const).map(
+    BUILT_IN_PRESETS.map(
       preset =>
         [`${siteswap} with ${preset} hands`, buildPresetTimeline(siteswap, preset)] as const,
     ),
@@ -117,13 +119,10 @@ describe('with both hands to the left', () => {
   });
 });
 
-test.each(['normal', 'reverse', 'windmill'] as const)(
-  'the shoulders turn during 3 with %s hands',
-  preset => {
-    const twists = listPoses(buildPresetTimeline('3', preset), 10).map(getShoulderTwist);
-    expect(Math.max(...twists) - Math.min(...twists)).toBeGreaterThan(0.03);
-  },
-);
+test.each(BUILT_IN_PRESETS)('the shoulders turn during 3 with %s hands', preset => {
+  const twists = listPoses(buildPresetTimeline('3', preset), 10).map(getShoulderTwist);
+  expect(Math.max(...twists) - Math.min(...twists)).toBeGreaterThan(0.03);
+});
 
 test('an arm stretches to a hand beyond reach', () => {
   const [{ rightShoulder, rightElbow, rightHand }] = listPoses(

@@ -2,13 +2,13 @@ import { buildTimeline } from '../../../src/engine/motion/buildTimeline';
 import { samplePose } from '../../../src/engine/motion/samplePose';
 import { getDistance } from '../../../src/engine/motion/vector';
 import {
+  MILLS_MESS,
   buildCustomTimeline,
   buildPresetTimeline,
   expectVectorCloseTo,
   sampleHandAtBeat,
 } from '../../support/motionHelpers';
 import { getPattern } from '../../support/notationHelpers';
-import { MILLS_MESS } from './namedTricks';
 
 test.each([
   ['throw point', '3', '(10,5,3)(32).', 'R', 0, { x: 0.1, y: 0.28, z: 1.05 }],

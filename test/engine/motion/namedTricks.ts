@@ -1,3 +1,5 @@
+import { MILLS_MESS } from '../../support/motionHelpers';
+
 export const SITESWAPS_BY_FAMILY = {
   vanilla: [
     '3',
@@ -56,8 +58,6 @@ export const SITESWAPS_BY_FAMILY = {
     '<1p5|1p6|1p7|1p8|1p1|1p2|1p3|1p4>',
   ],
 };
-
-export const MILLS_MESS = '(-25)(2.5).(25)(-2.5).(-25)(0).';
 
 export const CUSTOM_TRICKS = [
   ['Mills Mess', '3', MILLS_MESS],

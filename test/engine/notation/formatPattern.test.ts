@@ -1,5 +1,5 @@
 import { formatPattern } from '../../../src/engine/notation/formatPattern';
-import { getPattern } from '../../support/notationHelpers';
+import { expectRoundTrip, getPattern } from '../../support/notationHelpers';
 import { VALID_CASES } from './notationCases';
 
 test.each([
@@ -19,9 +19,5 @@ test.each([
 
 test.each(VALID_CASES.map(([text]) => text))(
   '%s round-trips through formatting and parsing',
-  text => {
-    const pattern = getPattern(text);
-    const notation = formatPattern(pattern);
-    expect(getPattern(notation)).toEqual({ ...pattern, notation });
-  },
+  text => expectRoundTrip(text),
 );

@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 import { analyzeSiteswap } from '../../../src/engine/notation/analyzeSiteswap';
-import { formatPattern } from '../../../src/engine/notation/formatPattern';
 import { getNotationLines } from '../../../src/engine/notation/getNotationLines';
 import { suggestSiteswaps } from '../../../src/engine/notation/suggestSiteswaps';
 import { createRunOptions } from '../../support/createRunOptions';
-import { getPattern, hasRangesInside } from '../../support/notationHelpers';
+import { expectRoundTrip, getPattern, hasRangesInside } from '../../support/notationHelpers';
 import { anySiteswapArbitrary } from '../../support/randomTricks';
 
 function createPermutation(length: number): fc.Arbitrary<number[]> {
@@ -41,12 +40,6 @@ const arbitraryText = fc.oneof(notationLikeText, fc.string({ unit: 'binary' }));
 
 function formatHeights(heights: number[]): string {
   return heights.map(height => `{${height}}`).join('');
-}
-
-function expectRoundTrip(text: string): void {
-  const pattern = getPattern(text);
-  const notation = formatPattern(pattern);
-  expect(getPattern(notation)).toEqual({ ...pattern, notation });
 }
 
 test('a pattern built from a permutation of beats is valid, with the average as its prop count', () => {

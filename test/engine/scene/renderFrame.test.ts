@@ -112,6 +112,9 @@ describe('props', () => {
   test('cast no shadow that is visible from under the floor', () => {
     const { scene, projection } = setUpScene(CASCADE, { pitch: -60 });
     expect(getPathData(renderFrame(scene, projection, 0), PALETTE.shadow[0])).toBe('');
+  });
+
+  test('cast a shadow that is visible from above the floor', () => {
     expect(getPathData(renderCascade({}), PALETTE.shadow[0])).not.toBe('');
   });
 
