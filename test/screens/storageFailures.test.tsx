@@ -30,6 +30,11 @@ describe('a failed write', () => {
     expect(storageRepo.data.listsById.size).toBe(0);
   });
 
+  test("keeps a moving touch on the toast's Retry from the toast's swipe", async () => {
+    await renderAfterFailedWrite();
+    expect(getButton('Retry').props.onResponderTerminationRequest()).toBe(false);
+  });
+
   test.each([
     ["the toast's Retry", () => pressButton('Retry')],
     ["the notice's Retry", () => pressButton('Retry saving')],

@@ -44,6 +44,8 @@ export function MessageToast({
         <SpringPressable
           pressedScale={0.9}
           disabled={!isVisible}
+          // The library's swipe would take over a tap that moves by more than 2 points.
+          cancelable={false}
           onPress={runAction}
           style={styles.action}
         >
