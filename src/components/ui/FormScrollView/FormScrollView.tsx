@@ -1,5 +1,6 @@
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
@@ -7,7 +8,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { Keyboard, ScrollView, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FieldTrackerContext, type FieldRef, type FieldTracker } from './FieldTrackerContext';
 import { getRevealOffset, type VerticalSpan } from './getRevealOffset';
@@ -50,6 +51,12 @@ export function FormScrollView({
       }
     });
   }, [isMotionReduced]);
+
+  // iOS clamps a scroll to the current bounds, which shrink until the keyboard has opened.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealTrackedField);
+    return () => subscription.remove();
+  }, [revealTrackedField]);
 
   const tracker = useMemo(
     (): FieldTracker => ({
