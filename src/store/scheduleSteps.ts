@@ -1,5 +1,8 @@
-/** No new step starts after this much of a task, so that touches and renders can run. */
-const TIME_SLICE_MS = 6;
+/**
+ * No new step starts after this much of a task, so that touches and renders can run. On a phone a
+ * timer fires once per display frame, so a shorter slice would leave the thread idle.
+ */
+const TIME_SLICE_MS = 12;
 
 /** Calls `runStep` in later tasks until it returns true. Returns a function that stops it. */
 export function scheduleSteps(runStep: () => boolean): () => void {

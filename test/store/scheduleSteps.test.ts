@@ -18,7 +18,7 @@ test('yields once its time slice is used', () => {
 
   jest.runOnlyPendingTimers();
 
-  expect(runStep).toHaveBeenCalledTimes(2);
+  expect(runStep).toHaveBeenCalledTimes(3);
 });
 
 test('runs steps until one reports the end', () => {
@@ -38,5 +38,5 @@ test('runs no step after it is stopped', () => {
   stopSteps();
   jest.runAllTimers();
 
-  expect(runStep).toHaveBeenCalledTimes(2);
+  expect(runStep).toHaveBeenCalledTimes(3);
 });
