@@ -63,7 +63,7 @@ export const styles = StyleSheet.create({
   },
   panelWithoutActions: { paddingBottom: spacing.medium },
   notationArea: { flexGrow: 0 },
-  notationContent: { gap: spacing.small },
+  notationContent: { gap: spacing.small, paddingBottom: spacing.tiny },
   landscapePanel: {
     width: '38%',
     minWidth: 250,

@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
     paddingLeft: MESSAGE_INDENT,
   },
   cleanedText: { flex: 1 },
+  warning: { paddingVertical: spacing.tiny },
   description: { minHeight: 72, maxHeight: 120 },
   footer: {
     flexDirection: 'row',

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   notice: {
-    gap: spacing.small,
+    gap: spacing.medium,
     borderColor: colors.error,
     backgroundColor: colors.errorSurface,
   },
