@@ -10,4 +10,4 @@ export const LONG_TRICK_NAME = 'The Wonderfully Overcomplicated Backwards Mills 
 export const LONG_SITESWAP = `${'441531'.repeat(33)}42`;
 
 /** 500 characters. */
-export const LONG_DESCRIPTION = 'Keep the fours apart and let the five rise higher.'.repeat(10);
+export const LONG_DESCRIPTION = `${'Keep the fours apart and let each five rise high. '.repeat(9)}Then finish with a clean catch of all three balls.`;
