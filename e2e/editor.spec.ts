@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Point } from '../src/engine/scene/camera';
+import type { Point } from '../src/engine/scene/geometry';
 import { expect, getButton, getField, launchApp, tapButton, test } from './support/app';
 import { expectDrawn, getCanvas, getPreview, readFrame } from './support/canvas';
 import { writeClipboard } from './support/editor';

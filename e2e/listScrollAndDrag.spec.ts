@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { Point } from '../src/engine/scene/camera';
+import type { Point } from '../src/engine/scene/geometry';
 import {
   baseTest as test,
   expect,

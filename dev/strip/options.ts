@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
 import { getCatalogTrick } from '../../src/data/catalogQueries';
-import type { Size } from '../../src/engine/scene/camera';
 import type { Crop } from '../../src/engine/scene/framing';
+import type { Size } from '../../src/engine/scene/geometry';
 import type { SceneColors } from '../../src/engine/scene/palette';
 import type { ViewAids } from '../../src/engine/scene/viewAids';
 import { HAND_PRESETS, type TrickContent } from '../../src/types/trick';

@@ -1,7 +1,7 @@
 // Reads what the canvas draws from its SVG paths. Positions are CSS pixels in the page.
 import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
-import type { Point } from '../../src/engine/scene/camera';
+import type { Point } from '../../src/engine/scene/geometry';
 import { createPalette } from '../../src/engine/scene/palette';
 import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
 import { expect, tapButton } from './app';

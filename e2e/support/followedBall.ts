@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import type { Point } from '../../src/engine/scene/camera';
+import type { Point } from '../../src/engine/scene/geometry';
 import { tapButton } from './app';
 import { recordFrames, toggleViewAid } from './canvas';
 

@@ -1,8 +1,12 @@
 import { analyzeTrick, type AnimatedTrick } from '../../src/engine/analyzeTrick';
-import type { Vector3 } from '../../src/engine/motion/poseTypes';
+import {
+  addScaledVector,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../../src/engine/math/vector';
 import { sampleHandPosition } from '../../src/engine/motion/samplePose';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
-import { addScaledVector, scaleVector, subtractVectors } from '../../src/engine/motion/vector';
 import type { Hand } from '../../src/engine/notation/types';
 import type { HandPreset, TrickPattern } from '../../src/types/trick';
 

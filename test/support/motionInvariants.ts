@@ -2,8 +2,8 @@
 // description of every violation, so a test expects an empty array.
 
 import type { AnimatedTrick } from '../../src/engine/analyzeTrick';
+import { getDistance, getLength, getMeanVector, type Vector3 } from '../../src/engine/math/vector';
 import { FOREARM_LENGTH, PROP_RADIUS, UPPER_ARM_LENGTH } from '../../src/engine/motion/dimensions';
-import type { Vector3 } from '../../src/engine/motion/poseTypes';
 import { sampleFlightPosition } from '../../src/engine/motion/sampleFlight';
 import {
   sampleHandPosition,
@@ -11,7 +11,6 @@ import {
   samplePropPosition,
 } from '../../src/engine/motion/samplePose';
 import type { Flight, Timeline } from '../../src/engine/motion/timelineTypes';
-import { getDistance, getLength, getMeanVector } from '../../src/engine/motion/vector';
 import { HANDS } from '../../src/engine/notation/hands';
 import type { TrickPattern } from '../../src/types/trick';
 import { buildTrick, listLoopTimes, measureVelocity, type PositionSampler } from './motionHelpers';

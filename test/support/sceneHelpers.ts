@@ -1,9 +1,10 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
 import type { Timeline } from '../../src/engine/motion/timelineTypes';
 import { getViewportBounds } from '../../src/engine/scene/bounds';
-import type { Camera, Point } from '../../src/engine/scene/camera';
+import type { Camera } from '../../src/engine/scene/camera';
 import { measureExtents } from '../../src/engine/scene/extents';
 import { createFraming, getDrawnRegion } from '../../src/engine/scene/framing';
+import type { Point } from '../../src/engine/scene/geometry';
 import { getHomeCamera } from '../../src/engine/scene/homeCamera';
 import type { Layer } from '../../src/engine/scene/layers';
 import { createPalette } from '../../src/engine/scene/palette';

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { colors } from '../../constants/theme';
-import { clampNumber } from '../../engine/motion/scalar';
+import { clampNumber } from '../../engine/math/scalar';
 import { AppText } from '../ui/AppText/AppText';
 import { styles } from './SpeedSlider.style';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Size } from '../../engine/scene/camera';
 import type { Insets } from '../../engine/scene/framing';
+import type { Size } from '../../engine/scene/geometry';
 import type { Palette, SceneColors } from '../../engine/scene/palette';
 import { JUGGLER_BADGE_SIZE, styles } from './canvas.style';
 import { JugglerLabels } from './JugglerLabels';

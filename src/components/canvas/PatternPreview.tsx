@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Timeline } from '../../engine/motion/timelineTypes';
-import type { Size } from '../../engine/scene/camera';
 import { NO_INSETS, type Crop } from '../../engine/scene/framing';
+import type { Size } from '../../engine/scene/geometry';
 import type { Palette, SceneColors } from '../../engine/scene/palette';
 import { useSettingsStore } from '../../store/settingsStore';
 import type { Settings } from '../../types/storedData';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Timeline } from '../../engine/motion/timelineTypes';
-import type { Point, Size } from '../../engine/scene/camera';
 import type { Insets } from '../../engine/scene/framing';
+import type { Point, Size } from '../../engine/scene/geometry';
 import {
   createPalette,
   getBackdropGradient,

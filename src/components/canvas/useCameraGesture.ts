@@ -8,12 +8,8 @@ import {
 } from 'react-native-gesture-handler';
 import { Easing, cancelAnimation, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  getNearestEquivalentCamera,
-  orbitCamera,
-  pinchCamera,
-  type Point,
-} from '../../engine/scene/camera';
+import { getNearestEquivalentCamera, orbitCamera, pinchCamera } from '../../engine/scene/camera';
+import type { Point } from '../../engine/scene/geometry';
 import type { PlayerStore } from '../../store/playerStore';
 import type { Stage } from './useStage';
 

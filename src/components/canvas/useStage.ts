@@ -7,7 +7,7 @@ import {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { Timeline } from '../../engine/motion/timelineTypes';
-import type { Camera, Region, Size } from '../../engine/scene/camera';
+import type { Camera } from '../../engine/scene/camera';
 import { measureExtents } from '../../engine/scene/extents';
 import {
   createFraming,
@@ -16,6 +16,7 @@ import {
   type Framing,
   type Insets,
 } from '../../engine/scene/framing';
+import type { Region, Size } from '../../engine/scene/geometry';
 import { getHomeCamera } from '../../engine/scene/homeCamera';
 import { createProjection, type Projection } from '../../engine/scene/projection';
 import { getViewerIndex } from '../../engine/scene/viewAids';

@@ -1,7 +1,8 @@
 // Body space has x to the juggler's right, y forward and z up, with its origin at the placement.
 
+import type { Vector3 } from '../math/vector';
 import type { Hand } from '../notation/types';
-import type { BodyPlacement, Vector3 } from './poseTypes';
+import type { BodyPlacement } from './poseTypes';
 
 /** Returns the sign of x on the side of `hand`. */
 export function getSideSign(hand: Hand): number {

@@ -1,9 +1,4 @@
-/** Metres in world space: x sideways, y forward, z up, floor at z = 0. */
-export interface Vector3 {
-  x: number;
-  y: number;
-  z: number;
-}
+import type { Vector3 } from '../math/vector';
 
 /** The position and orientation of a juggler's body. */
 export interface BodyPlacement {

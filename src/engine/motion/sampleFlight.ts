@@ -1,7 +1,7 @@
+import { clampNumber } from '../math/scalar';
+import type { Vector3 } from '../math/vector';
 import { GRAVITY } from './dimensions';
-import type { Vector3 } from './poseTypes';
 import { findSpan } from './sampleSpline';
-import { clampNumber } from './scalar';
 import type { Flight, FlightArc } from './timelineTypes';
 
 /** `elapsed` is in seconds since the start of `arc`. */

@@ -1,15 +1,15 @@
 // Reads a timeline at any finite time. Every function here is pure and runs in the frame worklet.
 
+import { addVectors, type Vector3 } from '../math/vector';
 import type { Hand } from '../notation/types';
 import { getSideSign, toBodySpace, toWorldSpace } from './bodySpace';
 import { HIP_HEIGHT, SHOULDER_HEIGHT } from './dimensions';
-import type { BodyPlacement, JugglerPose, Pose, Vector3 } from './poseTypes';
+import type { BodyPlacement, JugglerPose, Pose } from './poseTypes';
 import { sampleBodyTrack } from './sampleBody';
 import { sampleFlightPosition } from './sampleFlight';
 import { findSpan, sampleSegment, sampleSpline, wrapTime } from './sampleSpline';
 import { solveArm } from './solveArm';
 import type { PropPhase, Timeline } from './timelineTypes';
-import { addVectors } from './vector';
 
 const TORSO_LENGTH = SHOULDER_HEIGHT - HIP_HEIGHT;
 

@@ -10,7 +10,7 @@
 // Bézier handles are v0·τ0/3 and −v1·τ1/3. A shorter τ keeps the end's velocity and shortens its
 // handle, so the curve overshoots less.
 
-import type { Vector3 } from './poseTypes';
+import type { Vector3 } from '../math/vector';
 import type { Spline, SplineSegment } from './timelineTypes';
 
 /** Returns the time in `[startTime, startTime + period]` that is congruent to `time`. */

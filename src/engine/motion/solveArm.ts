@@ -7,6 +7,14 @@
 // That is continuous for every d except straight backward, which a shoulder cannot reach. A
 // projected pole vector would have a second singularity, inside the space where hands juggle.
 
+import { clampNumber, getSmoothstep, saturateNumber } from '../math/scalar';
+import {
+  addScaledVector,
+  getLength,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../math/vector';
 import {
   ARM_REACH,
   FOREARM_LENGTH,
@@ -17,9 +25,6 @@ import {
   TORSO_HALF_WIDTH,
   UPPER_ARM_LENGTH,
 } from './dimensions';
-import type { Vector3 } from './poseTypes';
-import { clampNumber, getSmoothstep, saturateNumber } from './scalar';
-import { addScaledVector, getLength, scaleVector, subtractVectors } from './vector';
 
 const SHRUG_PER_HAND_HEIGHT = 0.07;
 const MAX_SHRUG = 0.05;

@@ -1,5 +1,6 @@
+import type { Vector3 } from '../math/vector';
 import type { Hand } from '../notation/types';
-import type { BodyPlacement, Vector3 } from './poseTypes';
+import type { BodyPlacement } from './poseTypes';
 
 /** One span of a spline. `sampleSpline.ts` states the formula. */
 export interface SplineSegment {

@@ -1,4 +1,4 @@
-import type { Point, Size } from './camera';
+import type { Point, Size } from './geometry';
 import type { Ellipse } from './pathData';
 
 /** A rectangle in pixels. */

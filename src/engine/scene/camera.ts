@@ -1,4 +1,5 @@
-import { clampNumber } from '../motion/scalar';
+import { clampNumber } from '../math/scalar';
+import type { Point, Size } from './geometry';
 
 export type Camera = {
   /** Degrees anticlockwise seen from above. At 0 the camera is on the +y side of the scene. */
@@ -10,22 +11,6 @@ export type Camera = {
   panX: number;
   panY: number;
 };
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** A rectangle of whole pixels in the viewport. */
-export interface Region extends Size {
-  left: number;
-  top: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 4;

@@ -2,7 +2,7 @@
 // copy, moved toward the light, in the lit tone. The shade that stays visible is a crescent on one
 // side and a thin contour on the other, which separates the solid from whatever lies behind it.
 import { extendBounds, extendBoundsByEllipse, type Bounds } from './bounds';
-import type { Point } from './camera';
+import type { Point } from './geometry';
 import {
   traceCapsule,
   traceCircle,

@@ -1,7 +1,7 @@
 // Depth order. A body is tall, so one depth cannot order it against parts above or below its
 // centre. Bodies therefore divide the scene into bands by ground depth, and everything else is
 // ordered first by its band, then by its true depth.
-import type { Vector3 } from '../motion/poseTypes';
+import type { Vector3 } from '../math/vector';
 import type { Palette } from './palette';
 import { getGroundDepth, type Projection } from './projection';
 

@@ -1,10 +1,10 @@
+import { addScaledVector, getDistance, type Vector3 } from '../math/vector';
 import { toWorldSpace } from '../motion/bodySpace';
 import { GRAVITY } from '../motion/dimensions';
-import type { BodyPlacement, Vector3 } from '../motion/poseTypes';
+import type { BodyPlacement } from '../motion/poseTypes';
 import { getApexTime, sampleArcPosition } from '../motion/sampleFlight';
 import { sampleBodyPlacement, sampleHandPosition } from '../motion/samplePose';
 import type { FlightArc, Timeline } from '../motion/timelineTypes';
-import { addScaledVector, getDistance } from '../motion/vector';
 
 export interface BoundingSphere {
   center: Vector3;

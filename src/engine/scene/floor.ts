@@ -1,6 +1,6 @@
-import { getSmoothstep, interpolateNumber } from '../motion/scalar';
-import type { Point } from './camera';
+import { getSmoothstep, interpolateNumber } from '../math/scalar';
 import type { BoundingSphere } from './extents';
+import type { Point } from './geometry';
 import { projectPoint, type Projection } from './projection';
 
 /** A circle on the floor near the line of sight projects to an ellipse with a horizontal axis. */

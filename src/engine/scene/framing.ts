@@ -1,7 +1,8 @@
-import { clampNumber } from '../motion/scalar';
-import type { Camera, Region, Size } from './camera';
+import { clampNumber } from '../math/scalar';
+import type { Camera } from './camera';
 import { createBounds, extendBounds, type Bounds } from './bounds';
 import { getEnclosingSphere, type BoundingSphere, type Extents } from './extents';
+import type { Region, Size } from './geometry';
 import { createProjection, projectPoint, type Lens, type Projection } from './projection';
 import { MIN_PROP_DIAMETER_PIXELS } from './props';
 

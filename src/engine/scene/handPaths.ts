@@ -1,4 +1,4 @@
-import type { Vector3 } from '../motion/poseTypes';
+import type { Vector3 } from '../math/vector';
 import { sampleHandPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
 import { formatPoint } from './pathData';

@@ -1,4 +1,4 @@
-import { clampNumber } from '../motion/scalar';
+import { clampNumber } from '../math/scalar';
 
 export interface HslColor {
   /** Degrees. */

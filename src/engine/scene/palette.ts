@@ -1,5 +1,5 @@
-import { clampNumber } from '../motion/scalar';
-import type { Point } from './camera';
+import { clampNumber } from '../math/scalar';
+import type { Point } from './geometry';
 import { formatColor, getHueDistance, parseColor, shiftLightness, type HslColor } from './hslColor';
 
 /** The user's colours, each of the form `#RRGGBB`. */

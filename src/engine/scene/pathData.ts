@@ -1,6 +1,7 @@
 // SVG path data for the primitives that the scene is made of. Every closed subpath runs clockwise
 // on screen, so concatenated subpaths fill as their union under the nonzero rule.
-import type { Point, Region } from './camera';
+
+import type { Point, Region } from './geometry';
 
 /** Coordinates are written as integers, which convert to text fastest, in tenths of a pixel. */
 export const PATH_UNITS_PER_PIXEL = 10;

@@ -1,7 +1,7 @@
-import type { Vector3 } from '../motion/poseTypes';
-import { convertToRadians } from '../motion/scalar';
-import { addScaledVector } from '../motion/vector';
-import type { Camera, Point } from './camera';
+import { convertToRadians } from '../math/scalar';
+import { addScaledVector, type Vector3 } from '../math/vector';
+import type { Camera } from './camera';
+import type { Point } from './geometry';
 
 /** How the scene maps to the viewport at zoom 1. It does not change while a pattern plays. */
 export interface Lens {

@@ -1,5 +1,5 @@
+import type { Vector3 } from '../math/vector';
 import { PROP_RADIUS } from '../motion/dimensions';
-import type { Vector3 } from '../motion/poseTypes';
 import { addSphere, createCelShape, createSphere } from './celShape';
 import { getBand, getOrder, type DrawContext } from './drawContext';
 import type { Part } from './layers';

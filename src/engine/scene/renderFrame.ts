@@ -1,6 +1,6 @@
+import { interpolatePoint } from '../math/vector';
 import { samplePose } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
-import { addScaledVector, subtractVectors } from '../motion/vector';
 import { hasOverlap, type Bounds } from './bounds';
 import { createFigureParts } from './figure/createFigureParts';
 import { createSkeleton } from './figure/skeleton';
@@ -48,8 +48,7 @@ function createFrameParts(scene: Scene, projection: Projection, time: number): P
       // A translucent body hides nothing, so it starts no band.
       return -Infinity;
     }
-    const spine = subtractVectors(chest.origin, pelvis.origin);
-    return getGroundDepth(projection, addScaledVector(pelvis.origin, spine, 0.5));
+    return getGroundDepth(projection, interpolatePoint(pelvis.origin, chest.origin, 0.5));
   });
   const context = { projection, palette, bodyDepths };
 

@@ -1,4 +1,4 @@
-import type { Vector3 } from '../motion/poseTypes';
+import type { Vector3 } from '../math/vector';
 import { createBounds } from './bounds';
 import type { DrawContext } from './drawContext';
 import { getWorldPoint, type Basis } from './figure/basis';

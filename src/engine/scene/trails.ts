@@ -1,8 +1,8 @@
 import { findPropPhase, samplePropPosition } from '../motion/samplePose';
 import type { Timeline } from '../motion/timelineTypes';
-import type { Point } from './camera';
 import { createBounds, extendBounds } from './bounds';
 import { getBand, getOrder, type DrawContext } from './drawContext';
+import type { Point } from './geometry';
 import type { Part } from './layers';
 import { traceRibbon } from './pathData';
 import { projectPoint } from './projection';

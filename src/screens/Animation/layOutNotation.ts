@@ -1,4 +1,4 @@
-import { clampNumber } from '../../engine/motion/scalar';
+import { clampNumber } from '../../engine/math/scalar';
 import type { NotationToken } from '../../engine/notation/types';
 
 /** JetBrains Mono's advance width as a fraction of the font size. */

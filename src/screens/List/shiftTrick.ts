@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import { clampNumber } from '../../engine/motion/scalar';
+import { clampNumber } from '../../engine/math/scalar';
 import { reorderTrick } from '../../store/trickActions';
 import { getListTricks } from '../../store/trickStore';
 import type { StoredTrick } from '../../types/trick';

@@ -1,14 +1,14 @@
-import { toBodySpace } from '../../../src/engine/motion/bodySpace';
-import { TORSO_HALF_DEPTH, TORSO_HALF_WIDTH } from '../../../src/engine/motion/dimensions';
-import type { JugglerPose, Vector3 } from '../../../src/engine/motion/poseTypes';
-import { samplePose } from '../../../src/engine/motion/samplePose';
-import type { Timeline } from '../../../src/engine/motion/timelineTypes';
 import {
-  addScaledVector,
   getDistance,
   getMeanVector,
-  subtractVectors,
-} from '../../../src/engine/motion/vector';
+  interpolatePoint,
+  type Vector3,
+} from '../../../src/engine/math/vector';
+import { toBodySpace } from '../../../src/engine/motion/bodySpace';
+import { TORSO_HALF_DEPTH, TORSO_HALF_WIDTH } from '../../../src/engine/motion/dimensions';
+import type { JugglerPose } from '../../../src/engine/motion/poseTypes';
+import { samplePose } from '../../../src/engine/motion/samplePose';
+import type { Timeline } from '../../../src/engine/motion/timelineTypes';
 import {
   BUILT_IN_PRESETS,
   MILLS_MESS,
@@ -37,7 +37,7 @@ function listPoses(timeline: Timeline, samplesPerBeat: number): JugglerPose[] {
 
 function listSegmentPoints(start: Vector3, end: Vector3, intervalCount: number): Vector3[] {
   return Array.from({ length: intervalCount + 1 }, (_, index) =>
-    addScaledVector(start, subtractVectors(end, start), index / intervalCount),
+    interpolatePoint(start, end, index / intervalCount),
   );
 }
 

@@ -1,6 +1,6 @@
+import { getDistance } from '../../../src/engine/math/vector';
 import { sampleBodyPlacement } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
-import { getDistance } from '../../../src/engine/motion/vector';
 import {
   buildCustomTimeline,
   buildPresetTimeline,

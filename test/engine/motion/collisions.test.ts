@@ -1,6 +1,6 @@
+import { getDistance } from '../../../src/engine/math/vector';
 import { samplePropPosition } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
-import { getDistance } from '../../../src/engine/motion/vector';
 import { listSiteswaps } from '../../support/generatorHelpers';
 import { buildPresetTimeline, listLoopTimes } from '../../support/motionHelpers';
 

@@ -1,6 +1,6 @@
+import { getDistance } from '../../../src/engine/math/vector';
 import { buildTimeline } from '../../../src/engine/motion/buildTimeline';
 import { samplePose } from '../../../src/engine/motion/samplePose';
-import { getDistance } from '../../../src/engine/motion/vector';
 import {
   MILLS_MESS,
   buildCustomTimeline,

@@ -1,6 +1,6 @@
+import { addScaledVector, getMeanVector, subtractVectors } from '../../../src/engine/math/vector';
 import { sampleHandPosition, samplePropPosition } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
-import { addScaledVector, getMeanVector, subtractVectors } from '../../../src/engine/motion/vector';
 import {
   buildPresetTimeline,
   expectVectorCloseTo,

@@ -1,3 +1,4 @@
+import { getDistance } from '../../../src/engine/math/vector';
 import { countStartingProps } from '../../../src/engine/motion/countStartingProps';
 import {
   sampleHandPosition,
@@ -5,7 +6,6 @@ import {
   samplePropPosition,
 } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
-import { getDistance } from '../../../src/engine/motion/vector';
 import {
   buildCustomTimeline,
   buildPresetTimeline,

@@ -1,3 +1,4 @@
+import { getLength } from '../../../src/engine/math/vector';
 import {
   createClampedSegment,
   createHermiteSegment,
@@ -9,7 +10,6 @@ import {
   sampleSpline,
   sampleSplineEvenly,
 } from '../../../src/engine/motion/sampleSpline';
-import { getLength } from '../../../src/engine/motion/vector';
 import { expectVectorCloseTo, measureVelocity } from '../../support/motionHelpers';
 
 const START = { time: 1, position: { x: 0, y: 0, z: 1 }, velocity: { x: 1, y: 0, z: 6 } };

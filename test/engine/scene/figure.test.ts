@@ -1,7 +1,6 @@
-import type { Vector3 } from '../../../src/engine/motion/poseTypes';
+import { getDistance, type Vector3 } from '../../../src/engine/math/vector';
 import { sampleBodyPlacement, samplePose } from '../../../src/engine/motion/samplePose';
 import type { Timeline } from '../../../src/engine/motion/timelineTypes';
-import { getDistance } from '../../../src/engine/motion/vector';
 import { sampleFoot } from '../../../src/engine/scene/figure/gait';
 import { createSkeleton } from '../../../src/engine/scene/figure/skeleton';
 import {

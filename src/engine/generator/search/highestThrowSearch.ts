@@ -7,7 +7,7 @@
 // Nearly all dead ends are in stage 1, so each is explored once, not once for every way to
 // distribute its turns among the lanes. A grid with one lane needs only that stage.
 
-import { getGreatestCommonDivisor } from '../../getGreatestCommonDivisor';
+import { getGreatestCommonDivisor } from '../../math/scalar';
 import { createBacktracking, type SearchOutcome } from './backtracking';
 import { createCatchStage } from './catchStage';
 import { createLaneStage } from './laneStage';

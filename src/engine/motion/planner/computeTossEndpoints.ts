@@ -1,13 +1,13 @@
 // A toss starts and ends at a hand's waypoint, moved to world space. The props of a multiplex event
 // then get one slot each, ordered by direction of travel so that their flights diverge.
 
+import { addVectors, subtractVectors, type Vector3 } from '../../math/vector';
 import { HANDS } from '../../notation/hands';
 import type { Hand } from '../../notation/types';
 import { getSideSign, rotateVector, toWorldSpace } from '../bodySpace';
 import { DWELL_BEATS } from '../dimensions';
-import type { BodyPlacement, Vector3 } from '../poseTypes';
+import type { BodyPlacement } from '../poseTypes';
 import { sampleBodyTrack } from '../sampleBody';
-import { addVectors, subtractVectors } from '../vector';
 import type { JugglerPlan } from './planLoop';
 import { getEventSlotOffset } from './slotOffsets';
 import { OPPOSITE_EVENT_KIND, type EventKind, type EventSlot, type HandEvent } from './waypoints';

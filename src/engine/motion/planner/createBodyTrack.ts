@@ -1,9 +1,8 @@
+import { convertToRadians } from '../../math/scalar';
+import { ZERO_VECTOR, getDistance, type Vector3 } from '../../math/vector';
 import type { BodyEntry, BodyPoint } from '../../notation/coordinateTypes';
 import { HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from '../dimensions';
-import type { Vector3 } from '../poseTypes';
-import { convertToRadians } from '../scalar';
 import type { BodyTrack } from '../timelineTypes';
-import { getDistance, ZERO_VECTOR } from '../vector';
 import {
   createPeriodicSpline,
   getEndHandleHeight,

@@ -1,8 +1,8 @@
+import type { Vector3 } from '../../math/vector';
 import type { HandEntry, HandPoint } from '../../notation/coordinateTypes';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
 import { DWELL_BEATS, HAND_REST_HEIGHT, METRES_PER_CENTIMETRE } from '../dimensions';
-import type { Vector3 } from '../poseTypes';
 import type { HandSchedule, Toss, Turn } from './createSchedule';
 import { getMirrorDepthOffset, getRestPosition, REST_DEPTH } from './presetPositions';
 import { createEventWaypoint, createWaypoint, type EventKind, type Waypoint } from './waypoints';

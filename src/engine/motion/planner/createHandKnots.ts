@@ -5,13 +5,12 @@
 //
 // where θ, V and ω are the body's angle, velocity and angular velocity.
 
+import { addScaledVector, addVectors, getMeanVector, type Vector3 } from '../../math/vector';
 import { rotateVector } from '../bodySpace';
-import type { Vector3 } from '../poseTypes';
 import { sampleBodyAngle } from '../sampleBody';
 import { getCatchVelocity } from '../sampleFlight';
 import { sampleHermiteVelocity } from '../sampleSpline';
 import type { BodyTrack, Flight } from '../timelineTypes';
-import { addScaledVector, addVectors, getMeanVector } from '../vector';
 import { estimateKnotVelocity, padPeriodicPoints, type Knot } from './createSpline';
 import type { HandPlan } from './planHands';
 import type { LoopPlan } from './planLoop';

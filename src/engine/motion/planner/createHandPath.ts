@@ -2,6 +2,7 @@
 // is a single Hermite cubic. Over a longer interval that cubic overshoots (the empty hand of `900`
 // would rise by more than a metre), so every other segment is clamped, as is an infeasible carry.
 
+import { getDistance, type Vector3 } from '../../math/vector';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
 import {
@@ -11,10 +12,8 @@ import {
   SHOULDER_HEIGHT,
   TORSO_HALF_DEPTH,
 } from '../dimensions';
-import type { Vector3 } from '../poseTypes';
 import { sampleSegment } from '../sampleSpline';
 import type { Spline, SplineSegment } from '../timelineTypes';
-import { getDistance } from '../vector';
 import type { HandKnot } from './createHandKnots';
 import {
   createClampedSegment,

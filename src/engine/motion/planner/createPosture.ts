@@ -1,12 +1,12 @@
 // The torso follows the hands, but too slowly to follow each carry. Its target is therefore
 // sampled twice a beat and low-pass filtered with the weights (1, 2, 1)/4, to one knot a beat.
 
+import { clampNumber, saturateNumber } from '../../math/scalar';
+import type { Vector3 } from '../../math/vector';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
 import { HAND_REST_HEIGHT, TORSO_HALF_DEPTH } from '../dimensions';
-import type { Vector3 } from '../poseTypes';
 import { sampleSplineEvenly } from '../sampleSpline';
-import { clampNumber, saturateNumber } from '../scalar';
 import type { Spline } from '../timelineTypes';
 import { createPeriodicSpline } from './createSpline';
 import type { LoopPlan } from './planLoop';

@@ -1,8 +1,13 @@
 // Builds the segments that sampleSpline.ts evaluates. That file states the formula.
 
-import type { Vector3 } from '../poseTypes';
+import {
+  ZERO_VECTOR,
+  addScaledVector,
+  getLength,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
 import type { Spline, SplineSegment } from '../timelineTypes';
-import { addScaledVector, getLength, subtractVectors, ZERO_VECTOR } from '../vector';
 
 export interface TimedPoint {
   time: number;

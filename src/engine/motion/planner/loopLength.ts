@@ -1,4 +1,4 @@
-import { getGreatestCommonDivisor } from '../../getGreatestCommonDivisor';
+import { getGreatestCommonDivisor } from '../../math/scalar';
 import type { Coordinates } from '../../notation/coordinateTypes';
 import { getHandPeriod } from '../../notation/hands';
 import {

@@ -2,12 +2,12 @@
 // each class of throw its own vertical plane.
 
 import type { HandPreset } from '../../../types/trick';
+import { clampNumber } from '../../math/scalar';
+import type { Vector3 } from '../../math/vector';
 import { isPass } from '../../notation/throwKinds';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
 import { DWELL_BEATS, HAND_REST_HEIGHT } from '../dimensions';
-import type { Vector3 } from '../poseTypes';
-import { clampNumber } from '../scalar';
 import type { Toss } from './createSchedule';
 import { OPPOSITE_EVENT_KIND, type EventKind } from './waypoints';
 

@@ -3,12 +3,11 @@
 // lower hand back, and limits how far each overshoots toward the other. The written x and z are
 // kept.
 
+import { getSmoothstep } from '../../math/scalar';
+import { addScaledVector, subtractVectors, type Vector3 } from '../../math/vector';
 import { OPPOSITE_HAND } from '../../notation/hands';
 import type { Hand } from '../../notation/types';
-import type { Vector3 } from '../poseTypes';
 import { findSpan, wrapTime } from '../sampleSpline';
-import { getSmoothstep } from '../scalar';
-import { addScaledVector, subtractVectors } from '../vector';
 import { REST_DEPTH } from './presetPositions';
 import type { Waypoint } from './waypoints';
 

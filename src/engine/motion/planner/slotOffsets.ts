@@ -2,10 +2,9 @@
 // push props on the inner side, and throws pop them from there. No two props exchange slots, so
 // none passes through another.
 
+import { ZERO_VECTOR, subtractVectors, type Vector3 } from '../../math/vector';
 import type { Hand } from '../../notation/types';
 import { getSideSign } from '../bodySpace';
-import type { Vector3 } from '../poseTypes';
-import { subtractVectors, ZERO_VECTOR } from '../vector';
 import type { HandEvent } from './waypoints';
 
 const SLOT_SPACING = 0.08;

@@ -2,9 +2,9 @@
 // offset blends from slot to slot as other props arrive and leave. At a multiplex event the offset
 // also has the prop's velocity relative to the hand, which decays within a few millimetres.
 
+import { isZeroVector, subtractVectors, ZERO_VECTOR } from '../../math/vector';
 import { DWELL_BEATS } from '../dimensions';
 import type { HeldPhase } from '../timelineTypes';
-import { isZeroVector, subtractVectors, ZERO_VECTOR } from '../vector';
 import type { HandKnot } from './createHandKnots';
 import type { HandSchedule } from './createSchedule';
 import { createClampedSegment, type Knot } from './createSpline';

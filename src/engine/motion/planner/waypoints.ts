@@ -1,8 +1,7 @@
 // A waypoint is a point that a hand passes through on a known beat. Where the hand throws or
 // catches a toss, the waypoint has an event.
 
-import type { Vector3 } from '../poseTypes';
-import { getMeanVector } from '../vector';
+import { getMeanVector, type Vector3 } from '../../math/vector';
 import type { Toss, Turn } from './createSchedule';
 
 export type EventKind = 'throw' | 'catch';

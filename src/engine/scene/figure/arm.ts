@@ -1,6 +1,11 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { clampNumber, getSmoothstep } from '../../motion/scalar';
-import { addScaledVector, getDotProduct, subtractVectors } from '../../motion/vector';
+import { clampNumber, getSmoothstep } from '../../math/scalar';
+import {
+  addScaledVector,
+  getDotProduct,
+  interpolatePoint,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
 import { createBounds, extendBounds } from '../bounds';
 import {
   addBand,
@@ -17,7 +22,6 @@ import {
 import { getBand, getOrder, type DrawContext } from '../drawContext';
 import { createCelPart, type Part } from '../layers';
 import { projectPoint, type Projection } from '../projection';
-import { interpolatePoint } from './basis';
 import { addHand, traceNearDigits, type ProjectedHand } from './hand';
 import type { UpperArm } from './upperArm';
 

@@ -1,12 +1,11 @@
-import type { Vector3 } from '../../motion/poseTypes';
 import {
-  addScaledVector,
+  getDirection,
   getDotProduct,
-  getLength,
   scaleVector,
   subtractVectors,
-} from '../../motion/vector';
-import type { Point } from '../camera';
+  type Vector3,
+} from '../../math/vector';
+import type { Point } from '../geometry';
 import { projectPoint, projectVector, type Projection, type ScreenPoint } from '../projection';
 
 /** A local coordinate system: x along `right`, y along `forward` and z along `up`. */
@@ -23,35 +22,6 @@ export interface ScreenBasis {
   right: Vector3;
   forward: Vector3;
   up: Vector3;
-}
-
-export const WORLD_UP: Vector3 = { x: 0, y: 0, z: 1 };
-
-/** Returns the unit vector along `vector`, or `WORLD_UP` for the zero vector. */
-export function getDirection(vector: Vector3): Vector3 {
-  'worklet';
-  const length = getLength(vector);
-  return length > 0 ? scaleVector(vector, 1 / length) : WORLD_UP;
-}
-
-/** Returns the unit vector along the component of `vector` at right angles to the unit `axis`. */
-export function getPerpendicularDirection(vector: Vector3, axis: Vector3): Vector3 {
-  'worklet';
-  return getDirection(addScaledVector(vector, axis, -getDotProduct(vector, axis)));
-}
-
-export function interpolatePoint(start: Vector3, end: Vector3, fraction: number): Vector3 {
-  'worklet';
-  return addScaledVector(start, subtractVectors(end, start), fraction);
-}
-
-export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
-  'worklet';
-  return {
-    x: first.y * second.z - first.z * second.y,
-    y: first.z * second.x - first.x * second.z,
-    z: first.x * second.y - first.y * second.x,
-  };
 }
 
 /** Creates a basis that is turned by `angle` as in `BodyPlacement`, then tilted up by `elevation`. */

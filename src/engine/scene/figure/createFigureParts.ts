@@ -1,4 +1,5 @@
-import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
+import type { Vector3 } from '../../math/vector';
+import type { JugglerPose } from '../../motion/poseTypes';
 import { createBounds, includeBounds } from '../bounds';
 import { getBodyBand, getOrder, type DrawContext } from '../drawContext';
 import { createCelPart, type Part } from '../layers';

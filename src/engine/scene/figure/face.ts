@@ -1,6 +1,5 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { getSmoothstep } from '../../motion/scalar';
-import { addScaledVector, getDotProduct } from '../../motion/vector';
+import { getSmoothstep } from '../../math/scalar';
+import { addScaledVector, getDotProduct, type Vector3 } from '../../math/vector';
 import { formatPoint, traceEllipse } from '../pathData';
 import { getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
 import type { Side } from './gait';

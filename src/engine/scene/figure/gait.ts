@@ -1,8 +1,8 @@
 // Stepping as a pure function of time. Each foot alternates between a stance, in which it stays
 // where the body is at the middle of that stance, and a swing to the next such position. The two
 // feet are half a cycle apart. A body that does not move gives the same position every time.
+import { clampNumber, getSmoothstep, interpolateNumber } from '../../math/scalar';
 import { sampleBodyPlacement } from '../../motion/samplePose';
-import { clampNumber, getSmoothstep, interpolateNumber } from '../../motion/scalar';
 import type { Timeline } from '../../motion/timelineTypes';
 import { createTurnedBasis, type Basis } from './basis';
 

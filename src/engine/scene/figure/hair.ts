@@ -1,9 +1,8 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { getSmoothstep } from '../../motion/scalar';
-import { getDotProduct } from '../../motion/vector';
+import { getSmoothstep } from '../../math/scalar';
+import { getDirection, getDotProduct, type Vector3 } from '../../math/vector';
 import { extendBounds } from '../bounds';
 import { addLimb, addSphere, createCelShape, createSphere, type CelShape } from '../celShape';
-import { getDirection, getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
+import { getScreenPoint, getScreenVector, type ScreenBasis } from './basis';
 import { traceSphereCap } from './sphereCap';
 
 /** Caps of spheres in the head's coordinates: the back of the head, and the top. */

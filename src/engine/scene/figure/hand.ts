@@ -1,8 +1,16 @@
 // A hand's coordinates: the origin is the centre of a held prop, x points to the thumb's side,
 // y along the fingers and z out of the palm.
-import type { Vector3 } from '../../motion/poseTypes';
-import { clampNumber, getSmoothstep } from '../../motion/scalar';
-import { addScaledVector, scaleVector, subtractVectors } from '../../motion/vector';
+import { clampNumber, getSmoothstep } from '../../math/scalar';
+import {
+  WORLD_UP,
+  addScaledVector,
+  getCrossProduct,
+  getDirection,
+  getPerpendicularDirection,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
 import {
   addBand,
   addCapsules,
@@ -15,16 +23,7 @@ import {
   type Sphere,
 } from '../celShape';
 import type { Projection, ScreenPoint } from '../projection';
-import {
-  getCrossProduct,
-  getDirection,
-  getPerpendicularDirection,
-  getScreenPoint,
-  getWorldPoint,
-  projectBasis,
-  WORLD_UP,
-  type Basis,
-} from './basis';
+import { getScreenPoint, getWorldPoint, projectBasis, type Basis } from './basis';
 import type { Side } from './gait';
 
 export interface ProjectedHand {

@@ -1,6 +1,5 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { getSmoothstep } from '../../motion/scalar';
-import { getDotProduct } from '../../motion/vector';
+import { getSmoothstep } from '../../math/scalar';
+import { getDotProduct, type Vector3 } from '../../math/vector';
 import { extendBoundsByEllipse, includeBounds } from '../bounds';
 import {
   addLimb,

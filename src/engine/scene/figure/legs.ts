@@ -1,6 +1,13 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { getSmoothstep, interpolateNumber } from '../../motion/scalar';
-import { addScaledVector, getLength, subtractVectors } from '../../motion/vector';
+import { getSmoothstep, interpolateNumber } from '../../math/scalar';
+import {
+  addScaledVector,
+  getDirection,
+  getLength,
+  getPerpendicularDirection,
+  interpolatePoint,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
 import {
   addCapsules,
   addTube,
@@ -15,12 +22,9 @@ import {
 } from '../celShape';
 import { projectPoint, type Projection } from '../projection';
 import {
-  getDirection,
   getLocalDirection,
-  getPerpendicularDirection,
   getScreenPoint,
   getWorldPoint,
-  interpolatePoint,
   projectBasis,
   type Basis,
 } from './basis';

@@ -1,17 +1,18 @@
-import { HIP_HEIGHT } from '../../motion/dimensions';
-import type { JugglerPose, Vector3 } from '../../motion/poseTypes';
-import { clampNumber } from '../../motion/scalar';
-import type { Timeline } from '../../motion/timelineTypes';
-import { addScaledVector, addVectors, scaleVector, subtractVectors } from '../../motion/vector';
+import { clampNumber } from '../../math/scalar';
 import {
-  createTurnedBasis,
+  addScaledVector,
+  addVectors,
   getCrossProduct,
   getDirection,
-  getLocalDirection,
   getPerpendicularDirection,
-  getWorldPoint,
-  type Basis,
-} from './basis';
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
+import { HIP_HEIGHT } from '../../motion/dimensions';
+import type { JugglerPose } from '../../motion/poseTypes';
+import type { Timeline } from '../../motion/timelineTypes';
+import { createTurnedBasis, getLocalDirection, getWorldPoint, type Basis } from './basis';
 import { sampleFoot } from './gait';
 
 /** The parts of a figure that `JugglerPose` does not specify. */

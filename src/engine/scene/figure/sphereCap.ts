@@ -1,6 +1,6 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { clampNumber } from '../../motion/scalar';
-import type { Point } from '../camera';
+import { clampNumber } from '../../math/scalar';
+import type { Vector3 } from '../../math/vector';
+import type { Point } from '../geometry';
 import { formatPoint, getEllipsePoint, traceEllipseArc, type Ellipse } from '../pathData';
 
 function getHalfAngle(cosine: number): number {

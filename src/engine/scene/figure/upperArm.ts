@@ -1,5 +1,11 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { getDotProduct, subtractVectors } from '../../motion/vector';
+import {
+  getCrossProduct,
+  getDirection,
+  getDotProduct,
+  interpolatePoint,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector';
 import { extendBounds } from '../bounds';
 import {
   addSection,
@@ -15,13 +21,7 @@ import {
 } from '../celShape';
 import { traceTubeSides } from '../pathData';
 import { projectPoint, projectVector, type Projection, type ScreenPoint } from '../projection';
-import {
-  getCrossProduct,
-  getDirection,
-  getWorldPoint,
-  interpolatePoint,
-  type Basis,
-} from './basis';
+import { getWorldPoint, type Basis } from './basis';
 import type { Side } from './gait';
 
 export interface UpperArm {

@@ -1,7 +1,7 @@
-import type { Vector3 } from '../../motion/poseTypes';
-import { clampNumber } from '../../motion/scalar';
+import { clampNumber } from '../../math/scalar';
+import type { Vector3 } from '../../math/vector';
 import type { Timeline } from '../../motion/timelineTypes';
-import type { Point } from '../camera';
+import type { Point } from '../geometry';
 import { formatPoint, traceCircle, traceSpline } from '../pathData';
 import { collectThumbnailGeometry } from './collectThumbnailGeometry';
 import { createThumbnailProjection, THUMBNAIL_SIZE } from './createThumbnailProjection';

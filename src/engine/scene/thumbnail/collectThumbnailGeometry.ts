@@ -1,5 +1,5 @@
+import type { Vector3 } from '../../math/vector';
 import { HAND_REST_HEIGHT } from '../../motion/dimensions';
-import type { Vector3 } from '../../motion/poseTypes';
 import { getApexTime, sampleArcPosition } from '../../motion/sampleFlight';
 import { findPropPhase, sampleBodyPlacement, samplePropPosition } from '../../motion/samplePose';
 import type { Flight, Timeline } from '../../motion/timelineTypes';

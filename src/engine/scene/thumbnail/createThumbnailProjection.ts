@@ -1,8 +1,8 @@
 // An affine projection, so that a parabola in the world is an exact quadratic Bézier curve on
 // screen. Width and height are scaled separately, which keeps a high pattern legible in a square.
-import type { Vector3 } from '../../motion/poseTypes';
-import type { Point } from '../camera';
+import type { Vector3 } from '../../math/vector';
 import { createBounds, extendBounds } from '../bounds';
+import type { Point } from '../geometry';
 
 export const THUMBNAIL_SIZE = 100;
 const MARGIN = 11;

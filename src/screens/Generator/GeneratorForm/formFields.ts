@@ -4,7 +4,7 @@ import {
 } from '../../../engine/generator/readExcludedHeights';
 import { NUMBER_FIELD_RANGES } from '../../../engine/generator/resolveSettings';
 import type { NumberFieldName } from '../../../engine/generator/types';
-import { clampNumber } from '../../../engine/motion/scalar';
+import { clampNumber } from '../../../engine/math/scalar';
 
 export interface FieldState {
   text: string;

@@ -25,3 +25,7 @@ export function convertToRadians(degrees: number): number {
   'worklet';
   return (degrees * Math.PI) / 180;
 }
+
+export function getGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? Math.abs(first) : getGreatestCommonDivisor(second, first % second);
+}

@@ -1,6 +1,12 @@
-import type { Vector3 } from './poseTypes';
+/** Metres in world space: x sideways, y forward, z up, floor at z = 0. */
+export interface Vector3 {
+  x: number;
+  y: number;
+  z: number;
+}
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+export const WORLD_UP: Vector3 = { x: 0, y: 0, z: 1 };
 
 export function addVectors(first: Vector3, second: Vector3): Vector3 {
   'worklet';
@@ -54,4 +60,31 @@ export function getMeanVector(vectors: Vector3[]): Vector3 {
   return vectors.length === 1
     ? vectors[0]
     : scaleVector(vectors.reduce(addVectors), 1 / vectors.length);
+}
+
+/** Returns the unit vector along `vector`, or `WORLD_UP` for the zero vector. */
+export function getDirection(vector: Vector3): Vector3 {
+  'worklet';
+  const length = getLength(vector);
+  return length > 0 ? scaleVector(vector, 1 / length) : WORLD_UP;
+}
+
+/** Returns the unit vector along the component of `vector` at right angles to the unit `axis`. */
+export function getPerpendicularDirection(vector: Vector3, axis: Vector3): Vector3 {
+  'worklet';
+  return getDirection(addScaledVector(vector, axis, -getDotProduct(vector, axis)));
+}
+
+export function interpolatePoint(start: Vector3, end: Vector3, fraction: number): Vector3 {
+  'worklet';
+  return addScaledVector(start, subtractVectors(end, start), fraction);
+}
+
+export function getCrossProduct(first: Vector3, second: Vector3): Vector3 {
+  'worklet';
+  return {
+    x: first.y * second.z - first.z * second.y,
+    y: first.z * second.x - first.x * second.z,
+    z: first.x * second.y - first.y * second.x,
+  };
 }
