@@ -1,7 +1,7 @@
 import type { Favourite } from '../types/storedData';
 import type { TrickReference } from '../types/trick';
 import { getFavourite, putFavourite, removeFavourites } from './favouriteStore';
-import { ensureTrickId } from './trickActions';
+import { ensureTrickId } from './trickActions/saveTricks';
 import { getTrickById } from './trickLookup';
 
 /** Stars or unstars a trick. Does nothing for a deleted trick or an invalid pattern. */

@@ -3,7 +3,7 @@ import { createCauseSearch } from '../engine/generator/createCauseSearch';
 import { createPatternSearch } from '../engine/generator/createPatternSearch';
 import { resolveSettings } from '../engine/generator/resolveSettings';
 import type { GeneratorPrefs, NoResultCause } from '../engine/generator/types';
-import { scheduleSteps } from './scheduleSteps';
+import { scheduleSteps } from '../utils/scheduleSteps';
 
 export type SearchStatus = 'idle' | 'running' | 'cancelled' | 'exhausted' | 'limitReached';
 

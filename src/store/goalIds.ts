@@ -1,6 +1,6 @@
 import type { TrickReference } from '../types/trick';
 import { usePracticeStore, type PracticeState } from './practiceStore';
-import { ensureTrickId } from './trickActions';
+import { ensureTrickId } from './trickActions/saveTricks';
 import { findCatalogOriginal, type Trick } from './trickLookup';
 
 function getOwnId(goal: Trick): string | undefined {

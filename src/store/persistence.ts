@@ -6,7 +6,7 @@ import type { StoredData } from '../types/storedData';
 import { useDraftStore } from './draftStore';
 import { setStorageProblem, type StorageProblem } from './storageStatusStore';
 import { getStoredData, setStoredData, subscribeExceptDraft } from './storedData';
-import { deleteUnreferencedTricks } from './trickActions';
+import { deleteUnreferencedTricks } from './trickActions/deleteTricks';
 
 export const DRAFT_DEBOUNCE_MS = 300;
 

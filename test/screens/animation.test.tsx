@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { resetSettings, updateSettings, useSettingsStore } from '../../src/store/settingsStore';
 import type { FakeSharer } from '../support/fakeServices';
 import { createList } from '../../src/store/listStore';
-import * as trickActions from '../../src/store/trickActions';
+import * as saveTricks from '../../src/store/trickActions/saveTricks';
 import { renderRoute } from '../support/renderRoute';
 import { addList, createReference } from '../support/storeHelpers';
 import { advanceMilliseconds, getButton, moveSpeedSlider, pressButton } from '../support/uiHelpers';
@@ -130,7 +130,7 @@ describe('the notation of a 600-beat pattern', () => {
 test('reports a failure when the store refuses to save', async () => {
   createList('Routines');
   await renderRoute('Animation', { trickId: 'cascade' });
-  jest.spyOn(trickActions, 'saveTrickToList').mockReturnValueOnce(undefined);
+  jest.spyOn(saveTricks, 'saveTrickToList').mockReturnValueOnce(undefined);
 
   await pressButton('Save to list');
   await pressButton(/^Routines, /);

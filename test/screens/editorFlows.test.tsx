@@ -4,7 +4,7 @@ import { EMPTY_DRAFT, EMPTY_STORED_DATA } from '../../src/constants/storedDefaul
 import { getDraft, updateDraft } from '../../src/store/draftStore';
 import { putFavourite } from '../../src/store/favouriteStore';
 import { setStoredData } from '../../src/store/storedData';
-import { renameTrick, saveTrickToList } from '../../src/store/trickActions';
+import { renameTrick, saveTrickToList } from '../../src/store/trickActions/saveTricks';
 import { getTrickById } from '../../src/store/trickLookup';
 import { getStoredTricks, saveToWarmups } from '../support/editorHelpers';
 import { renderRoute } from '../support/renderRoute';

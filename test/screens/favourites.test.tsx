@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { deleteTrick } from '../../src/store/trickActions';
+import { deleteTrick } from '../../src/store/trickActions/deleteTricks';
 import { renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA } from '../support/sampleData';
 import { getButton, pressButton } from '../support/uiHelpers';

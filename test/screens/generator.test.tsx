@@ -9,7 +9,7 @@ import { getButton, pressButton, typeText } from '../support/uiHelpers';
 /** The step functions that are scheduled and neither finished nor stopped. */
 const mockScheduledSteps = new Set<() => boolean>();
 
-jest.mock('../../src/store/scheduleSteps', () => ({
+jest.mock('../../src/utils/scheduleSteps', () => ({
   scheduleSteps: (runStep: () => boolean) => {
     mockScheduledSteps.add(runStep);
     return () => mockScheduledSteps.delete(runStep);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { deleteTrick } from '../../src/store/trickActions';
+import { deleteTrick } from '../../src/store/trickActions/deleteTricks';
 import { putTricks } from '../../src/store/trickStore';
 import { renderApp, renderAppWithData } from '../support/renderApp';
 import { renderRoute } from '../support/renderRoute';

@@ -7,7 +7,7 @@ import {
   useListStore,
 } from '../../src/store/listStore';
 import { setStoredData } from '../../src/store/storedData';
-import { deleteList } from '../../src/store/trickActions';
+import { deleteList } from '../../src/store/trickActions/deleteTricks';
 import { addList } from '../support/storeHelpers';
 
 function getListNames(): string[] {

@@ -15,7 +15,14 @@ import { setStepDone } from '../../src/store/practiceStore';
 import { resetSettings, updateSettings } from '../../src/store/settingsStore';
 import { useStorageStatusStore } from '../../src/store/storageStatusStore';
 import { getStoredData, setStoredData } from '../../src/store/storedData';
-import * as trickActions from '../../src/store/trickActions';
+import { deleteList, deleteTrick } from '../../src/store/trickActions/deleteTricks';
+import { moveTrickToList, reorderTrick } from '../../src/store/trickActions/moveTricks';
+import {
+  ensureTrickId,
+  renameTrick,
+  saveEditedTrick,
+  saveTrickToList,
+} from '../../src/store/trickActions/saveTricks';
 import { getStoredTrick } from '../../src/store/trickStore';
 import { FakeStorageRepo } from '../support/FakeStorageRepo';
 import { SAMPLE_DATA } from '../support/sampleData';
@@ -58,17 +65,16 @@ afterEach(() => {
 const CHANGES: [string, () => unknown][] = [
   ['creating a list', () => createList('New')],
   ['renaming a list', () => renameList('list-show', 'Finale')],
-  ['deleting a list', () => trickActions.deleteList('list-warmups')],
-  ['saving a trick', () => trickActions.saveTrickToList(createReference('441'), 'list-show')],
+  ['deleting a list', () => deleteList('list-warmups')],
+  ['saving a trick', () => saveTrickToList(createReference('441'), 'list-show')],
   [
     'editing a trick',
-    () =>
-      trickActions.saveEditedTrick('trick-wide', createReference('4').unsavedTrick, 'list-show'),
+    () => saveEditedTrick('trick-wide', createReference('4').unsavedTrick, 'list-show'),
   ],
-  ['renaming a trick', () => trickActions.renameTrick('trick-tower', 'Stack')],
-  ['moving a trick', () => trickActions.moveTrickToList('trick-tower', 'list-show')],
-  ['reordering a trick', () => trickActions.reorderTrick('trick-tower', 1)],
-  ['deleting a trick', () => trickActions.deleteTrick('trick-tower')],
+  ['renaming a trick', () => renameTrick('trick-tower', 'Stack')],
+  ['moving a trick', () => moveTrickToList('trick-tower', 'list-show')],
+  ['reordering a trick', () => reorderTrick('trick-tower', 1)],
+  ['deleting a trick', () => deleteTrick('trick-tower')],
   ['starring an unsaved trick', () => toggleFavourite(createReference('423'))],
   ['unstarring a trick', () => toggleFavourite({ trickId: 'trick-tower' })],
   ['marking a step done', () => setStepDone('trick-wide', 'step-a', true)],
@@ -105,7 +111,7 @@ describe.each(CHANGES)('%s', (_name, applyChange) => {
 describe('a failed write', () => {
   beforeEach(async () => {
     file.current.failNextWrites();
-    trickActions.deleteList('list-warmups');
+    deleteList('list-warmups');
     await waitForWrites();
   });
 
@@ -200,7 +206,7 @@ describe('at launch', () => {
     ['practice progress', trickId => setStepDone(trickId, 'step', true)],
     ['the draft', trickId => updateDraft({ editedTrickId: trickId })],
   ])('an unlisted trick that %s refers to is kept', async (_name, referToTrick) => {
-    const trickId = requireDefined(trickActions.ensureTrickId(createReference('423')));
+    const trickId = requireDefined(ensureTrickId(createReference('423')));
     referToTrick(trickId);
     await waitForWrites();
     await restartApp();

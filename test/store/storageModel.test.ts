@@ -11,7 +11,9 @@ import { getProgress, setStepDone } from '../../src/store/practiceStore';
 import { updateSettings } from '../../src/store/settingsStore';
 import { useStorageStatusStore } from '../../src/store/storageStatusStore';
 import { getStoredData, setStoredData } from '../../src/store/storedData';
-import * as trickActions from '../../src/store/trickActions';
+import { deleteList, deleteTrick } from '../../src/store/trickActions/deleteTricks';
+import { moveTrickToList, reorderTrick } from '../../src/store/trickActions/moveTricks';
+import { renameTrick, saveTrickToList } from '../../src/store/trickActions/saveTricks';
 import { getListTricks } from '../../src/store/trickStore';
 import { createRunOptions } from '../support/createRunOptions';
 import { SqliteFile } from '../support/SqliteFile';
@@ -95,36 +97,36 @@ const ACTIONS: Record<string, Action> = {
     list.name = isNameUsed(otherLists, name) ? list.name : name;
   }),
   deleteList: defineListAction(({ list, listId }, model) => {
-    trickActions.deleteList(listId);
+    deleteList(listId);
     model.lists.splice(model.lists.indexOf(list), 1);
   }),
   saveTrick: defineListAction(({ list, listId }, _model, { uniqueName: name }) => {
-    trickActions.saveTrickToList(createReference('441', { name }), listId);
+    saveTrickToList(createReference('441', { name }), listId);
     list.tricks.push({ name, isStarred: false, isStepDone: false });
   }),
   starThenSaveTrick: defineListAction(({ list, listId }, _model, { uniqueName: name }) => {
     toggleFavourite(createReference('531'));
-    trickActions.saveTrickToList(createReference('531', { name }), listId);
+    saveTrickToList(createReference('531', { name }), listId);
     list.tricks.push({ name, isStarred: true, isStepDone: false });
   }),
   renameTrick: defineTrickAction(({ list, trickIndex, trickId }, _model, { uniqueName }) => {
-    trickActions.renameTrick(trickId, uniqueName);
+    renameTrick(trickId, uniqueName);
     list.tricks[trickIndex].name = uniqueName;
   }),
   moveTrick: defineTrickAction(({ list, trickIndex, trickId }, model, { third }) => {
     const destination = selectList(model, third);
-    trickActions.moveTrickToList(trickId, destination.listId);
+    moveTrickToList(trickId, destination.listId);
     if (destination.list !== list) {
       destination.list.tricks.push(...list.tricks.splice(trickIndex, 1));
     }
   }),
   reorderTrick: defineTrickAction(({ list, trickIndex, trickId }, _model, { third }) => {
     const toIndex = third % list.tricks.length;
-    trickActions.reorderTrick(trickId, toIndex);
+    reorderTrick(trickId, toIndex);
     list.tricks.splice(toIndex, 0, ...list.tricks.splice(trickIndex, 1));
   }),
   deleteTrick: defineTrickAction(({ list, trickIndex, trickId }) => {
-    trickActions.deleteTrick(trickId);
+    deleteTrick(trickId);
     list.tricks.splice(trickIndex, 1);
   }),
   toggleStar: defineTrickAction(({ list, trickIndex, trickId }) => {

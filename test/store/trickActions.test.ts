@@ -5,16 +5,14 @@ import { restoreFavourite, toggleFavourite } from '../../src/store/favouriteActi
 import { getFavourite } from '../../src/store/favouriteStore';
 import { getProgress, setStepDone } from '../../src/store/practiceStore';
 import { getStoredData, setStoredData } from '../../src/store/storedData';
+import { deleteList, deleteTrick } from '../../src/store/trickActions/deleteTricks';
+import { moveTrickToList, reorderTrick } from '../../src/store/trickActions/moveTricks';
 import {
-  deleteList,
-  deleteTrick,
   ensureTrickId,
-  moveTrickToList,
   renameTrick,
-  reorderTrick,
   saveEditedTrick,
   saveTrickToList,
-} from '../../src/store/trickActions';
+} from '../../src/store/trickActions/saveTricks';
 import { getIdentifiedTrick } from '../../src/store/trickLookup';
 import { getListTricks, getStoredTrick } from '../../src/store/trickStore';
 import type { TrickReference } from '../../src/types/trick';

@@ -1,5 +1,5 @@
 import { createList } from '../../src/store/listStore';
-import { saveTrickToList } from '../../src/store/trickActions';
+import { saveTrickToList } from '../../src/store/trickActions/saveTricks';
 import { getListTricks } from '../../src/store/trickStore';
 import type { TrickReference, UnsavedTrick } from '../../src/types/trick';
 

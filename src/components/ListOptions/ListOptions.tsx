@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { colors } from '../../constants/theme';
-import { deleteList } from '../../store/trickActions';
+import { deleteList } from '../../store/trickActions/deleteTricks';
 import { selectTrickCount, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
 import { formatCount } from '../../utils/formatCount';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { getList } from '../../store/listStore';
-import { saveTrickToList } from '../../store/trickActions';
+import { saveTrickToList } from '../../store/trickActions/saveTricks';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { showToast } from '../../utils/showToast';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { clearDraft, getDraft } from '../../store/draftStore';
 import { getList } from '../../store/listStore';
-import { saveEditedTrick, saveTrickToList } from '../../store/trickActions';
+import { saveEditedTrick, saveTrickToList } from '../../store/trickActions/saveTricks';
 import type { StoredTrick } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
 import { getDraftContent, getDraftReference } from './draftContent';

@@ -1,9 +1,9 @@
 import { tricksByDifficulty } from '../../data/catalogQueries';
 import { createSearchEntry, type SearchEntry } from '../../data/search/searchEntry';
-import { scheduleSteps } from '../../store/scheduleSteps';
 import { isUserOwnedTrick, type IdentifiedTrick } from '../../store/trickLookup';
 import { useTrickStore, type TrickState } from '../../store/trickStore';
 import { memoizeByIdentity } from '../../utils/memoizeByIdentity';
+import { scheduleSteps } from '../../utils/scheduleSteps';
 
 const getSearchEntry = memoizeByIdentity(createSearchEntry<IdentifiedTrick>);
 

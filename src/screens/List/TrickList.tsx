@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, type ReactElement } from 'react';
 import { useWindowDimensions, type ListRenderItem } from 'react-native';
 import { Entrance } from '../../components/ui/Entrance/Entrance';
-import { reorderTrick } from '../../store/trickActions';
+import { reorderTrick } from '../../store/trickActions/moveTricks';
 import type { StoredTrick } from '../../types/trick';
 import { getRowHeight, styles } from './List.style';
 import { ListTrickRow } from './ListTrickRow';

@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { clampNumber } from '../../engine/math/scalar';
-import { reorderTrick } from '../../store/trickActions';
+import { reorderTrick } from '../../store/trickActions/moveTricks';
 import { getListTricks } from '../../store/trickStore';
 import type { StoredTrick } from '../../types/trick';
 

@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 import { areAllTricksProfiled, profileNextTrick } from '../../../data/catalogPracticeIndex';
-import { scheduleSteps } from '../../../store/scheduleSteps';
+import { scheduleSteps } from '../../../utils/scheduleSteps';
 
 /** Profiles the catalog's tricks in short tasks. Returns true once practice steps are cheap to get. */
 export function useBackgroundProfiling(): boolean {

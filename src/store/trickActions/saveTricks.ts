@@ -1,34 +1,26 @@
-// Actions on tricks. Each keeps lists, favourites, practice progress and the draft consistent.
 import uuid from 'react-native-uuid';
-import { analyzeTrick } from '../engine/analyzeTrick';
-import type {
-  StoredTrick,
-  TrickContent,
-  TrickPattern,
-  TrickReference,
-  UnsavedTrick,
-} from '../types/trick';
-import { moveElement } from '../utils/moveElement';
-import { getDraft, updateDraft } from './draftStore';
-import { getFavourite, putFavourite, removeFavourites } from './favouriteStore';
-import { getList, removeList } from './listStore';
-import { getProgress, putProgress, removeProgress } from './practiceStore';
+import { analyzeTrick } from '../../engine/analyzeTrick';
+import type { TrickContent, TrickPattern, TrickReference, UnsavedTrick } from '../../types/trick';
+import { getDraft, updateDraft } from '../draftStore';
+import { getFavourite, putFavourite } from '../favouriteStore';
+import { getList } from '../listStore';
+import { getProgress, putProgress } from '../practiceStore';
 import {
   getStoredTrickName,
   getTrickNameError,
   MAX_DESCRIPTION_LENGTH,
   truncateText,
-} from './textRules';
-import { getIdentifiedTrick, hasSameContent, type IdentifiedTrick } from './trickLookup';
+} from '../textRules';
+import { getIdentifiedTrick, hasSameContent } from '../trickLookup';
+import { getListTricks, getStoredTrick, putTricks } from '../trickStore';
+import { deleteTrick } from './deleteTricks';
 import {
-  getListTricks,
-  getStoredTrick,
-  putTricks,
-  removeTricks,
-  useTrickStore,
-} from './trickStore';
-
-type ListPosition = Pick<StoredTrick, 'listId' | 'sortIndex'>;
+  getEndPosition,
+  isUnlisted,
+  isUnreferenced,
+  updateTrick,
+  type ListPosition,
+} from './trickRecords';
 
 const UNLISTED_POSITION: ListPosition = { listId: undefined, sortIndex: 0 };
 
@@ -48,11 +40,6 @@ function toStoredContent(content: TrickContent): TrickContent {
   };
 }
 
-function getEndPosition(listId: string): ListPosition {
-  const lastTrick = getListTricks(listId).at(-1);
-  return { listId, sortIndex: lastTrick ? lastTrick.sortIndex + 1 : 0 };
-}
-
 function insertTrick(trick: UnsavedTrick, position: ListPosition): string {
   const id = uuid.v4();
   const createdAt = new Date().toISOString();
@@ -61,23 +48,6 @@ function insertTrick(trick: UnsavedTrick, position: ListPosition): string {
     { ...toStoredContent(trick), ...position, id, source, createdAt, updatedAt: createdAt },
   ]);
   return id;
-}
-
-function updateTrick(trick: StoredTrick, changedFields: Partial<StoredTrick>): void {
-  putTricks([{ ...trick, ...changedFields, updatedAt: new Date().toISOString() }]);
-}
-
-function isUnlisted(trick: IdentifiedTrick | undefined): trick is StoredTrick {
-  return trick !== undefined && trick.source !== 'bundled' && trick.listId === undefined;
-}
-
-function isUnreferenced(trick: IdentifiedTrick): trick is StoredTrick {
-  return (
-    isUnlisted(trick) &&
-    !getFavourite(trick.id) &&
-    !getProgress(trick.id) &&
-    getDraft().editedTrickId !== trick.id
-  );
 }
 
 /**
@@ -133,7 +103,7 @@ function mergeUnlistedTrick(unlistedTrickId: string, trickId: string): void {
     const doneStepIds = Array.from(new Set([...earlierStepIds, ...progress.doneStepIds]));
     putProgress({ ...progress, targetTrickId: trickId, doneStepIds });
   }
-  deleteTricks([unlistedTrickId]);
+  deleteTrick(unlistedTrickId);
 }
 
 /** Overwrites the trick `trickId`, or saves a new trick if that one was deleted. */
@@ -170,65 +140,4 @@ export function renameTrick(trickId: string, name: string): void {
   if (getDraft().editedTrickId === trickId) {
     updateDraft({ name: storedName });
   }
-}
-
-/** Moves a trick to the end of another list. If it moved, returns a function that moves it back. */
-export function moveTrickToList(trickId: string, listId: string): (() => void) | undefined {
-  const trick = getStoredTrick(trickId);
-  const sourceListId = trick?.listId;
-  if (!trick || sourceListId === undefined || sourceListId === listId || !getList(listId)) {
-    return undefined;
-  }
-  const sourceIndex = getListTricks(sourceListId).indexOf(trick);
-  updateTrick(trick, getEndPosition(listId));
-  return () => {
-    if (moveTrickToList(trickId, sourceListId)) {
-      reorderTrick(trickId, sourceIndex);
-    }
-  };
-}
-
-/** Moves a trick to `toIndex` within its list. Does nothing for an index outside the list. */
-export function reorderTrick(trickId: string, toIndex: number): void {
-  const listId = getStoredTrick(trickId)?.listId;
-  const tricks = listId === undefined ? [] : getListTricks(listId);
-  if (tricks[toIndex] === undefined) {
-    return;
-  }
-  const fromIndex = tricks.findIndex(trick => trick.id === trickId);
-  // The tricks exchange their existing sort indices, so only those between the two ends change.
-  putTricks(
-    moveElement(tricks, fromIndex, toIndex).flatMap((trick, index) =>
-      trick === tricks[index] ? [] : [{ ...trick, sortIndex: tricks[index].sortIndex }],
-    ),
-  );
-}
-
-function deleteTricks(trickIds: readonly string[]): void {
-  removeFavourites(trickIds);
-  removeProgress(trickIds);
-  removeTricks(trickIds);
-  const { editedTrickId } = getDraft();
-  if (editedTrickId !== undefined && trickIds.includes(editedTrickId)) {
-    updateDraft({ editedTrickId: undefined });
-  }
-}
-
-/** Deletes a stored trick with its star and progress. Does nothing for a catalog trick. */
-export function deleteTrick(trickId: string): void {
-  if (getStoredTrick(trickId)) {
-    deleteTricks([trickId]);
-  }
-}
-
-/** Deletes a list with its tricks, their stars and their progress. */
-export function deleteList(listId: string): void {
-  deleteTricks(getListTricks(listId).map(trick => trick.id));
-  removeList(listId);
-}
-
-/** Runs only at launch: during a session an open screen or an Undo may still need the record. */
-export function deleteUnreferencedTricks(): void {
-  const tricks = Array.from(useTrickStore.getState().tricksById.values());
-  removeTricks(tricks.filter(isUnreferenced).map(trick => trick.id));
 }

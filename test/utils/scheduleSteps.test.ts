@@ -1,4 +1,4 @@
-import { scheduleSteps } from '../../src/store/scheduleSteps';
+import { scheduleSteps } from '../../src/utils/scheduleSteps';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
