@@ -1,8 +1,5 @@
-import { useDeferredValue, useMemo } from 'react';
 import { toggleFavourite } from '../store/favouriteActions';
-import { selectFavourites, useFavouriteStore } from '../store/favouriteStore';
-import { selectIdentifiedTrick, type IdentifiedTrick } from '../store/trickLookup';
-import { useTrickStore } from '../store/trickStore';
+import { useFavouriteStore } from '../store/favouriteStore';
 import type { TrickReference } from '../types/trick';
 import { useServices } from './useServices';
 import { useTrickId } from './useTrick';
@@ -25,17 +22,4 @@ export function useFavourite(reference: TrickReference): FavouriteControl {
       haptics.playEvent('star');
     },
   };
-}
-
-/**
- * Returns the starred tricks, newest first, and skips an id that the catalog lacks. A change is
- * rendered in the background.
- */
-export function useFavouriteTricks(): IdentifiedTrick[] {
-  const favourites = selectFavourites(useDeferredValue(useFavouriteStore()));
-  const trickState = useDeferredValue(useTrickStore());
-  return useMemo(
-    () => favourites.flatMap(({ trickId }) => selectIdentifiedTrick(trickState, { trickId }) ?? []),
-    [favourites, trickState],
-  );
 }

@@ -3,7 +3,6 @@ import type { PracticeStep } from '../engine/practice/types';
 import { ensureGoalId } from '../store/goalIds';
 import { recordPractice, setStepDone } from '../store/practiceStore';
 import type { Trick } from '../store/trickLookup';
-import type { StepReference } from '../types/practice';
 import type { TrickReference } from '../types/trick';
 import { usePracticeProgress, type GoalProgress } from './usePracticeProgress';
 import { useServices } from './useServices';
@@ -17,15 +16,6 @@ export interface GoalModel {
   markStep: (step: PracticeStep, isDone: boolean) => void;
   /** Makes this the goal last practised. */
   recordGoal: () => void;
-}
-
-/** Returns the parameters with which the Animation screen shows `step` as a step of `goal`. */
-export function getStepParams(
-  goal: TrickReference,
-  { id, trick }: PracticeStep,
-): TrickReference & { practiceStep: StepReference } {
-  const reference = trick.source === 'bundled' ? { trickId: trick.id } : { unsavedTrick: trick };
-  return { ...reference, practiceStep: { goal, stepId: id } };
 }
 
 export function useGoal(reference: TrickReference): GoalModel {

@@ -1,7 +1,8 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { loadCatalog } from '../../src/data/loadCatalog';
-import { useFavourite, useFavouriteTricks } from '../../src/hooks/useFavourite';
+import { useFavourite } from '../../src/hooks/useFavourite';
+import { useFavouriteTricks } from '../../src/hooks/useFavouriteTricks';
 import { ServicesContext } from '../../src/hooks/useServices';
 import { useTrick } from '../../src/hooks/useTrick';
 import { toggleFavourite } from '../../src/store/favouriteActions';

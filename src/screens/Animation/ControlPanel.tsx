@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Player } from '../../components/canvas/usePlayer';
-import { PracticeStepBar } from '../../components/PracticeStepBar/PracticeStepBar';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { MAX_FONT_SCALE, styles } from './Animation.style';
 import { HighlightedNotation } from './HighlightedNotation';
 import { PlaybackControls } from './PlaybackControls';
+import { PracticeStepBar } from './PracticeStepBar';
 import { TrickActions } from './TrickActions';
 import type { PlayedTrick } from './types';
 

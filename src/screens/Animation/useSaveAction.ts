@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSaveDraft } from '../../hooks/useSaveDraft';
 import { useSaveFeedback } from '../../hooks/useSaveFeedback';
 import { getList } from '../../store/listStore';
 import { saveTrickToList } from '../../store/trickActions/saveTricks';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
-import { useSaveDraft } from '../Editor/useSaveDraft';
 import { useIsEditorPreview } from './useIsEditorPreview';
 
 interface SaveAction {

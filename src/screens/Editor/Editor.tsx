@@ -4,10 +4,10 @@ import { Deferred } from '../../components/Deferred/Deferred';
 import { StackHeader } from '../../components/ui/Header/Header';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
+import { useEditedTrick } from '../../hooks/useEditedTrick';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EditorBody } from './EditorBody';
 import { ReplaceDraftDialog } from './ReplaceDraftDialog';
-import { useEditedTrick } from './useEditedTrick';
 import { useOpenedTrick } from './useOpenedTrick';
 import { usePaste } from './usePaste';
 

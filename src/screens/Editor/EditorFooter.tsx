@@ -6,10 +6,10 @@ import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
 import { Button } from '../../components/ui/Button/Button';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useSaveDraft } from '../../hooks/useSaveDraft';
+import { getDraftReference, hasTextError } from '../../store/draftContent';
 import { getDraft, useDraftStore } from '../../store/draftStore';
-import { getDraftReference, hasTextError } from './draftContent';
 import { styles } from './Editor.style';
-import { useSaveDraft } from './useSaveDraft';
 
 /** Preview and Save. They are hidden while the keyboard is open, which leaves room for the form. */
 export const EditorFooter = memo(function EditorFooterContent({

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { TextField } from '../../components/ui/TextField/TextField';
-import { getDraftNameError } from './draftContent';
+import { getDraftNameError } from '../../store/draftContent';
 import { useDraftField } from './useDraftField';
 
 export const NameField = memo(function NameFieldContent(): ReactElement {

@@ -1,9 +1,9 @@
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 import { Dialog } from '../../components/ui/Dialog/Dialog';
+import { getDraftContent, isDraftEmpty } from '../../store/draftContent';
 import { useDraftStore } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
-import { getDraftContent, isDraftEmpty } from './draftContent';
 
 interface ReplaceDraftDialogProps {
   pendingDraft: EditorDraft;

@@ -1,7 +1,7 @@
+import { isDraftEmpty } from '../../store/draftContent';
 import { getDraft, replaceDraft } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
 import { showToast } from '../../utils/showToast';
-import { isDraftEmpty } from './draftContent';
 
 /** Replaces the draft and shows `message`, with Undo when the previous draft held any text. */
 export function replaceDraftWithUndo(

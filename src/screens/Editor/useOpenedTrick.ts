@@ -1,11 +1,11 @@
 import { useLayoutEffect, useState } from 'react';
 import { EMPTY_DRAFT } from '../../constants/storedDefaults';
 import type { EditorParams } from '../../navigation/routes';
+import { createDraft, hasDraftContent, isDraftEmpty } from '../../store/draftContent';
 import { clearDraft, getDraft, replaceDraft, updateDraft } from '../../store/draftStore';
 import { getStoredTrick } from '../../store/trickStore';
 import type { EditorDraft } from '../../types/storedData';
 import { showToast } from '../../utils/showToast';
-import { createDraft, hasDraftContent, isDraftEmpty } from './draftContent';
 
 interface OpenedTrick {
   /** False in the first render, when the store still holds the previous draft. */

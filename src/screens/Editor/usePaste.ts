@@ -1,9 +1,9 @@
 import { Keyboard } from 'react-native';
 import { containsSharedText, parseSharedText } from '../../engine/sharing/parseSharedText';
 import { useServices } from '../../hooks/useServices';
+import { applySharedTrick } from '../../store/draftContent';
 import { getDraft } from '../../store/draftStore';
 import { showToast } from '../../utils/showToast';
-import { applySharedTrick } from './draftContent';
 import { replaceDraftWithUndo } from './replaceDraftWithUndo';
 
 interface Paste {

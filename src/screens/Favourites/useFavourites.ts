@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { useFavouriteTricks } from '../../hooks/useFavourite';
+import { useFavouriteTricks } from '../../hooks/useFavouriteTricks';
 import { useServices } from '../../hooks/useServices';
 import { restoreFavourite } from '../../store/favouriteActions';
 import { getFavourite, removeFavourites } from '../../store/favouriteStore';

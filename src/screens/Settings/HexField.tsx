@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { TextField } from '../../components/ui/TextField/TextField';
-import { parseHexColor } from '../../utils/parseHexColor';
+import { normalizeHexColor } from '../../utils/normalizeHexColor';
 
 const ERROR_MESSAGE = 'Use 3 or 6 characters from 0–9 and A–F, such as F00 or #FF0000.';
 
@@ -19,12 +19,12 @@ interface HexEntry {
 
 /** True when more digits would make `text` valid. */
 function isHexPrefix(text: string): boolean {
-  return parseHexColor(text.trim().replace('#', '').padEnd(6, '0')) !== undefined;
+  return normalizeHexColor(text.trim().replace('#', '').padEnd(6, '0')) !== undefined;
 }
 
 /** Keeps an invalid entry, with its error. A valid one has been applied, and is dropped. */
 function finishEntry(entry: HexEntry | undefined): HexEntry | undefined {
-  return entry && parseHexColor(entry.text) === undefined
+  return entry && normalizeHexColor(entry.text) === undefined
     ? { ...entry, hasError: true }
     : undefined;
 }
@@ -42,7 +42,7 @@ export function HexField({ color, onChange }: HexFieldProps): ReactElement {
   function changeText(text: string): void {
     const previousColor = entry?.previousColor ?? color;
     setEntry({ text, previousColor, hasError: !isHexPrefix(text) });
-    onChange(parseHexColor(text) ?? previousColor);
+    onChange(normalizeHexColor(text) ?? previousColor);
   }
 
   return (

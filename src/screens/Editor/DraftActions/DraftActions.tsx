@@ -12,8 +12,8 @@ import {
 } from '../../../components/ui/SpringPressable/SpringPressable';
 import { EMPTY_DRAFT } from '../../../constants/storedDefaults';
 import { colors } from '../../../constants/theme';
+import { isDraftEmpty } from '../../../store/draftContent';
 import { useDraftStore } from '../../../store/draftStore';
-import { isDraftEmpty } from '../draftContent';
 import { replaceDraftWithUndo } from '../replaceDraftWithUndo';
 import { styles } from './DraftActions.style';
 

@@ -10,7 +10,7 @@ import { colors } from '../../../constants/theme';
 import { catalog, getCollectionTricks } from '../../../data/catalogQueries';
 import { COLLECTIONS } from '../../../data/collections';
 import { useBottomPadding } from '../../../hooks/useBottomPadding';
-import { useFavouriteTricks } from '../../../hooks/useFavourite';
+import { useFavouriteTricks } from '../../../hooks/useFavouriteTricks';
 import { formatCount } from '../../../utils/formatCount';
 import { CategoryCard } from '../CategoryCard/CategoryCard';
 import { PracticeCard } from '../PracticeCard/PracticeCard';

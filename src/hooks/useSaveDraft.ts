@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSaveFeedback } from '../../hooks/useSaveFeedback';
-import { clearDraft, getDraft } from '../../store/draftStore';
-import { getList } from '../../store/listStore';
-import { saveEditedTrick, saveTrickToList } from '../../store/trickActions/saveTricks';
-import type { StoredTrick } from '../../types/trick';
-import { showToast } from '../../utils/showToast';
-import { getDraftContent, getDraftReference } from './draftContent';
+import { getDraftContent, getDraftReference } from '../store/draftContent';
+import { clearDraft, getDraft } from '../store/draftStore';
+import { getList } from '../store/listStore';
+import { saveEditedTrick, saveTrickToList } from '../store/trickActions/saveTricks';
+import type { StoredTrick } from '../types/trick';
+import { showToast } from '../utils/showToast';
 import { useEditedTrick } from './useEditedTrick';
+import { useSaveFeedback } from './useSaveFeedback';
 
 interface SaveDraft {
   /** The stored trick that saving overwrites. */

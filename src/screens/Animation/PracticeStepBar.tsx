@@ -3,12 +3,13 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText/AppText';
+import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
 import { colors } from '../../constants/theme';
-import { getStepParams, useGoal } from '../../hooks/useGoal';
+import { useGoal } from '../../hooks/useGoal';
+import { getStepParams } from '../../navigation/getStepParams';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { StepReference } from '../../types/practice';
-import { AppText } from '../ui/AppText/AppText';
-import { SpringPressable } from '../ui/SpringPressable/SpringPressable';
 import { styles } from './PracticeStepBar.style';
 
 const ICON_SIZE = 16;

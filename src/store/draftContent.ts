@@ -1,15 +1,15 @@
-import { normalizeSiteswap } from '../../engine/notation/normalizeSiteswap';
-import type { SharedTrick } from '../../engine/sharing/types';
+import { normalizeSiteswap } from '../engine/notation/normalizeSiteswap';
+import type { SharedTrick } from '../engine/sharing/types';
+import type { EditorDraft } from '../types/storedData';
+import type { TrickContent, TrickReference } from '../types/trick';
 import {
   cleanName,
   getDescriptionError,
   getStoredTrickName,
   getTrickNameError,
   hasDefaultName,
-} from '../../store/textRules';
-import { hasSameContent } from '../../store/trickLookup';
-import type { EditorDraft } from '../../types/storedData';
-import type { TrickContent, TrickReference } from '../../types/trick';
+} from './textRules';
+import { hasSameContent } from './trickLookup';
 
 /** A name that only repeats the siteswap is left empty, so that it follows a changed siteswap. */
 export function createDraft(trick: TrickContent, editedTrickId?: string): EditorDraft {

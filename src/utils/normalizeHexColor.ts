@@ -1,7 +1,7 @@
 const HEX_COLOR = /^#?([0-9A-F]{3}|[0-9A-F]{6})$/;
 
 /** Returns `text` in the form `#RRGGBB`, or undefined unless it has 3 or 6 hexadecimal digits. */
-export function parseHexColor(text: string): string | undefined {
+export function normalizeHexColor(text: string): string | undefined {
   const digits = HEX_COLOR.exec(text.normalize('NFKC').replace(/\s/g, '').toUpperCase())?.[1];
   if (digits === undefined) {
     return undefined;
