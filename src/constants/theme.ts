@@ -66,6 +66,17 @@ export const typography = {
   notationDetail: { fontFamily: fonts.notation, fontSize: 13 },
 } as const satisfies Record<string, TextStyle>;
 
+/** Values for `maxFontSizeMultiplier`. Text that can wrap or scroll has no limit. */
+export const maxFontScales = {
+  /** Titles, fields and labels that share a row. */
+  title: 1.3,
+  /** Text over the canvas or in a container of fixed size. */
+  compact: 1.2,
+} as const;
+
+/** The advance width of `fonts.notation` as a fraction of the font size. */
+export const NOTATION_CHARACTER_WIDTH = 0.6;
+
 export const spacing = {
   tiny: 4,
   small: 8,

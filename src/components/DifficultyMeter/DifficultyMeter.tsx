@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../constants/theme';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../ui/AppText/AppText';
+import { colors, maxFontScales } from '../../constants/theme';
+import { AppText } from '../ui/AppText/AppText';
 import { styles } from './DifficultyMeter.style';
 
 const MAX_DIFFICULTY = 10;
@@ -33,7 +33,7 @@ export function DifficultyMeter({ difficulty }: { difficulty: number }): ReactEl
       <AppText
         variant="detail"
         color={colors.textSecondary}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.title}
         style={styles.label}
       >
         {`${name} · ${difficulty}/${MAX_DIFFICULTY}`}

@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { clampNumber } from '../../engine/math/scalar';
 import { AppText } from '../ui/AppText/AppText';
 import { styles } from './SpeedSlider.style';
@@ -9,7 +9,6 @@ import { styles } from './SpeedSlider.style';
 const MIN_SPEED = 0.1;
 const MAX_SPEED = 3;
 const SPEED_STEP = 0.1;
-const MAX_FONT_SCALE = 1.2;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SpeedSliderProps {
@@ -51,11 +50,15 @@ export function SpeedSlider({
         <AppText
           variant="detail"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {caption}
         </AppText>
-        <AppText variant="notation" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+        <AppText
+          variant="notation"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          style={styles.value}
+        >
           {speedText}
         </AppText>
       </View>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { useListStore } from '../../store/listStore';
 import type { IdentifiedTrick } from '../../store/trickLookup';
 import { describeDifficulty, DifficultyMeter } from '../DifficultyMeter/DifficultyMeter';
 import { FavouriteButton } from '../FavouriteButton/FavouriteButton';
 import { TrickRow } from '../TrickRow/TrickRow';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../ui/AppText/AppText';
+import { AppText } from '../ui/AppText/AppText';
 import { StarButton } from '../ui/StarButton/StarButton';
 import { styles } from './TrickBrowser.style';
 
@@ -39,7 +39,7 @@ export const BrowserRow = memo(function BrowserRowContent({
             variant="detail"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.title}
           >
             {listText}
           </AppText>

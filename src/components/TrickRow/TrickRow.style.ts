@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 
+export const TRICK_ROW_PADDING = 10;
+
 export const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: spacing.tiny },
   pressable: {
@@ -8,7 +10,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    padding: 10,
+    padding: TRICK_ROW_PADDING,
     paddingRight: spacing.tiny,
   },
   thumbnailTile: { padding: 3, borderRadius: radii.small, backgroundColor: colors.field },

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { analyzeSiteswap } from '../../engine/notation/analyzeSiteswap';
 import type { TrickContent } from '../../types/trick';
 import { formatCount } from '../../utils/formatCount';
@@ -12,8 +12,6 @@ import { SpringPressable, type SpringPressableProps } from '../ui/SpringPressabl
 import { styles } from './TrickRow.style';
 
 const THUMBNAIL_SIZE = 48;
-/** The siteswap and the prop count share one line, so they grow less than the name. */
-const MAX_DETAIL_FONT_SCALE = 1.2;
 
 interface TrickRowProps extends Omit<SpringPressableProps, 'style' | 'children'> {
   trick: TrickContent;
@@ -69,7 +67,7 @@ export function TrickRow({
               <AppText
                 variant="notationDetail"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScales.compact}
                 style={styles.siteswap}
               >
                 {trick.siteswap}
@@ -79,7 +77,7 @@ export function TrickRow({
               variant="detail"
               color={colors.textSecondary}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.compact}
               style={styles.details}
             >
               {isNamedByNotation ? details : `· ${details}`}

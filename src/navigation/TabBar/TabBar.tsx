@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { colors, spacing } from '../../constants/theme';
+import { colors, maxFontScales, spacing } from '../../constants/theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import type { TabParamList } from '../routes';
 import { styles } from './TabBar.style';
@@ -27,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         style={styles.tab}
       >
         <Icon size={24} color={color} />
-        <AppText variant="label" color={color} maxFontSizeMultiplier={1.3}>
+        <AppText variant="label" color={color} maxFontSizeMultiplier={maxFontScales.title}>
           {label}
         </AppText>
       </SpringPressable>

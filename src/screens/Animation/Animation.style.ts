@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, gradients, radii, shadows, sizes, spacing } from '../../constants/theme';
 
 export const HEADER_HEIGHT = 68;
-/** Text over the canvas grows less than other text, so that the pattern stays visible. */
-export const MAX_FONT_SCALE = 1.2;
 
 export const styles = StyleSheet.create({
   message: { flexGrow: 1 },

@@ -8,10 +8,10 @@ import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButto
 import { AppText } from '../../components/ui/AppText/AppText';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Sheet } from '../../components/ui/Sheet/Sheet';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import type { PlayerStore } from '../../store/playerStore';
 import { formatCount } from '../../utils/formatCount';
-import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { styles } from './Animation.style';
 import { TrickInfo } from './TrickInfo';
 import type { PlayedTrick } from './types';
 import { ViewOptions } from './ViewOptions';
@@ -48,7 +48,7 @@ export const CanvasOverlay = memo(function CanvasOverlayContent({
             adjustsFontSizeToFit
             minimumFontScale={0.8}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.compact}
             style={styles.title}
           >
             {trick.name}
@@ -57,7 +57,7 @@ export const CanvasOverlay = memo(function CanvasOverlayContent({
             variant="detail"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >{`${formatCount(balls, 'prop')} · period ${period}`}</AppText>
         </View>
         <FavouriteButton reference={reference} trickName={trick.name} variant="overCanvas" />

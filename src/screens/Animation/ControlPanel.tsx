@@ -3,7 +3,8 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Player } from '../../components/canvas/usePlayer';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
-import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { maxFontScales } from '../../constants/theme';
+import { styles } from './Animation.style';
 import { HighlightedNotation } from './HighlightedNotation';
 import { PlaybackControls } from './PlaybackControls';
 import { PracticeStepBar } from './PracticeStepBar';
@@ -46,7 +47,7 @@ export const ControlPanel = memo(function ControlPanelContent(
             key={warning}
             tone="info"
             message={warning}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.compact}
           />
         ))}
       </ScrollView>

@@ -8,9 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText/AppText';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import type { PlayerStore } from '../../store/playerStore';
-import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { styles } from './Animation.style';
 
 interface GestureHintProps {
   playerStore: PlayerStore;
@@ -49,7 +49,7 @@ function FadingHint({ playerStore, onHeightChange }: GestureHintProps): ReactEle
           key={part}
           variant="detail"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
           style={styles.hintText}
         >
           {part}

@@ -9,10 +9,10 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { JugglerBadge } from '../../components/canvas/JugglerBadge';
 import type { Player } from '../../components/canvas/usePlayer';
+import { maxFontScales } from '../../constants/theme';
 import { getNotationLines } from '../../engine/notation/getNotationLines';
 import type { ParsedPattern } from '../../engine/notation/types';
 import { getBeatIndex } from '../../engine/scene/clock';
-import { MAX_FONT_SCALE } from './Animation.style';
 import { getScrollOffset, layOutNotation, selectPageTokens, TOKEN_GAP } from './layOutNotation';
 import { styles } from './HighlightedNotation.style';
 import { HighlightedToken } from './HighlightedToken';
@@ -35,7 +35,7 @@ export const HighlightedNotation = memo(function HighlightedNotationContent({
   const { period } = pattern;
   const { time } = player;
   const { beatsPerSecond } = player.timeline;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.compact);
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const visibleWidth = useDeferredValue(measuredWidth);
   const [pageIndex, setPageIndex] = useState(0);

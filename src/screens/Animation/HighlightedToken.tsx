@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
-import { colors, getThrowColor } from '../../constants/theme';
+import { colors, getThrowColor, maxFontScales } from '../../constants/theme';
 import type { NotationToken } from '../../engine/notation/types';
-import { MAX_FONT_SCALE } from './Animation.style';
 import { TOKEN_GAP, type NotationLayout } from './layOutNotation';
 import { styles } from './HighlightedNotation.style';
 
@@ -40,7 +39,7 @@ export const HighlightedToken = memo(function HighlightedTokenContent({
   return (
     <Animated.Text
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.compact}
       style={[styles.token, layoutStyle, animatedStyle]}
     >
       {token.text}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { useGoal } from '../../hooks/useGoal';
 import { getStepParams } from '../../navigation/getStepParams';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -13,8 +13,6 @@ import type { StepReference } from '../../types/practice';
 import { styles } from './PracticeStepBar.style';
 
 const ICON_SIZE = 16;
-/** The bar takes its height from the canvas, so its text grows less than other text. */
-const MAX_FONT_SCALE = 1.2;
 
 function getButtonLabel(isDone: boolean, hasFollowingStep: boolean): string {
   if (hasFollowingStep) {
@@ -51,21 +49,29 @@ export function PracticeStepBar({ goal: goalReference, stepId }: StepReference):
   return (
     <View style={styles.bar}>
       <View accessible style={styles.texts}>
-        <AppText variant="section" color={colors.accent} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="section"
+          color={colors.accent}
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {`Step ${stepIndex + 1} of ${steps.length}`}
         </AppText>
         <AppText
           variant="detail"
           color={colors.textSecondary}
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {`Goal: ${goal.name}`}
         </AppText>
       </View>
       <SpringPressable onPress={completeStep} style={styles.button}>
         <Icon size={ICON_SIZE} strokeWidth={3} color={colors.onAccent} />
-        <AppText variant="label" color={colors.onAccent} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText
+          variant="label"
+          color={colors.onAccent}
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {getButtonLabel(isDone, followingStep !== undefined)}
         </AppText>
       </SpringPressable>

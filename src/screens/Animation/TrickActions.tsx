@@ -10,13 +10,13 @@ import { SaveSheet } from '../../components/SaveSheet/SaveSheet';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Icon } from '../../components/ui/Icon/Icon';
 import { SpringPressable } from '../../components/ui/SpringPressable/SpringPressable';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { formatSharedText } from '../../engine/sharing/formatSharedText';
 import { useServices } from '../../hooks/useServices';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { showToast } from '../../utils/showToast';
-import { MAX_FONT_SCALE, styles } from './Animation.style';
+import { styles } from './Animation.style';
 import { useEditAction } from './useEditAction';
 import { useSaveAction } from './useSaveAction';
 
@@ -30,7 +30,11 @@ function ActionButton({ icon, label, onPress }: ActionButtonProps): ReactElement
   return (
     <SpringPressable pressedScale={0.92} style={styles.action} onPress={onPress}>
       <Icon icon={icon} color={colors.text} />
-      <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.actionLabel}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.actionLabel}
+      >
         {label}
       </AppText>
     </SpringPressable>

@@ -1,8 +1,7 @@
+import { NOTATION_CHARACTER_WIDTH } from '../../constants/theme';
 import { clampNumber } from '../../engine/math/scalar';
 import type { NotationToken } from '../../engine/notation/types';
 
-/** JetBrains Mono's advance width as a fraction of the font size. */
-const CHARACTER_WIDTH = 0.6;
 const MAX_LINE_HEIGHT = 38;
 const MIN_LINE_HEIGHT = 18;
 /** The height that the lines of a passing pattern share. */
@@ -30,7 +29,7 @@ export function layOutNotation(
     clampNumber(SHARED_HEIGHT / (lines.length + 1), MIN_LINE_HEIGHT, MAX_LINE_HEIGHT),
   );
   const fontSize = Math.round(4 + 0.42 * lineHeight);
-  const characterWidth = CHARACTER_WIDTH * fontSize * fontScale;
+  const characterWidth = NOTATION_CHARACTER_WIDTH * fontSize * fontScale;
 
   const beatWidths = new Array<number>(period).fill(0);
   for (const { text, beatIndex, beatCount } of lines.flat()) {

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { FavouriteButton } from '../../components/FavouriteButton/FavouriteButton';
 import { SiteswapText } from '../../components/SiteswapText/SiteswapText';
 import { TrickRow } from '../../components/TrickRow/TrickRow';
-import { typography } from '../../constants/theme';
+import { NOTATION_CHARACTER_WIDTH, typography } from '../../constants/theme';
 import type { GeneratorResult } from '../../store/generatorStore';
 import { getStoredTrickName } from '../../store/textRules';
 import type { UnsavedTrick } from '../../types/trick';
@@ -12,8 +12,7 @@ import { styles } from './Generator.style';
 
 /** The screen's margins and a row's thumbnail, star and padding. */
 const RESERVED_WIDTH = 160;
-/** The notation font's characters are 0.6 em wide. */
-const CHARACTER_WIDTH = 0.6 * typography.notation.fontSize;
+const CHARACTER_WIDTH = NOTATION_CHARACTER_WIDTH * typography.notation.fontSize;
 
 /** Shows the whole siteswap, because neighbouring results can differ in a single throw. */
 export const ResultRow = memo(function ResultRowContent({

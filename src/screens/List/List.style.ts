@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { TRICK_ROW_PADDING } from '../../components/TrickRow/TrickRow.style';
 import { colors, radii, spacing } from '../../constants/theme';
 import { HANDLE_WIDTH, ROW_GAP } from './ReorderableList/ReorderableList.style';
 
 /** A name of two lines and the details, at the default font size. */
 const TEXT_HEIGHT = 62;
 const MIN_TEXT_MARGIN = 8;
-const TRICK_ROW_PADDING = 10;
 
 /** Returns the height of the tallest `TrickRow` and its gap at the system's `fontScale`. */
 export function getRowHeight(fontScale: number): number {

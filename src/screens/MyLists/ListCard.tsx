@@ -3,11 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../components/Thumbnail/Thumbnail';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../../components/ui/AppText/AppText';
+import { AppText } from '../../components/ui/AppText/AppText';
 import { PressableCard } from '../../components/ui/Card/Card';
 import { Icon } from '../../components/ui/Icon/Icon';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
-import { colors } from '../../constants/theme';
+import { colors, maxFontScales } from '../../constants/theme';
 import { selectListTricks, useTrickStore } from '../../store/trickStore';
 import type { PatternList } from '../../types/storedData';
 import type { StoredTrick } from '../../types/trick';
@@ -27,7 +27,11 @@ function ThumbnailStrip({ tricks }: { tricks: readonly StoredTrick[] }): ReactEl
       ))}
       {shownCount < tricks.length && (
         <View style={styles.tile}>
-          <AppText variant="label" color={colors.textSecondary} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="label"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             +{tricks.length - shownCount}
           </AppText>
         </View>
@@ -71,7 +75,7 @@ export const ListCard = memo(function ListCardContent({
         style={styles.card}
       >
         <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={maxFontScales.title}>
             {list.name}
           </AppText>
           <AppText variant="detail" color={colors.textSecondary}>

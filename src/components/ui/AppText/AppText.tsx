@@ -2,9 +2,6 @@ import type { ComponentRef, ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { colors, typography } from '../../../constants/theme';
 
-/** Limits the growth of titles and of labels that share a row, so that content keeps its space. */
-export const MAX_TITLE_FONT_SCALE = 1.3;
-
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: string;

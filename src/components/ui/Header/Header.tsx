@@ -3,8 +3,8 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../../constants/theme';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { colors, maxFontScales } from '../../../constants/theme';
+import { AppText } from '../AppText/AppText';
 import { Heading } from '../Heading/Heading';
 import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Header.style';
@@ -39,7 +39,7 @@ export function StackHeader({ title, subtitle, action }: StackHeaderProps): Reac
             variant="detail"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            maxFontSizeMultiplier={maxFontScales.title}
             style={styles.centeredText}
           >
             {subtitle}

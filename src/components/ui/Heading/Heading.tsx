@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { maxFontScales } from '../../../constants/theme';
+import { AppText } from '../AppText/AppText';
 
 /** The title of a screen, sheet, dialog or empty state. */
 export function Heading(textProps: ComponentProps<typeof AppText>): ReactElement {
@@ -7,7 +8,7 @@ export function Heading(textProps: ComponentProps<typeof AppText>): ReactElement
     <AppText
       variant="heading"
       role="heading"
-      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.title}
       {...textProps}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { hideToast, type ToastContent } from '../../../utils/showToast';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { SpringPressable } from '../SpringPressable/SpringPressable';
 import { TONES } from '../StatusMessage/tones';
@@ -33,11 +33,7 @@ export function MessageToast({
       style={[styles.toast, { borderColor: color }, !isVisible && styles.hidden]}
     >
       <Icon icon={icon} color={color} />
-      <AppText
-        numberOfLines={4}
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        style={styles.message}
-      >
+      <AppText numberOfLines={4} maxFontSizeMultiplier={maxFontScales.title} style={styles.message}>
         {message}
       </AppText>
       {action && (
@@ -49,7 +45,7 @@ export function MessageToast({
           onPress={runAction}
           style={styles.action}
         >
-          <AppText variant="row" color={colors.accent} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          <AppText variant="row" color={colors.accent} maxFontSizeMultiplier={maxFontScales.title}>
             {action.label}
           </AppText>
         </SpringPressable>

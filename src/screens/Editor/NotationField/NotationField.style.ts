@@ -1,9 +1,8 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../../../constants/theme';
+import { MESSAGE_HEIGHT } from '../getPreviewHeight';
 
 const SINGLE_LINE_HEIGHT = 54;
-/** Two lines of a message, so that the keys stay still while the message changes. */
-const MESSAGE_HEIGHT = 52;
 /** The notation font's ascent and descent in em. */
 const FONT_LINE_HEIGHT = 1.32;
 

@@ -6,7 +6,7 @@ import { AppTextInput } from '../../../components/ui/AppTextInput/AppTextInput';
 import { FormField } from '../../../components/ui/FormScrollView/FormField';
 import { IconButton } from '../../../components/ui/IconButton/IconButton';
 import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import type { SiteswapError } from '../../../engine/notation/types';
 import type { NotationKey } from '../NotationKeys/keys';
 import { NotationKeys } from '../NotationKeys/NotationKeys';
@@ -15,7 +15,10 @@ import { MarkedText } from './MarkedText';
 import { styles, textSizes } from './NotationField.style';
 
 /** The input and the marks under it must break their lines at the same characters. */
-const TEXT_LAYOUT_PROPS = { textBreakStrategy: 'simple', maxFontSizeMultiplier: 1.3 } as const;
+const TEXT_LAYOUT_PROPS = {
+  textBreakStrategy: 'simple',
+  maxFontSizeMultiplier: maxFontScales.title,
+} as const;
 
 export type TextSize = keyof typeof textSizes;
 

@@ -4,10 +4,10 @@ import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { ScrollRow } from '../../../components/ui/ScrollRow/ScrollRow';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { updateDraft } from '../../../store/draftStore';
 import type { ChangeExcerpt } from './getChangeExcerpt';
-import { MAX_PANEL_FONT_SCALE, styles } from './PreviewPanel.style';
+import { styles } from './PreviewPanel.style';
 
 /** The height of the title, a tile's text and the padding, which the thumbnail cannot use. */
 const RESERVED_HEIGHT = 88;
@@ -40,7 +40,7 @@ export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): 
         <AppText
           variant="detail"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {title}
         </AppText>
@@ -61,7 +61,7 @@ export function PatternTiles({ title, tiles, panelHeight }: PatternTilesProps): 
               variant={isLong ? 'notationDetail' : 'notation'}
               numberOfLines={1}
               ellipsizeMode="middle"
-              maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.compact}
               style={styles.tileText}
             >
               {before}

@@ -1,9 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
-/** The panel's height does not grow with the text size. */
-export const MAX_PANEL_FONT_SCALE = 1.2;
-
 export const styles = StyleSheet.create({
   panel: {
     marginHorizontal: spacing.screenEdge,

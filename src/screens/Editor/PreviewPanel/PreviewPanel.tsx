@@ -5,13 +5,13 @@ import { PatternPreview } from '../../../components/canvas/PatternPreview';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { IconBubble } from '../../../components/ui/IconBubble/IconBubble';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { suggestSiteswaps } from '../../../engine/notation/suggestSiteswaps';
 import { STARTER_SITESWAPS } from '../examples';
 import type { DraftAnalysis } from '../useDraftAnalysis';
 import { getChangeExcerpt } from './getChangeExcerpt';
 import { PatternTiles, type PatternTile } from './PatternTiles';
-import { MAX_PANEL_FONT_SCALE, styles } from './PreviewPanel.style';
+import { styles } from './PreviewPanel.style';
 
 const MIN_ILLUSTRATED_HEIGHT = 110;
 
@@ -51,7 +51,7 @@ function PanelContent({ analysis, height }: PreviewPanelProps): ReactElement {
       <AppText
         variant="detail"
         color={colors.textSecondary}
-        maxFontSizeMultiplier={MAX_PANEL_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.message}
       >
         {`Finish the ${siteswapError ? 'pattern' : 'coordinates'} to watch it.`}

@@ -3,8 +3,9 @@ import {
   AppTextInput,
   type AppTextInputProps,
 } from '../../../components/ui/AppTextInput/AppTextInput';
+import { maxFontScales } from '../../../constants/theme';
 import type { FieldState } from './formFields';
-import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
+import { styles } from './GeneratorForm.style';
 
 export interface FieldInputProps extends AppTextInputProps {
   label: string;
@@ -20,7 +21,7 @@ export function FieldInput({ label, field, style, ...inputProps }: FieldInputPro
       selectTextOnFocus={inputProps.inputMode === 'numeric'}
       // The iOS number pad has no return key. With this prop, React Native adds one in a toolbar.
       returnKeyType="go"
-      maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.title}
       value={field.text}
       placeholder={field.placeholder}
       onChangeText={field.onChangeText}

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, typography } from '../../../constants/theme';
 
-export const MAX_FIELD_FONT_SCALE = 1.3;
-
 const GAP = 10;
 const STEP_TILE_SIZE = 36;
 

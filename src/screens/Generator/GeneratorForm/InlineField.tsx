@@ -3,9 +3,9 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { FormField } from '../../../components/ui/FormScrollView/FormField';
 import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { FieldInput, type FieldInputProps } from './FieldInput';
-import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
+import { styles } from './GeneratorForm.style';
 
 interface InlineFieldProps extends Omit<FieldInputProps, 'style'> {
   style: StyleProp<ViewStyle>;
@@ -28,7 +28,7 @@ export function InlineField({ style, ...inputProps }: InlineFieldProps): ReactEl
         <AppText
           variant="detail"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.title}
           aria-hidden
         >
           {inputProps.label}

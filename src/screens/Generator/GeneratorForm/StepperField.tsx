@@ -8,11 +8,11 @@ import { FormField } from '../../../components/ui/FormScrollView/FormField';
 import { Icon } from '../../../components/ui/Icon/Icon';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
 import { StatusMessage } from '../../../components/ui/StatusMessage/StatusMessage';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import type { NumberFieldName } from '../../../engine/generator/types';
 import { FieldInput, type FieldInputProps } from './FieldInput';
 import { getSteppedValue } from './formFields';
-import { MAX_FIELD_FONT_SCALE, styles } from './GeneratorForm.style';
+import { styles } from './GeneratorForm.style';
 
 const ICON_SIZE = 18;
 
@@ -56,7 +56,7 @@ export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactE
         <AppText
           variant="detail"
           color={colors.textSecondary}
-          maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.title}
           style={styles.stepperLabel}
           aria-hidden
         >
@@ -72,7 +72,7 @@ export function StepperField({ name, ...inputProps }: StepperFieldProps): ReactE
             <StatusMessage
               tone="error"
               message={field.errorMessage}
-              maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScales.title}
             />
           </View>
         )}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Thumbnail } from '../../../components/Thumbnail/Thumbnail';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { getCategoryTricks } from '../../../data/catalogQueries';
 import type { Category } from '../../../types/catalog';
 import { formatCount } from '../../../utils/formatCount';
@@ -25,7 +25,7 @@ export function CategoryCard({ category }: { category: Category }): ReactElement
         <Thumbnail trick={trick} size={THUMBNAIL_SIZE} />
       </View>
       <View>
-        <AppText variant="row" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <AppText variant="row" maxFontSizeMultiplier={maxFontScales.title}>
           {category.name}
         </AppText>
         <AppText variant="detail" color={colors.textSecondary}>

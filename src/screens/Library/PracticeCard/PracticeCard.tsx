@@ -3,12 +3,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PatternPreview } from '../../../components/canvas/PatternPreview';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { PressableCard } from '../../../components/ui/Card/Card';
 import { Entrance } from '../../../components/ui/Entrance/Entrance';
 import { Icon } from '../../../components/ui/Icon/Icon';
 import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { useTrickAnalysis } from '../../../hooks/useTrickAnalysis';
 import { styles } from './PracticeCard.style';
 import { usePracticeCard, type PracticeCardModel } from './usePracticeCard';
@@ -36,11 +36,11 @@ const GoalSummary = memo(function GoalSummaryContent({
         <AppText
           variant="section"
           color={colors.accent}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.title}
         >
           {label}
         </AppText>
-        <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <AppText variant="heading" numberOfLines={3} maxFontSizeMultiplier={maxFontScales.title}>
           {goal.name}
         </AppText>
         <AppText variant="detail" color={colors.textSecondary}>

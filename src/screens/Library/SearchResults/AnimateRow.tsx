@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { TrickRow } from '../../../components/TrickRow/TrickRow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Icon } from '../../../components/ui/Icon/Icon';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { UnsavedTrick } from '../../../types/trick';
 import { styles } from './SearchResults.style';
@@ -25,7 +25,11 @@ export function AnimateRow({ siteswap }: { siteswap: string }): ReactElement {
   const pill = (
     <View style={styles.animatePill}>
       <Icon icon={Play} size={ICON_SIZE} color={colors.onAccent} isFilled />
-      <AppText variant="label" color={colors.onAccent} maxFontSizeMultiplier={1.2}>
+      <AppText
+        variant="label"
+        color={colors.onAccent}
+        maxFontSizeMultiplier={maxFontScales.compact}
+      >
         Animate it
       </AppText>
     </View>

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, MAX_TITLE_FONT_SCALE } from '../../../components/ui/AppText/AppText';
+import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import type { GoalProgress } from '../../../hooks/usePracticeProgress';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { styles } from './GoalCard.style';
@@ -30,11 +30,11 @@ export const GoalCard = memo(function GoalCardContent({
         <AppText
           variant="section"
           color={isFinished ? colors.success : colors.accent}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScales.title}
         >
           {isFinished ? 'All steps done' : 'Your goal'}
         </AppText>
-        <AppText variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <AppText variant="heading" maxFontSizeMultiplier={maxFontScales.title}>
           {name}
         </AppText>
         <AppText variant="detail" aria-live="polite">

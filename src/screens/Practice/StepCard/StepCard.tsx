@@ -5,7 +5,7 @@ import { TrickRow } from '../../../components/TrickRow/TrickRow';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { Card } from '../../../components/ui/Card/Card';
 import { Icon } from '../../../components/ui/Icon/Icon';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import type { TrickContent } from '../../../types/trick';
 import { PLAY_ICON_SIZE, styles } from './StepCard.style';
@@ -36,7 +36,11 @@ export function StepCard({ trick, badge, children, onPress }: StepCardProps): Re
       {children}
       {isMarked && (
         <View style={styles.badge}>
-          <AppText variant="label" color={colors.onAccent} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="label"
+            color={colors.onAccent}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {badge}
           </AppText>
         </View>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText/AppText';
 import { SpringPressable } from '../../../components/ui/SpringPressable/SpringPressable';
-import { colors } from '../../../constants/theme';
+import { colors, maxFontScales } from '../../../constants/theme';
 import { styles } from './StepMarker.style';
 
 const ICON_SIZE = 16;
@@ -43,7 +43,7 @@ export function StepMarker({
           ) : (
             <AppText
               variant="label"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScales.compact}
               color={status === 'next' ? colors.accent : colors.textSecondary}
             >
               {stepNumber}
