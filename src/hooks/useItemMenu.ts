@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-export interface ItemMenu<Item> {
+interface ItemMenu<Item> {
   /** The item last opened. It outlasts `isOpen`, for the closing animation and follow-up dialogs. */
   item: Item | undefined;
   isOpen: boolean;

@@ -4,7 +4,7 @@ import { STORAGE_MESSAGES } from '../constants/storageMessages';
 import type { Services } from '../services/types';
 import { flushWrites, startPersistence, stopPersistence } from '../store/persistence';
 import type { StorageProblem } from '../store/storageStatusStore';
-import { showToast } from '../utils/showToast';
+import { showErrorToast } from '../utils/showToast';
 
 /** Keeps the stores in `storageRepo` while mounted. Returns true once they are loaded. */
 export function usePersistence({ storageRepo, haptics }: Services): boolean {
@@ -13,12 +13,9 @@ export function usePersistence({ storageRepo, haptics }: Services): boolean {
   useEffect(() => {
     function reportProblem(problem: StorageProblem, error: unknown): void {
       console.warn(`Storage problem "${problem}":`, error);
-      haptics.playEvent('error');
-      showToast({
-        tone: 'error',
-        message: STORAGE_MESSAGES[problem].toast,
-        action: problem === 'writeFailed' ? { label: 'Retry', onPress: flushWrites } : undefined,
-      });
+      const action =
+        problem === 'writeFailed' ? { label: 'Retry', onPress: flushWrites } : undefined;
+      showErrorToast(haptics, STORAGE_MESSAGES[problem].toast, action);
     }
 
     startPersistence(storageRepo, reportProblem).then(() => setIsLoaded(true));

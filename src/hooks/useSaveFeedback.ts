@@ -1,4 +1,4 @@
-import { showToast } from '../utils/showToast';
+import { showErrorToast } from '../utils/showToast';
 import { useServices } from './useServices';
 
 /**
@@ -9,9 +9,10 @@ export function useSaveFeedback(): (savedTrickId: string | undefined) => boolean
   const { haptics } = useServices();
   return savedTrickId => {
     const isSaved = savedTrickId !== undefined;
-    haptics.playEvent(isSaved ? 'save' : 'error');
-    if (!isSaved) {
-      showToast({ tone: 'error', message: 'The trick could not be saved to that list.' });
+    if (isSaved) {
+      haptics.playEvent('save');
+    } else {
+      showErrorToast(haptics, 'The trick could not be saved to that list.');
     }
     return isSaved;
   };

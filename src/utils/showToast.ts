@@ -1,6 +1,7 @@
 import { startTransition } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import type { Haptics } from '../services/types';
 
 export interface ToastContent {
   tone: 'success' | 'error' | 'info';
@@ -18,6 +19,16 @@ export function showToast(content: ToastContent): void {
   startTransition(() => Toast.show({ props: content, visibilityTime }));
   // Without `queue`, VoiceOver drops the message when a closing sheet moves its focus.
   AccessibilityInfo.announceForAccessibilityWithOptions(content.message, { queue: true });
+}
+
+/** Shows an error toast and plays the error haptic. */
+export function showErrorToast(
+  haptics: Haptics,
+  message: string,
+  action?: ToastContent['action'],
+): void {
+  haptics.playEvent('error');
+  showToast({ tone: 'error', message, action });
 }
 
 export function hideToast(): void {

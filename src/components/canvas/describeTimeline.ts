@@ -1,4 +1,5 @@
 import type { Timeline } from '../../engine/motion/timelineTypes';
+import { isPass } from '../../engine/notation/throwKinds';
 import { formatCount } from '../../utils/formatCount';
 
 /** Returns what a screen reader says for the canvas. */
@@ -6,7 +7,7 @@ export function describeTimeline({ jugglerCount, propCount, flights }: Timeline)
   const heights = [...new Set(flights.map(flight => flight.height))].sort(
     (left, right) => right - left,
   );
-  const hasPasses = flights.some(flight => flight.fromJuggler !== flight.toJuggler);
+  const hasPasses = flights.some(isPass);
   const hasBounces = flights.some(flight => flight.arcs.length > 1);
   return [
     `Animation of ${formatCount(jugglerCount, 'juggler')} with ${formatCount(propCount, 'prop')}.`,

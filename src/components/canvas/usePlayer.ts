@@ -62,9 +62,9 @@ function useClock(store: PlayerStore, playbackFactor: number): SharedValue<numbe
 
 /** Creates the play state of one canvas. It starts paused when the system asks for reduced motion. */
 export function usePlayer(timeline: Timeline, initialSpeed: number): Player {
-  const prefersReducedMotion = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   const [store] = useState(() =>
-    createPlayerStore({ isPlaying: !prefersReducedMotion, speed: initialSpeed }),
+    createPlayerStore({ isPlaying: !isMotionReduced, speed: initialSpeed }),
   );
   const time = useClock(store, timeline.playbackFactor);
   // A step continues from the previous step's target, so that quick taps each count.

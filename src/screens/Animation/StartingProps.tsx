@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
 import { colors } from '../../constants/theme';
 import { countStartingProps } from '../../engine/motion/countStartingProps';
+import { isFlight } from '../../engine/notation/throwKinds';
 import type { Hand, ParsedPattern } from '../../engine/notation/types';
 import { styles } from './TrickInfo.style';
 
@@ -18,7 +19,7 @@ const HAND_LABELS = [
 function findFirstHands({ beats }: ParsedPattern, jugglerIndex: number): Hand[] {
   const handsByBeat = beats.map(throws =>
     throws
-      .filter(toss => toss.fromJuggler === jugglerIndex && toss.height > 0 && !toss.isHeld)
+      .filter(toss => toss.fromJuggler === jugglerIndex && isFlight(toss))
       .map(toss => toss.fromHand),
   );
   return handsByBeat.find(hands => hands.length > 0) ?? [];

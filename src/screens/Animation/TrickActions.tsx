@@ -15,7 +15,7 @@ import { formatSharedText } from '../../engine/sharing/formatSharedText';
 import { useServices } from '../../hooks/useServices';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showToast';
 import { styles } from './Animation.style';
 import { useEditAction } from './useEditAction';
 import { useSaveAction } from './useSaveAction';
@@ -58,12 +58,8 @@ export function TrickActions({
     try {
       await sharer.shareText(formatSharedText(trick));
     } catch {
-      haptics.playEvent('error');
-      showToast({
-        tone: 'error',
-        message: 'The trick could not be shared.',
-        action: { label: 'Retry', onPress: shareTrick },
-      });
+      const retryAction = { label: 'Retry', onPress: shareTrick };
+      showErrorToast(haptics, 'The trick could not be shared.', retryAction);
     }
   }
 

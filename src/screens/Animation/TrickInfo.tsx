@@ -9,9 +9,8 @@ import { IconBubble } from '../../components/ui/IconBubble/IconBubble';
 import { SectionTitle } from '../../components/ui/SectionTitle/SectionTitle';
 import { StatusMessage } from '../../components/ui/StatusMessage/StatusMessage';
 import { colors } from '../../constants/theme';
-import { catalog } from '../../data/catalogQueries';
 import type { AnimatedTrick } from '../../engine/analyzeTrick';
-import { hasSameMovement, type Trick } from '../../store/trickLookup';
+import { findCatalogOriginal, type Trick } from '../../store/trickLookup';
 import { StartingProps } from './StartingProps';
 import { ThrowGuide } from './ThrowGuide';
 import { styles } from './TrickInfo.style';
@@ -25,9 +24,7 @@ export function TrickInfo({
 }): ReactElement {
   const { playbackFactor } = animatedTrick.timeline;
   // A copy of a catalog trick has no tip or difficulty of its own.
-  const catalogTrick = catalog.tricks.find(
-    candidate => candidate.siteswap === trick.siteswap && hasSameMovement(candidate, trick),
-  );
+  const catalogTrick = findCatalogOriginal(trick);
   return (
     <View style={styles.content}>
       <View style={styles.section}>

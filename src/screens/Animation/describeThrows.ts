@@ -1,8 +1,9 @@
 import { formatThrow } from '../../engine/notation/formatThrow';
+import { isPass } from '../../engine/notation/throwKinds';
 import type { ParsedPattern, Throw } from '../../engine/notation/types';
 import { formatCount } from '../../utils/formatCount';
 
-export interface ThrowDescription {
+interface ThrowDescription {
   notation: string;
   height: number;
   text: string;
@@ -10,7 +11,7 @@ export interface ThrowDescription {
 
 function describeDestination(toss: Throw, jugglerCount: number): string {
   const changesHand = toss.fromHand !== toss.toHand;
-  if (toss.toJuggler !== toss.fromJuggler) {
+  if (isPass(toss)) {
     // Partners face each other, so a right hand is opposite a left hand.
     const pass = changesHand ? 'A straight pass' : 'A diagonal pass';
     return jugglerCount > 2 ? `${pass} to juggler ${toss.toJuggler + 1}` : pass;

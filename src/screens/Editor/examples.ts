@@ -4,7 +4,7 @@ export interface GuideEntry {
   example: string;
 }
 
-export interface StartingPoint {
+interface StartingPoint {
   name: string;
   customHands: string;
   /** A pattern that suits the movement. It is used when no siteswap has been typed. */

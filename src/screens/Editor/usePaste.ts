@@ -3,7 +3,7 @@ import { containsSharedText, parseSharedText } from '../../engine/sharing/parseS
 import { useServices } from '../../hooks/useServices';
 import { applySharedTrick } from '../../store/draftContent';
 import { getDraft } from '../../store/draftStore';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showToast';
 import { replaceDraftWithUndo } from './replaceDraftWithUndo';
 
 interface Paste {
@@ -15,20 +15,18 @@ interface Paste {
 export function usePaste(): Paste {
   const { clipboard, haptics } = useServices();
 
-  function showFailure(message: string): void {
-    haptics.playEvent('error');
-    showToast({ tone: 'error', message });
-  }
-
   function pasteText(text: string): void {
     // Both platforms return '' for an empty clipboard, and iOS also when the user denies access.
     if (text.trim() === '') {
-      showFailure('There is nothing to paste. Copy a shared trick or a siteswap first.');
+      showErrorToast(
+        haptics,
+        'There is nothing to paste. Copy a shared trick or a siteswap first.',
+      );
       return;
     }
     const result = parseSharedText(text);
     if (!result.isValid) {
-      showFailure(result.error.message);
+      showErrorToast(haptics, result.error.message);
       return;
     }
     const { trick, warnings } = result;
@@ -48,7 +46,9 @@ export function usePaste(): Paste {
   function pasteClipboard(): Promise<void> {
     return clipboard
       .readText()
-      .then(pasteText, () => showFailure('The clipboard could not be read. Paste into a field.'));
+      .then(pasteText, () =>
+        showErrorToast(haptics, 'The clipboard could not be read. Paste into a field.'),
+      );
   }
 
   return { pasteText, pasteClipboard };

@@ -7,7 +7,7 @@ import { updateGeneratorPrefs } from '../../store/generatorPrefsStore';
 import { useGeneratorStore } from '../../store/generatorStore';
 import type { TrickPattern } from '../../types/trick';
 
-const ILLUSTRATED_TRICK: TrickPattern = { siteswap: '7531', handPreset: 'normal' };
+const ILLUSTRATION_PATTERN: TrickPattern = { siteswap: '7531', handPreset: 'normal' };
 const ILLUSTRATION_SIZE = 88;
 
 export function EmptyResults({ onGenerate }: { onGenerate: () => void }): ReactElement | null {
@@ -22,7 +22,7 @@ export function EmptyResults({ onGenerate }: { onGenerate: () => void }): ReactE
   if (status === 'idle') {
     return (
       <EmptyState
-        illustration={<Thumbnail trick={ILLUSTRATED_TRICK} size={ILLUSTRATION_SIZE} />}
+        illustration={<Thumbnail trick={ILLUSTRATION_PATTERN} size={ILLUSTRATION_SIZE} />}
         title="Find your next pattern"
         message="Generate lists every siteswap that fits, lowest throws first."
       />

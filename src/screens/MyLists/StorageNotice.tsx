@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText/AppText';
 import { Button } from '../../components/ui/Button/Button';
 import { Card } from '../../components/ui/Card/Card';
+import { Icon } from '../../components/ui/Icon/Icon';
 import { STORAGE_MESSAGES } from '../../constants/storageMessages';
-import { colors, sizes } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import { flushWrites } from '../../store/persistence';
 import { useStorageStatusStore } from '../../store/storageStatusStore';
 import { styles } from './MyLists.style';
@@ -20,7 +21,7 @@ export function StorageNotice(): ReactElement | null {
   return (
     <Card style={[styles.item, styles.notice]}>
       <View style={styles.noticeTitleRow}>
-        <TriangleAlert size={sizes.icon} color={colors.error} />
+        <Icon icon={TriangleAlert} color={colors.error} />
         <AppText variant="row" role="heading" style={styles.texts}>
           Changes are not being saved
         </AppText>

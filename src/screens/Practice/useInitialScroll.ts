@@ -18,17 +18,17 @@ export function useInitialScroll(): InitialScroll {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isInitialLayoutRef = useRef(true);
   const { height } = useSafeAreaFrame();
-  const prefersReducedMotion = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
 
   const revealRow = useCallback(
     ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       if (isInitialLayoutRef.current && layout.y > MAX_ROW_TOP_FRACTION * height) {
         const y = layout.y - ROW_TOP_MARGIN;
-        scrollViewRef.current?.scrollTo({ y, animated: !prefersReducedMotion });
+        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
       }
       isInitialLayoutRef.current = false;
     },
-    [height, prefersReducedMotion],
+    [height, isMotionReduced],
   );
   return { scrollViewRef, revealRow };
 }

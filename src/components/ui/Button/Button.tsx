@@ -8,7 +8,7 @@ import { styles } from './Button.style';
 
 const ICON_SIZE = 18;
 
-export interface ButtonProps extends SpringPressableProps {
+interface ButtonProps extends SpringPressableProps {
   label: string;
   icon?: LucideIcon;
   variant?: 'primary' | 'secondary' | 'destructive';

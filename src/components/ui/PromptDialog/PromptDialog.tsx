@@ -1,6 +1,6 @@
-import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
 import { useServices } from '../../../hooks/useServices';
+import type { TextInputHandle } from '../AppTextInput/AppTextInput';
 import { Dialog, type DialogProps } from '../Dialog/Dialog';
 import { TextField } from '../TextField/TextField';
 
@@ -26,7 +26,7 @@ export function PromptDialog({
   ...dialogProps
 }: PromptDialogProps): ReactElement {
   const { haptics } = useServices();
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const inputRef = useRef<TextInputHandle>(null);
   const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
 

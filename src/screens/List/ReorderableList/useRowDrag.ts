@@ -22,7 +22,7 @@ const ACTIVATION_DISTANCE = 4;
 /** A touch that first moves this far sideways is left to the iOS back swipe. */
 const FAILURE_DISTANCE = 10;
 
-export interface RowMove {
+interface RowMove {
   fromIndex: number;
   toIndex: number;
 }
