@@ -61,7 +61,7 @@ const LONG_TEXT_CONTENT: DataSetContent = {
   doneStepIdsByGoalId: { 'trick-0-0': ['cascade'] },
 };
 
-/** The app stores no invalid trick, but must cope with one. */
+/** The app stores no invalid trick, but must handle one. */
 const INVALID_TRICK_CONTENT: DataSetContent = {
   lists: [{ name: 'Warm-ups', tricks: [createTrick('Broken tower', '532')] }],
   favouriteIds: ['trick-0-0'],
@@ -69,7 +69,7 @@ const INVALID_TRICK_CONTENT: DataSetContent = {
 };
 
 /**
- * Returns `scale` times a keen user's data: 5 lists, 500 tricks, 50 favourites and 10 goals. A fifth
+ * Returns `scale` times the base data set: 5 lists, 500 tricks, 50 favourites and 10 goals. A fifth
  * of the tricks is in "List 1". The tricks are copies of catalog tricks, named "Trick 1" and so on.
  */
 function createScaledContent(scale: number): DataSetContent {

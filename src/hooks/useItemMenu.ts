@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 interface ItemMenu<Item> {
-  /** The item last opened. It outlasts `isOpen`, for the closing animation and follow-up dialogs. */
+  /** The item last opened. It stays set after closing, for the exit animation and the dialogs. */
   item: Item | undefined;
   isOpen: boolean;
   openMenu: (item: Item) => void;

@@ -56,7 +56,7 @@ export function replaceAllTricks(tricksById: TrickState['tricksById']): void {
   setTrickState(unindexedState, NO_TRICKS, Array.from(tricksById.values()));
 }
 
-/** Inserts or replaces records without validation. Screens use `trickActions`. */
+/** Inserts or replaces records without validation. Screens use `trickActions/`. */
 export function putTricks(tricks: readonly StoredTrick[]): void {
   const state = useTrickStore.getState();
   const tricksById = new Map(state.tricksById);

@@ -6,7 +6,7 @@ import { splitNotation, type NotationSpan } from '../../engine/notation/splitNot
 import { AppText } from '../ui/AppText/AppText';
 import { mergeSpans } from './mergeSpans';
 
-/** More than one line of a phone shows. Each coloured span is a component of its own. */
+/** Exceeds the spans that fit on one line. Each coloured span costs a `Text` component. */
 const MAX_SINGLE_LINE_SPAN_COUNT = 60;
 
 interface SiteswapTextProps extends TextProps {

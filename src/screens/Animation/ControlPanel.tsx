@@ -24,7 +24,7 @@ export const ControlPanel = memo(function ControlPanelContent(
 ): ReactElement {
   const { reference, trick, animatedTrick, practiceStep, player, isLandscape } = props;
   const maxHeight = useSafeAreaFrame().height * MAX_NOTATION_HEIGHT_FRACTION;
-  // In landscape the panel is too low for both the step bar and the actions.
+  // In landscape the panel is too short for both the step bar and the actions.
   const hasActions = !(isLandscape && practiceStep);
   return (
     <View

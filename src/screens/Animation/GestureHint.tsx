@@ -24,7 +24,7 @@ const VISIBLE_DURATION_MS = 4000;
 /** All Animation screens share this until the app restarts. */
 let hasUsedGesture = false;
 
-/** Shows for a few seconds, and again after each gesture, when the way to reset is needed. */
+/** Shows for a few seconds, and again after each gesture, as a reminder of the reset. */
 function FadingHint({ playerStore, onHeightChange }: GestureHintProps): ReactElement {
   const isCameraMoving = useStore(playerStore, state => state.isCameraMoving);
   const opacity = useSharedValue(1);

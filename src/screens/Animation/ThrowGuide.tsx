@@ -7,7 +7,7 @@ import type { ParsedPattern } from '../../engine/notation/types';
 import { describeThrows } from './describeThrows';
 import { styles } from './TrickInfo.style';
 
-/** A pattern with more kinds of throw is an expert's, for whom the list would only be long. */
+/** The guide is for learners, so it is omitted for a pattern with more distinct throws. */
 const MAX_THROW_COUNT = 12;
 
 export function ThrowGuide({ pattern }: { pattern: ParsedPattern }): ReactElement | null {

@@ -17,7 +17,7 @@ interface CategoryContent {
 interface CategoryModel extends CategoryContent {
   filterIndex: number;
   setFilterIndex: (filterIndex: number) => void;
-  /** Trails `filterIndex` while the rows render. */
+  /** Lags behind `filterIndex` while the rows render. */
   tricks: CatalogTrick[];
 }
 

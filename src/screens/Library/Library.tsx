@@ -8,7 +8,7 @@ import { SearchResults } from './SearchResults/SearchResults';
 
 function SearchableContent(): ReactElement {
   const [query, setQuery] = useState('');
-  // Trails `query` while the results render, so that typing is never blocked.
+  // Lags behind `query` while the results render, so that typing is never blocked.
   const searchedQuery = useDeferredValue(query.trim());
   return (
     <>

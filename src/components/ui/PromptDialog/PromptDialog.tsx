@@ -11,7 +11,7 @@ interface PromptDialogProps extends Pick<
   fieldLabel: string;
   placeholder?: string;
   initialText?: string;
-  /** Returns the message that refuses `text`, or undefined to accept it. */
+  /** Returns the error message for `text`, or undefined when it is valid. */
   findError: (text: string) => string | undefined;
   onSubmit: (text: string) => void;
 }

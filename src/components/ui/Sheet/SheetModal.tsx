@@ -30,7 +30,7 @@ import { IconButton } from '../IconButton/IconButton';
 import { styles } from './Sheet.style';
 import { Backdrop, Background, FaintBackdrop, Handle, NO_ACCESSIBILITY_PROPS } from './SheetParts';
 
-/** In landscape a sheet stands at the right edge, where it leaves the canvas visible. */
+/** In landscape a sheet is aligned to the right edge, where it leaves the canvas visible. */
 const LANDSCAPE_SHEET_WIDTH = 360;
 
 /** The library's iOS spring ends by thresholds that Reanimated 4 ignores, so it reports late. */

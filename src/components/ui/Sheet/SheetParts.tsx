@@ -1,5 +1,5 @@
-// The library's own backdrop, background and handle are each a stop for screen readers, with labels
-// such as "Bottom Sheet, adjustable". These are not, because the header has a Close button.
+// Screen readers focus the library's own backdrop, background and handle, which have labels
+// such as "Bottom Sheet, adjustable". They skip these, because the header has a Close button.
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
