@@ -1,4 +1,4 @@
-import { expect, getField, tapButton, tapTab, test } from './support/app';
+import { expect, fillSearchField, getField, tapButton, tapTab, test } from './support/app';
 import { typeNewTrick } from './support/editor';
 import { createFirstList, getTrickRow, saveDraftToList } from './support/lists';
 
@@ -29,6 +29,6 @@ test('acceptance check 9: lists and tricks', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Create your first list' })).toBeVisible();
 
   await tapTab(page, 'Library');
-  await page.getByRole('searchbox').fill('My zipper');
+  await fillSearchField(page, 'My zipper');
   await expect(page.getByText('No tricks match')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, launchApp, tapButton, test } from './support/app';
+import { expect, fillSearchField, launchApp, tapButton, test } from './support/app';
 import { expectDrawn, getCanvas } from './support/canvas';
 
 function getStep(page: Page, stepNumber: number): Locator {
@@ -60,7 +60,7 @@ test('progress through the cascade’s steps survives restarts', async ({ page }
 test('a derived drill of a typed pattern animates, and its tick survives a restart', async ({
   page,
 }) => {
-  await page.getByRole('searchbox').fill('97522');
+  await fillSearchField(page, '97522');
   await tapButton(page, 'Animate it: 97522');
   await tapButton(page, 'Practice steps');
   const drill = page.getByRole('checkbox', { name: '4 balls of 97522' });

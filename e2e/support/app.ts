@@ -55,6 +55,11 @@ export async function tapButton(page: Page, name: string | RegExp): Promise<void
   await getButton(page, name).tap();
 }
 
+/** Replaces the text of the Library's search field. */
+export async function fillSearchField(page: Page, query: string): Promise<void> {
+  await page.getByRole('searchbox').fill(query);
+}
+
 export async function tapTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).tap();
 }

@@ -8,7 +8,7 @@ import { setStoredData } from '../../src/store/storedData';
 import type { StoredData } from '../../src/types/storedData';
 import { createFakeServices } from '../support/fakeServices';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { getButton, pressButton, typeText } from '../support/uiHelpers';
+import { getButton, getButtonLabels, pressButton, typeText } from '../support/uiHelpers';
 
 /** The sheet stays visible after a selection, as it does while it slides out. */
 async function renderSheet(data: StoredData, currentListId?: string) {
@@ -28,9 +28,7 @@ async function renderSheet(data: StoredData, currentListId?: string) {
 }
 
 function getRowLabels(): string[] {
-  return screen
-    .getAllByRole('button', { name: /, \d+ tricks?/ })
-    .map(row => row.props.accessibilityLabel);
+  return getButtonLabels(/, \d+ tricks?/);
 }
 
 beforeEach(() => useRecentListStore.setState(useRecentListStore.getInitialState()));

@@ -5,8 +5,9 @@ import { getDraft, updateDraft } from '../../src/store/draftStore';
 import { createList } from '../../src/store/listStore';
 import { setStoredData } from '../../src/store/storedData';
 import type { EditorDraft } from '../../src/types/storedData';
-import { getStoredTricks, saveToWarmups } from '../support/editorHelpers';
+import { saveToWarmups } from '../support/editorHelpers';
 import { renderRoute } from '../support/renderRoute';
+import { getStoredTricks } from '../support/storeHelpers';
 import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
 function openEditor(draftFields: Partial<EditorDraft> = {}) {

@@ -6,9 +6,9 @@ import { putFavourite } from '../../src/store/favouriteStore';
 import { setStoredData } from '../../src/store/storedData';
 import { renameTrick, saveTrickToList } from '../../src/store/trickActions/saveTricks';
 import { getTrickById } from '../../src/store/trickLookup';
-import { getStoredTricks, saveToWarmups } from '../support/editorHelpers';
+import { saveToWarmups } from '../support/editorHelpers';
 import { renderRoute } from '../support/renderRoute';
-import { addList, createReference } from '../support/storeHelpers';
+import { addList, createReference, getStoredTricks } from '../support/storeHelpers';
 import { pressButton, typeText } from '../support/uiHelpers';
 
 /** Stores 531 as `trickName`, and opens it in the Editor from its list. */

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { EMPTY_STORED_DATA } from '../../src/constants/storedDefaults';
 import { useGeneratorStore } from '../../src/store/generatorStore';
 import { setStoredData } from '../../src/store/storedData';
-import { getStoredTricks } from '../support/editorHelpers';
 import { renderRoute } from '../support/renderRoute';
+import { getStoredTricks } from '../support/storeHelpers';
 import { getButton, pressButton, typeText } from '../support/uiHelpers';
 
 /** The step functions that are scheduled and neither finished nor stopped. */

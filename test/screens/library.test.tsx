@@ -2,16 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { catalog } from '../../src/data/catalogQueries';
 import { renderApp, renderAppWithData } from '../support/renderApp';
 import { SAMPLE_DATA } from '../support/sampleData';
-import { getButton, pressButton, typeText } from '../support/uiHelpers';
+import { getButton, getButtonLabels, pressButton, typeText } from '../support/uiHelpers';
 
 async function typeQuery(query: string): Promise<void> {
   await typeText('Search tricks', query);
 }
 
 function getRowLabels(): string[] {
-  return screen
-    .queryAllByRole('button', { name: /, \d+ props?/ })
-    .map(row => row.props.accessibilityLabel ?? row.props['aria-label']);
+  return getButtonLabels(/, \d+ props?/);
 }
 
 test('each category shows its trick count', async () => {

@@ -5,15 +5,14 @@ import { scrollTo } from 'react-native-reanimated';
 import { getRowHeight } from '../../src/screens/List/List.style';
 import { setStoredData } from '../../src/store/storedData';
 import { renderRoute } from '../support/renderRoute';
-import { SAMPLE_DATA } from '../support/sampleData';
+import { SAMPLE_DATA, WIDE_NAME } from '../support/sampleData';
 import { getTrickNames } from '../support/storeHelpers';
 import { advanceMilliseconds } from '../support/uiHelpers';
 
 jest.mock('react-native-reanimated', () =>
-  require('../support/spyOnHooks').spyOnHooks('react-native-reanimated', ['scrollTo']),
+  require('../support/spyOnExports').spyOnExports('react-native-reanimated', ['scrollTo']),
 );
 
-const WIDE_NAME = "Ann's wide one";
 const ROW_HEIGHT = getRowHeight(Dimensions.get('window').fontScale);
 
 function getScrollView() {

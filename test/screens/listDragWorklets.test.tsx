@@ -8,10 +8,12 @@ import { createFakeServices } from '../support/fakeServices';
 import { findWorkletViolations, listFirstArguments } from '../support/worklets';
 
 jest.mock('react-native-reanimated', () =>
-  require('../support/spyOnHooks').spyOnHooks('react-native-reanimated', ['useFrameCallback']),
+  require('../support/spyOnExports').spyOnExports('react-native-reanimated', ['useFrameCallback']),
 );
 jest.mock('react-native-gesture-handler', () =>
-  require('../support/spyOnHooks').spyOnHooks('react-native-gesture-handler', ['usePanGesture']),
+  require('../support/spyOnExports').spyOnExports('react-native-gesture-handler', [
+    'usePanGesture',
+  ]),
 );
 
 test("the drag's only plain functions are the two that it hands to scheduleOnRN", async () => {

@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { selectLists } from '../../src/store/listStore';
 import { renderAppWithData } from '../support/renderApp';
-import { SAMPLE_DATA, TOWER_TRICK } from '../support/sampleData';
+import { SAMPLE_DATA, TOWER_TRICK, WIDE_NAME } from '../support/sampleData';
 import { getTrickNames } from '../support/storeHelpers';
 import { getButton, openMyLists, pressButton, typeText } from '../support/uiHelpers';
-
-const WIDE_NAME = "Ann's wide one";
 
 async function openWarmups(data = SAMPLE_DATA) {
   const services = await renderAppWithData(data);

@@ -19,13 +19,15 @@ export const TOWER_TRICK: StoredTrick = {
   updatedAt: '2027-01-04T10:00:00.000Z',
 };
 
+export const WIDE_NAME = "Ann's wide one";
+
 const TRICKS: StoredTrick[] = [
   TOWER_TRICK,
   {
     id: 'trick-wide',
     listId: 'list-warmups',
     sortIndex: 1,
-    name: "Ann's wide one",
+    name: WIDE_NAME,
     siteswap: '3',
     description: 'Throw outside.\nCatch inside.',
     handPreset: 'custom',

@@ -1,6 +1,6 @@
 import { createList } from '../../src/store/listStore';
 import { saveTrickToList } from '../../src/store/trickActions/saveTricks';
-import { getListTricks } from '../../src/store/trickStore';
+import { getListTricks, useTrickStore } from '../../src/store/trickStore';
 import type { TrickReference, UnsavedTrick } from '../../src/types/trick';
 
 export function requireDefined<Value>(value: Value | undefined): Value {
@@ -33,4 +33,8 @@ export function addList(
 
 export function getTrickNames(listId: string): string[] {
   return getListTricks(listId).map(trick => trick.name);
+}
+
+export function getStoredTricks() {
+  return Array.from(useTrickStore.getState().tricksById.values());
 }

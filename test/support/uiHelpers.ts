@@ -5,6 +5,12 @@ export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
+export function getButtonLabels(name: RegExp): string[] {
+  return screen
+    .queryAllByRole('button', { name })
+    .map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+}
+
 export async function pressButton(name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole('button', { name }));
 }

@@ -19,7 +19,7 @@ import {
 import { renderCanvas, renderScreen } from './renderCanvas';
 
 jest.mock('react-native-reanimated', () =>
-  require('../../support/spyOnHooks').spyOnHooks('react-native-reanimated', [
+  require('../../support/spyOnExports').spyOnExports('react-native-reanimated', [
     'useAnimatedProps',
     'useAnimatedReaction',
     'useAnimatedStyle',
@@ -28,7 +28,7 @@ jest.mock('react-native-reanimated', () =>
   ]),
 );
 jest.mock('react-native-gesture-handler', () =>
-  require('../../support/spyOnHooks').spyOnHooks('react-native-gesture-handler', [
+  require('../../support/spyOnExports').spyOnExports('react-native-gesture-handler', [
     'usePanGesture',
     'usePinchGesture',
     'useTapGesture',
