@@ -66,7 +66,7 @@ export const typography = {
   notationDetail: { fontFamily: fonts.notation, fontSize: 13 },
 } as const satisfies Record<string, TextStyle>;
 
-/** Values for `maxFontSizeMultiplier`. Text that can wrap or scroll has no limit. */
+/** Values for `maxFontSizeMultiplier`. */
 export const maxFontScales = {
   /** Titles, fields and labels that share a row. */
   title: 1.3,

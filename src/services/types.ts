@@ -1,6 +1,6 @@
 import type { StorageRepo } from '../db/StorageRepo';
 
-export interface Sharer {
+interface Sharer {
   /**
    * Opens the system share sheet. Resolves also on cancel, and rejects on failure. There is no
    * result, because Android can report a completed share as cancelled.

@@ -14,7 +14,7 @@ import { useTrickStore, type TrickState } from './trickStore';
 export type IdentifiedTrick = CatalogTrick | StoredTrick;
 export type Trick = IdentifiedTrick | UnsavedTrick;
 
-export function hasSameMovement(left: Movement, right: Movement): boolean {
+function hasSameMovement(left: Movement, right: Movement): boolean {
   return (
     left.handPreset === right.handPreset &&
     (left.handPreset !== 'custom' || left.customHands === right.customHands)
