@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { Insets } from '../../engine/scene/framing';
@@ -10,7 +10,7 @@ import { SceneView } from './SceneView';
 import { Surface } from './Surface';
 import { useCameraGesture } from './useCameraGesture';
 import type { Player } from './usePlayer';
-import { useStage } from './useStage';
+import { useStage, type Stage } from './useStage';
 
 interface PatternCanvasProps {
   player: Player;
@@ -26,19 +26,33 @@ interface InteractiveSceneProps {
   palette: Palette;
 }
 
+interface CameraGestureAreaProps extends PropsWithChildren {
+  player: Player;
+  stage: Stage;
+}
+
+/** A separate component, so that React can yield between fitting the stage and creating the gestures. */
+function CameraGestureArea({ player, stage, children }: CameraGestureAreaProps): ReactElement {
+  const gesture = useCameraGesture(stage, player.store);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={styles.touchArea} collapsable={false}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
 function InteractiveScene(props: InteractiveSceneProps): ReactElement {
   const { player, insets, viewport, palette } = props;
   const hasLabels = player.timeline.jugglerCount > 1;
   const top = insets.top + (hasLabels ? JUGGLER_BADGE_SIZE / 2 : 0);
   const stage = useStage(player, viewport, { ...insets, top }, 'wholeFigure');
-  const gesture = useCameraGesture(stage, player.store);
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={styles.touchArea} collapsable={false}>
-        <SceneView player={player} stage={stage} palette={palette} />
-        {hasLabels && <JugglerLabels player={player} stage={stage} />}
-      </View>
-    </GestureDetector>
+    <CameraGestureArea player={player} stage={stage}>
+      <SceneView player={player} stage={stage} palette={palette} />
+      {hasLabels && <JugglerLabels player={player} stage={stage} />}
+    </CameraGestureArea>
   );
 }
 
