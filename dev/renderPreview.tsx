@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import type { Services } from '../src/services/types';
 import { flushWrites } from '../src/store/persistence';
 
@@ -19,6 +20,8 @@ export async function renderPreview(services: Services): Promise<void> {
   // A phone lets an app finish its writes in the background. A page reload does not, so the
   // end-to-end tests await this function before they restart the app.
   Object.assign(window, { flushWrites });
+  // Detaches the inactive tab, which is the default only on a phone.
+  enableScreens();
   const App = await importApp();
   createRoot(document.getElementById('root')!).render(<App services={services} />);
 }
