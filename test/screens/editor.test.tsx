@@ -178,6 +178,16 @@ test('text that was typed before an Undo gets an Undo of its own', async () => {
   expect(getDraft().siteswap).toBe('97531');
 });
 
+test('Preview removes the Undo, which would change the draft behind it', async () => {
+  await openEditor({ siteswap: '97531' });
+  await pressButton('Notation guide');
+  await pressButton(/^Multiplex/);
+
+  await pressButton('Preview');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 describe('pasting', () => {
   const draftFields = { name: 'Mine', siteswap: '532', handPreset: 'windmill' } as const;
 
@@ -202,6 +212,17 @@ describe('pasting', () => {
     await pressButton('Paste');
 
     expect(getDraft()).toMatchObject({ ...draftFields, siteswap: '441' });
+  });
+
+  test('Undo after two identical pastes restores the draft from before the first', async () => {
+    const { clipboard } = await openEditor(draftFields);
+    clipboard.readText.mockResolvedValue('Trick: Shower\nSiteswap: 51\nHands: normal');
+
+    await pressButton('Paste');
+    await pressButton('Paste');
+    await pressButton('Undo');
+
+    expect(getDraft()).toMatchObject(draftFields);
   });
 
   test('unreadable text in a field gets a message and leaves the draft', async () => {

@@ -154,6 +154,24 @@ test('Edit copy returns to the open Editor instead of adding a second', async ()
   expect(screen.getAllByLabelText('Siteswap', { includeHiddenElements: true })).toHaveLength(1);
 });
 
+test.each([
+  ['Edit copy', ''],
+  ['Edit', 'Ladder'],
+])('"%s" on the practised draft keeps that draft after Back', async (buttonName, name) => {
+  updateDraft({ name, siteswap: '97522' });
+  await renderRoute('Tabs');
+  await pressButton('New trick');
+  await pressButton('Preview');
+  await pressButton('Practice steps');
+  await pressButton('Mark as done');
+  await pressButton('Watch the goal');
+
+  await pressButton(buttonName);
+  await pressButton('Back');
+
+  expect(getDraft()).toEqual({ ...EMPTY_DRAFT, name, siteswap: '97522' });
+});
+
 test('Edit copy saves a new user trick with the movement of the bundled one', async () => {
   const millsMess = getTrickById('mills-mess')!;
   addList('Warmups');

@@ -9,6 +9,7 @@ import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSaveDraft } from '../../hooks/useSaveDraft';
 import { getDraftReference, hasTextError } from '../../store/draftContent';
 import { getDraft, useDraftStore } from '../../store/draftStore';
+import { hideToast } from '../../utils/showToast';
 import { styles } from './Editor.style';
 
 /** Preview and Save. They are hidden while the keyboard is open, which leaves room for the form. */
@@ -24,6 +25,12 @@ export const EditorFooter = memo(function EditorFooterContent({
   const paddingBottom = useBottomPadding();
   const [isChoosingList, setIsChoosingList] = useState(false);
 
+  function openPreview(): void {
+    // A preview saves the draft, so a toast's Undo must not change the draft behind it.
+    hideToast();
+    navigation.navigate('Animation', getDraftReference(getDraft()));
+  }
+
   return (
     <>
       {!isKeyboardVisible && (
@@ -34,7 +41,7 @@ export const EditorFooter = memo(function EditorFooterContent({
             variant="secondary"
             disabled={!isPatternValid}
             style={styles.footerButton}
-            onPress={() => navigation.navigate('Animation', getDraftReference(getDraft()))}
+            onPress={openPreview}
           />
           <Button
             label="Save"

@@ -1,7 +1,11 @@
+import { shallow } from 'zustand/shallow';
 import { isDraftEmpty } from '../../store/draftContent';
 import { getDraft, replaceDraft } from '../../store/draftStore';
 import type { EditorDraft } from '../../types/storedData';
 import { showToast } from '../../utils/showToast';
+
+/** Maps each draft that a replacement produced to the draft that its Undo restores. */
+const previousDraftsByReplacement = new WeakMap<EditorDraft, EditorDraft>();
 
 /** Replaces the draft and shows `message`, with Undo when the previous draft held any text. */
 export function replaceDraftWithUndo(
@@ -9,7 +13,11 @@ export function replaceDraftWithUndo(
   message: string,
   tone: 'success' | 'info' = 'success',
 ): void {
-  const previousDraft = getDraft();
+  const currentDraft = getDraft();
+  // A repeated replacement, such as a second paste, keeps the Undo of the first.
+  const isRepeat = shallow(currentDraft, nextDraft);
+  const previousDraft = (isRepeat && previousDraftsByReplacement.get(currentDraft)) || currentDraft;
+  previousDraftsByReplacement.set(nextDraft, previousDraft);
   replaceDraft(nextDraft);
 
   function undoReplacement(): void {

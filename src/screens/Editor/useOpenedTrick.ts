@@ -33,6 +33,14 @@ function hasUnsavedChanges(draft: EditorDraft): boolean {
   return editedTrick ? !hasDraftContent(draft, editedTrick) : !isDraftEmpty(draft);
 }
 
+/** True when `openedDraft` is the unsaved `draft` itself, reached through its practice steps, say. */
+function isReopenedDraft(draft: EditorDraft, openedDraft: EditorDraft): boolean {
+  const { editedTrickId } = openedDraft;
+  const isListed =
+    editedTrickId !== undefined && getStoredTrick(editedTrickId)?.listId !== undefined;
+  return !isListed && hasUnsavedChanges(draft) && hasDraftContent(draft, openedDraft);
+}
+
 /** Loads the trick that `params` names into the draft, and asks first if that would discard changes. */
 export function useOpenedTrick(params: EditorParams): OpenedTrick {
   const [isDraftLoaded, setIsDraftLoaded] = useState(false);
@@ -48,6 +56,9 @@ export function useOpenedTrick(params: EditorParams): OpenedTrick {
     const openedDraft = createOpenedDraft(params);
     if (!openedDraft) {
       showToast({ tone: 'info', message: 'That trick has been deleted.' });
+      return;
+    }
+    if (params && isReopenedDraft(draft, openedDraft)) {
       return;
     }
     const { editedTrickId } = openedDraft;
