@@ -1,4 +1,4 @@
-import { expect, test } from './support/app';
+import { expect, getButton, test } from './support/app';
 import { getCanvas, readFrame } from './support/canvas';
 import { openPattern } from './support/editor';
 
@@ -13,6 +13,8 @@ for (const [direction, deltaY, expectedSign] of [
     const readRadius = async () => (await readFrame(getCanvas(page))).props[0].radius;
     const homeRadius = await readRadius();
 
+    // A trial tap waits until the double-tap guard has uncovered the screen.
+    await getButton(page, 'Pause').tap({ trial: true });
     await page.mouse.move(195, 380);
     await page.mouse.wheel(0, deltaY);
 
