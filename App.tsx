@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { WindowDoubleTapGuard } from './src/components/ui/DoubleTapGuard/WindowDoubleTapGuard';
 import { SheetProvider } from './src/components/ui/Sheet/SheetProvider';
 import { ToastHost } from './src/components/ui/ToastHost/ToastHost';
 import { colors } from './src/constants/theme';
@@ -40,6 +41,7 @@ export default function App({ services }: { services: Services }): ReactElement 
         <ServicesContext value={services}>
           <AppContent />
           <ToastHost />
+          <WindowDoubleTapGuard />
         </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

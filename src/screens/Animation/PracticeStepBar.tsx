@@ -9,6 +9,7 @@ import { colors, maxFontScales } from '../../constants/theme';
 import { useGoal } from '../../hooks/useGoal';
 import { getStepParams } from '../../navigation/getStepParams';
 import type { RootScreenProps } from '../../navigation/routes';
+import { blockSecondTap } from '../../store/doubleTapStore';
 import type { StepReference } from '../../types/practice';
 import { styles } from './PracticeStepBar.style';
 
@@ -38,6 +39,7 @@ export function PracticeStepBar({ goal: goalReference, stepId }: StepReference):
   const Icon = isDone ? ArrowRight : Check;
 
   function completeStep(): void {
+    blockSecondTap();
     markStep(steps[stepIndex], true);
     if (followingStep) {
       navigation.replace('Animation', getStepParams(goalReference, followingStep));

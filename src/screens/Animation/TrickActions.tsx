@@ -13,6 +13,7 @@ import { SpringPressable } from '../../components/ui/SpringPressable/SpringPress
 import { colors, maxFontScales } from '../../constants/theme';
 import { formatSharedText } from '../../engine/sharing/formatSharedText';
 import { useServices } from '../../hooks/useServices';
+import { blockSecondTap } from '../../store/doubleTapStore';
 import type { Trick } from '../../store/trickLookup';
 import type { TrickReference } from '../../types/trick';
 import { showErrorToast } from '../../utils/showToast';
@@ -55,6 +56,7 @@ export function TrickActions({
   const [isChoosingList, setIsChoosingList] = useState(false);
 
   async function shareTrick(): Promise<void> {
+    blockSecondTap();
     try {
       await sharer.shareText(formatSharedText(trick));
     } catch {

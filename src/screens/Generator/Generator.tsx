@@ -7,6 +7,7 @@ import { StackHeader } from '../../components/ui/Header/Header';
 import { IconButton } from '../../components/ui/IconButton/IconButton';
 import { Screen } from '../../components/ui/Screen/Screen';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { blockSecondTap } from '../../store/doubleTapStore';
 import { getGeneratorPrefs } from '../../store/generatorPrefsStore';
 import { cancelSearch, startSearch, type GeneratorResult } from '../../store/generatorStore';
 import { EmptyResults } from './EmptyResults';
@@ -43,6 +44,7 @@ export function Generator(): ReactElement {
   useFocusEffect(useCallback(() => cancelSearch, []));
 
   const generatePatterns = useCallback(() => {
+    blockSecondTap();
     Keyboard.dismiss();
     startSearch(getGeneratorPrefs());
     revealResults();

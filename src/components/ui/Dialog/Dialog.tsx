@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../../constants/theme';
+import { blockSecondTap } from '../../../store/doubleTapStore';
 import { Deferred } from '../../Deferred/Deferred';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
@@ -50,6 +51,8 @@ export function Dialog({
   const { width, height } = useWindowDimensions();
   // On iOS the modal decides the orientation, which must not turn a portrait screen behind it.
   const [isLandscape] = useState(width > height);
+  // Closing uncovers the controls behind the buttons.
+  useLayoutEffect(() => blockSecondTap, []);
   return (
     <Deferred>
       <Modal

@@ -16,5 +16,5 @@ export function DoubleTapGuard(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return isBlocking ? <View style={styles.cover} /> : null;
+  return isBlocking ? <View testID="double-tap-guard" style={styles.cover} /> : null;
 }

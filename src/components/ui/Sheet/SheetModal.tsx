@@ -21,6 +21,7 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../constants/theme';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
+import { blockSecondTap } from '../../../store/doubleTapStore';
 import { registerVisibleSheet } from '../../../store/sheetStore';
 import { hideToast } from '../../../utils/showToast';
 import { Deferred } from '../../Deferred/Deferred';
@@ -81,6 +82,9 @@ export function SheetModal({
   useAndroidBackButton(true, onClose);
 
   useEffect(hideToast, []);
+
+  // Closing slides other rows under the finger, and then uncovers the screen.
+  useLayoutEffect(() => blockSecondTap, []);
 
   // The cleanup must precede the portal's own, which would leave a sheet that has yet to slide in.
   useLayoutEffect(() => {

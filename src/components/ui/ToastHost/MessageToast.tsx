@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { colors, maxFontScales } from '../../../constants/theme';
+import { blockSecondTap } from '../../../store/doubleTapStore';
 import { hideToast, type ToastContent } from '../../../utils/showToast';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
@@ -22,6 +23,7 @@ export function MessageToast({
   const { icon, color } = TONES[tone];
 
   function runAction(): void {
+    blockSecondTap();
     hideToast();
     action?.onPress();
   }

@@ -8,6 +8,7 @@ import { Card } from '../../../components/ui/Card/Card';
 import { ProgressBar } from '../../../components/ui/ProgressBar/ProgressBar';
 import { colors } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { blockSecondTap } from '../../../store/doubleTapStore';
 import { useGeneratorPrefsStore } from '../../../store/generatorPrefsStore';
 import { cancelSearch, useGeneratorStore, type SearchStatus } from '../../../store/generatorStore';
 import { styles } from './SearchPanel.style';
@@ -34,6 +35,12 @@ function formatSummary(status: SearchStatus, resultCount: number): string {
 function formatProgress(progress: number): string {
   const percentage = Math.floor(progress * 100);
   return `${percentage === 0 ? '<1' : percentage}% searched`;
+}
+
+/** A second tap would press Generate, which discards the partial results. */
+function handleCancel(): void {
+  blockSecondTap();
+  cancelSearch();
 }
 
 interface SearchPanelProps {
@@ -79,7 +86,7 @@ export function SearchPanel({ canGenerate, onGenerate }: SearchPanelProps): Reac
       )}
       <Button
         {...(isRunning
-          ? { label: 'Cancel', variant: 'secondary', onPress: cancelSearch }
+          ? { label: 'Cancel', variant: 'secondary', onPress: handleCancel }
           : { label: 'Generate', disabled: !canGenerate, onPress: onGenerate })}
         icon={hasStatus ? undefined : Sparkles}
         isCompact={hasStatus}

@@ -8,6 +8,7 @@ import { Entrance } from '../../../components/ui/Entrance/Entrance';
 import { colors } from '../../../constants/theme';
 import type { PracticeStep } from '../../../engine/practice/types';
 import type { GoalProgress } from '../../../hooks/usePracticeProgress';
+import { blockSecondTap } from '../../../store/doubleTapStore';
 import type { Trick } from '../../../store/trickLookup';
 import { StepCard } from '../StepCard/StepCard';
 import { GoalMarker, StepMarker, type StepStatus } from '../StepMarker/StepMarker';
@@ -50,6 +51,12 @@ const StepRow = memo(function StepRowContent(props: StepRowProps): ReactElement 
   const isNext = status === 'next';
   const openStep = (): void => onOpenStep(step);
   const toggleStep = (): void => onMarkStep(step, status !== 'done');
+
+  // The card collapses, which moves the following step under the finger.
+  function completeStep(): void {
+    blockSecondTap();
+    onMarkStep(step, true);
+  }
   return (
     <View onLayout={isNext ? onNextStepLayout : undefined}>
       <Entrance index={stepNumber - 1} style={styles.row}>
@@ -76,7 +83,7 @@ const StepRow = memo(function StepRowContent(props: StepRowProps): ReactElement 
                   icon={Check}
                   label="Done"
                   aria-label="Mark as done"
-                  onPress={toggleStep}
+                  onPress={completeStep}
                   style={styles.action}
                 />
               </View>
