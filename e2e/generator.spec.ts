@@ -43,7 +43,8 @@ test('the results and the scroll position survive a visit to Animation', async (
   await result.evaluate(element => element.scrollIntoView({ block: 'center' }));
   const top = (await result.boundingBox())?.y;
 
-  await result.tap();
+  // By default Playwright scrolls the target before each retry under the double-tap guard.
+  await result.tap({ scroll: 'none' });
   await expect(page.getByRole('heading', { name: '66661' })).toBeVisible();
   await tapButton(page, 'Back');
 
