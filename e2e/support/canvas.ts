@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { DEFAULT_SETTINGS } from '../../src/constants/storedDefaults';
 import type { Point } from '../../src/engine/scene/geometry';
 import { createPalette } from '../../src/engine/scene/palette';
-import { PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
+import { BLANK_PATH_DATA, PATH_UNITS_PER_PIXEL } from '../../src/engine/scene/pathData';
 import { expect, tapButton } from './app';
 
 export interface DrawnCircle extends Point {
@@ -65,8 +65,10 @@ export async function recordFrames(canvas: Locator, frameCount: number): Promise
 
   const palette = createPalette(DEFAULT_SETTINGS);
   return snapshots.map(({ timestamp, origin, layers }) => {
+    // An unused layer keeps the colour that it last had.
+    const paintedLayers = layers.filter(({ d }) => d !== BLANK_PATH_DATA);
     const getPathData = (...fills: string[]): string =>
-      layers.map(({ fill, d }) => (fills.includes(fill ?? '') ? d : '')).join('');
+      paintedLayers.map(({ fill, d }) => (fills.includes(fill ?? '') ? d : '')).join('');
     const getCircles = (...fills: string[]) => parseCircles(getPathData(...fills), origin);
     return {
       timestamp,

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useAnimatedProps, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Layer } from '../../engine/scene/layers';
+import { BLANK_PATH_DATA } from '../../engine/scene/pathData';
 import { getLayerCount, renderFrame, type Scene } from '../../engine/scene/renderFrame';
 import { AnimatedPath } from './AnimatedPath';
 import type { Player } from './usePlayer';
@@ -24,7 +25,7 @@ const FrameLayer = memo(function FrameLayerContent({
   const animatedProps = useAnimatedProps(() => {
     const layer: Layer | undefined = layers.get()[index];
     // Reanimated skips unchanged props, but never counts props with a colour as unchanged.
-    return layer ? { d: layer.d, color: layer.fill } : { d: 'M0 0' };
+    return layer ? { d: layer.d, color: layer.fill } : { d: BLANK_PATH_DATA };
   });
   // `color` is a plain colour in the native component's spec; `fill` is a brush that React builds.
   return <AnimatedPath testID="canvas-layer" fill="currentColor" animatedProps={animatedProps} />;

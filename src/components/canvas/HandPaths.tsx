@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useAnimatedProps, type DerivedValue } from 'react-native-reanimated';
 import type { Timeline } from '../../engine/motion/timelineTypes';
 import { sampleHandPaths, traceHandPaths } from '../../engine/scene/handPaths';
-import { PATH_UNITS_PER_PIXEL } from '../../engine/scene/pathData';
+import { BLANK_PATH_DATA, PATH_UNITS_PER_PIXEL } from '../../engine/scene/pathData';
 import type { Projection } from '../../engine/scene/projection';
 import { AnimatedPath } from './AnimatedPath';
 import { useSharedCopy } from './useSharedCopy';
@@ -17,9 +17,10 @@ const LINE_WIDTH_PIXELS = 1.6;
 
 export function HandPaths({ timeline, color, projection }: HandPathsProps): ReactElement {
   const handPaths = useSharedCopy(useMemo(() => sampleHandPaths(timeline), [timeline]));
-  const animatedProps = useAnimatedProps(() => ({
-    d: traceHandPaths(projection.get(), handPaths.get() ?? []),
-  }));
+  const animatedProps = useAnimatedProps(() => {
+    const paths = handPaths.get();
+    return { d: paths ? traceHandPaths(projection.get(), paths) : BLANK_PATH_DATA };
+  });
   return (
     <AnimatedPath
       testID="canvas-hand-paths"

@@ -6,6 +6,9 @@ import type { Point, Region } from './geometry';
 /** Coordinates are written as integers, which convert to text fastest, in tenths of a pixel. */
 export const PATH_UNITS_PER_PIXEL = 10;
 
+/** Paints nothing. On iOS, react-native-svg would give the view of an empty path infinite bounds. */
+export const BLANK_PATH_DATA = 'M0 0';
+
 /** The points `center + u·cos(angle) + v·sin(angle)`. */
 export interface Ellipse {
   center: Point;
