@@ -72,6 +72,16 @@ test('keyboard', async ({ page, phone }) => {
   await phone.captureScreen('editor-keyboard-description-error');
 });
 
+test('a toast with the keyboard open', async ({ page, phone }) => {
+  await phone.launchApp();
+  await tapButton(page, 'New trick');
+  await getField(page, 'Siteswap').fill('441');
+  await tapButton(page, 'Clear draft');
+  await getField(page, 'Siteswap').fill('543');
+  await phone.showKeyboard();
+  await phone.captureScreen('editor-keyboard-toast');
+});
+
 test('pasting', async ({ page, phone }) => {
   await phone.launchApp();
   await tapButton(page, 'New trick');

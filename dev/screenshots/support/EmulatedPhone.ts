@@ -1,11 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { launchScenario } from '../../../e2e/support/app';
+import { showKeyboard } from '../../../e2e/support/keyboard';
 import type { Scenario } from '../../scenario/Scenario';
 import { findControlProblems } from './findControlProblems';
 
 /** The duration of the longest entrance, sheet or dialog animation. */
 const TRANSITION_DURATION_MS = 700;
-const KEYBOARD_HEIGHT_FRACTION = 0.42;
 
 export interface SafeArea {
   top: number;
@@ -40,11 +40,8 @@ export class EmulatedPhone {
     expect.soft(await this.page.evaluate(findControlProblems), stateName).toEqual([]);
   }
 
-  /** Shrinks the window to the area above a keyboard. */
   async showKeyboard(): Promise<void> {
-    const height = Math.round(this.portraitSize.height * (1 - KEYBOARD_HEIGHT_FRACTION));
-    await this.setWindow({ ...this.portraitSize, height }, this.settings.safeArea);
-    await this.page.evaluate(() => window.dispatchEvent(new Event('keyboardDidShow')));
+    await showKeyboard(this.page);
   }
 
   async hideKeyboard(): Promise<void> {

@@ -12,6 +12,7 @@ import { styles } from './ToastHost.style';
 interface MessageToastProps extends ToastContent {
   /** The library keeps a hidden toast mounted and transparent. */
   isVisible: boolean;
+  onHeightChange: (height: number) => void;
 }
 
 export function MessageToast({
@@ -19,6 +20,7 @@ export function MessageToast({
   message,
   action,
   isVisible,
+  onHeightChange,
 }: MessageToastProps): ReactElement {
   const { icon, color } = TONES[tone];
 
@@ -33,6 +35,7 @@ export function MessageToast({
       role="alert"
       aria-hidden={!isVisible}
       style={[styles.toast, { borderColor: color }, !isVisible && styles.hidden]}
+      onLayout={event => onHeightChange(event.nativeEvent.layout.height)}
     >
       <Icon icon={icon} color={color} />
       <AppText numberOfLines={4} maxFontSizeMultiplier={maxFontScales.title} style={styles.message}>

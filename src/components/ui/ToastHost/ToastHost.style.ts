@@ -2,8 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  area: { flex: 1, pointerEvents: 'box-none' },
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   toast: {
     width: '90%',
     maxWidth: 420,

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -12,36 +12,42 @@ import { styles } from './ToastHost.style';
 /** The tab bar with its raised button, or a screen's row of buttons, above the safe area. */
 const BOTTOM_BAR_HEIGHT = 82;
 const SLIDE_DURATION_MS = 200;
-
-// The library renders the default type with empty props until the first message.
-const TOAST_CONFIG: ToastConfig = {
-  message: ({ props, isVisible }) =>
-    'message' in props && <MessageToast {...props} isVisible={isVisible} />,
-};
+const TOAST_MARGIN = spacing.small;
 
 /**
- * Displays the messages of `showToast` above the bottom controls or the keyboard. The library fixes
- * its offset when a toast appears and avoids only the iOS keyboard, so its parent positions it.
+ * Displays the messages of `showToast` above the bottom controls. While the keyboard is open they
+ * cover the header instead, because a form keeps its focused field just above the keyboard. The
+ * library fixes its position when a toast appears, so the toast follows its parent's bottom edge.
  */
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const anchorHeight = useToastAnchorStore(state => state.anchorHeight);
   const isKeyboardVisible = useIsKeyboardVisible();
   const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
-  const marginBottom = isKeyboardVisible ? 0 : (anchorHeight ?? bottom + BOTTOM_BAR_HEIGHT);
+  const [toastHeight, setToastHeight] = useState(0);
+
+  const areaEdge = isKeyboardVisible
+    ? { height: top + toastHeight + 2 * TOAST_MARGIN }
+    : { bottom: anchorHeight ?? bottom + BOTTOM_BAR_HEIGHT };
+
+  // The library renders the default type with empty props until the first message.
+  const config: ToastConfig = {
+    message: ({ props, isVisible }) =>
+      'message' in props && (
+        <MessageToast {...props} isVisible={isVisible} onHeightChange={setToastHeight} />
+      ),
+  };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-      <View style={[styles.area, { marginBottom }]}>
-        <Toast
-          type="message"
-          config={TOAST_CONFIG}
-          position="bottom"
-          bottomOffset={spacing.small}
-          avoidKeyboard={false}
-          animationConfig={{ type: 'timing', duration }}
-        />
-      </View>
-    </KeyboardAvoidingView>
+    <View style={[styles.area, areaEdge]}>
+      <Toast
+        type="message"
+        config={config}
+        position="bottom"
+        bottomOffset={TOAST_MARGIN}
+        avoidKeyboard={false}
+        animationConfig={{ type: 'timing', duration }}
+      />
+    </View>
   );
 }
