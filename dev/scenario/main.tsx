@@ -5,6 +5,7 @@ import { createDataSet } from './createDataSet';
 import { emulateFontScale } from './emulateFontScale';
 import { emulateKeyboardEvents } from './emulateKeyboardEvents';
 import { injectFault } from './injectFault';
+import { overwriteSiteswap } from './overwriteSiteswap';
 import { parseScenarioUrl } from './Scenario';
 import { takeDataSnapshot } from './takeDataSnapshot';
 
@@ -20,5 +21,5 @@ if (fontScale) {
   emulateFontScale(fontScale);
 }
 emulateKeyboardEvents();
-Object.assign(window, { takeDataSnapshot });
+Object.assign(window, { overwriteSiteswap, takeDataSnapshot });
 await renderPreview(fault ? injectFault(services, fault) : services);

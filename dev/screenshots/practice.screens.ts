@@ -1,4 +1,4 @@
-import { getButton, tapButton } from '../../e2e/support/app';
+import { expect, getButton, tapButton } from '../../e2e/support/app';
 import { test } from './support/test';
 
 const CASCADE_STEP_COUNT = 6;
@@ -36,4 +36,31 @@ test('no prerequisites', async ({ page, phone }) => {
   await tapButton(page, /^One ball, hand to hand, /);
   await tapButton(page, 'Practice steps');
   await phone.captureScreen('practice-no-prerequisites');
+});
+
+test('deleted goal', async ({ page, phone }) => {
+  await phone.launchApp({ data: 'sample' });
+  await tapButton(page, /^Favourites, /);
+  await tapButton(page, /^Tower, /);
+  await tapButton(page, 'Practice steps');
+  await tapButton(page, 'Watch the goal');
+  await tapButton(page, 'Save to list');
+  await tapButton(page, /^Warm-ups, /);
+  await tapButton(page, 'Open');
+  await tapButton(page, 'List options');
+  await tapButton(page, 'Delete list');
+  await tapButton(page, 'Delete');
+  await tapButton(page, 'Go back');
+  await expect(page.getByText('Choose another trick to practise.')).toBeVisible();
+  await phone.captureScreen('practice-deleted-goal');
+});
+
+test('invalid goal', async ({ page, phone }) => {
+  await phone.launchApp({ data: 'sample' });
+  await tapButton(page, /^Favourites, /);
+  await tapButton(page, /^Tower, /);
+  await tapButton(page, 'Practice steps');
+  await page.evaluate("overwriteSiteswap('Tower', '532')");
+  await expect(page.getByText('This pattern can’t be juggled').last()).toBeVisible();
+  await phone.captureScreen('practice-invalid-goal');
 });
