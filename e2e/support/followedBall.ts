@@ -3,22 +3,25 @@ import type { Point } from '../../src/engine/scene/geometry';
 import { tapButton } from './app';
 import { recordFrames, toggleViewAid } from './canvas';
 
-const FRAME_BATCH_SIZE = 30;
+const INITIAL_FRAME_COUNT = 180;
 
 export async function followOneBall(page: Page): Promise<void> {
   await toggleViewAid(page, 'Follow one ball');
   await tapButton(page, 'Close');
 }
 
-/** Records the followed ball until `isComplete` accepts its path. */
+/**
+ * Makes longer and longer recordings of the followed ball until `isComplete` accepts one. They are
+ * not concatenated, because the ball keeps moving between two of them.
+ */
 export async function recordFollowedBall(
   canvas: Locator,
   isComplete: (path: Point[]) => boolean,
 ): Promise<Point[]> {
-  const path: Point[] = [];
-  while (!isComplete(path)) {
-    const frames = await recordFrames(canvas, FRAME_BATCH_SIZE);
-    path.push(...frames.flatMap(frame => frame.followedProps));
+  let path: Point[] = [];
+  for (let frameCount = INITIAL_FRAME_COUNT; !isComplete(path); frameCount *= 2) {
+    const frames = await recordFrames(canvas, frameCount);
+    path = frames.flatMap(frame => frame.followedProps);
   }
   return path;
 }
