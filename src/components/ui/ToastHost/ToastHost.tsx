@@ -14,6 +14,16 @@ const BOTTOM_BAR_HEIGHT = 82;
 const SLIDE_DURATION_MS = 200;
 const TOAST_MARGIN = spacing.small;
 
+function createToastConfig(onHeightChange: (height: number) => void): ToastConfig {
+  return {
+    // The library renders the default type with empty props until the first message.
+    message: ({ props, isVisible }) =>
+      'message' in props && (
+        <MessageToast {...props} isVisible={isVisible} onHeightChange={onHeightChange} />
+      ),
+  };
+}
+
 /**
  * Displays the messages of `showToast` above the bottom controls. While the keyboard is open they
  * cover the header instead, because a form keeps its focused field just above the keyboard. The
@@ -30,19 +40,11 @@ export function ToastHost(): ReactElement {
     ? { height: top + toastHeight + 2 * TOAST_MARGIN }
     : { bottom: anchorHeight ?? bottom + BOTTOM_BAR_HEIGHT };
 
-  // The library renders the default type with empty props until the first message.
-  const config: ToastConfig = {
-    message: ({ props, isVisible }) =>
-      'message' in props && (
-        <MessageToast {...props} isVisible={isVisible} onHeightChange={setToastHeight} />
-      ),
-  };
-
   return (
     <View style={[styles.area, areaEdge]}>
       <Toast
         type="message"
-        config={config}
+        config={createToastConfig(setToastHeight)}
         position="bottom"
         bottomOffset={TOAST_MARGIN}
         avoidKeyboard={false}
