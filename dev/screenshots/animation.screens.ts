@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, getField, tapButton } from '../../e2e/support/app';
 import { toggleViewAid } from '../../e2e/support/canvas';
-import { getTrickRow } from '../../e2e/support/lists';
 import { LONG_TRICK_NAME } from '../scenario/longText';
+import { deleteListOfDisplayedTrick, openFavourite } from './support/navigation';
 import { test } from './support/test';
 
 const FOUR_JUGGLERS = '<3p2 3|3p3 3|3p4 3|3p1 3>';
 const EIGHT_JUGGLERS = '<3p2|3p3|3p4|3p5|3p6|3p7|3p8|3p1>';
-
-async function openFavourite(page: Page, name: string): Promise<void> {
-  await tapButton(page, /^Favourites, /);
-  await getTrickRow(page, name).tap();
-}
 
 async function openSiteswap(page: Page, siteswap: string): Promise<void> {
   await page.getByRole('searchbox').fill(siteswap);
@@ -125,12 +120,7 @@ test('practice step', async ({ page, phone }) => {
 test('deleted trick', async ({ page, phone }) => {
   await phone.launchApp({ data: 'sample' });
   await openFavourite(page, 'Tower');
-  await tapButton(page, 'Save to list');
-  await tapButton(page, /^Warm-ups, /);
-  await tapButton(page, 'Open');
-  await tapButton(page, 'List options');
-  await tapButton(page, 'Delete list');
-  await tapButton(page, 'Delete');
+  await deleteListOfDisplayedTrick(page, 'Warm-ups');
   await expect(page.getByText('This trick was deleted')).toBeVisible();
   await phone.captureScreen('animation-deleted-trick');
 });

@@ -1,4 +1,5 @@
 import { expect, getButton, tapButton } from '../../e2e/support/app';
+import { deleteListOfDisplayedTrick, openFavourite } from './support/navigation';
 import { test } from './support/test';
 
 const CASCADE_STEP_COUNT = 6;
@@ -40,16 +41,10 @@ test('no prerequisites', async ({ page, phone }) => {
 
 test('deleted goal', async ({ page, phone }) => {
   await phone.launchApp({ data: 'sample' });
-  await tapButton(page, /^Favourites, /);
-  await tapButton(page, /^Tower, /);
+  await openFavourite(page, 'Tower');
   await tapButton(page, 'Practice steps');
   await tapButton(page, 'Watch the goal');
-  await tapButton(page, 'Save to list');
-  await tapButton(page, /^Warm-ups, /);
-  await tapButton(page, 'Open');
-  await tapButton(page, 'List options');
-  await tapButton(page, 'Delete list');
-  await tapButton(page, 'Delete');
+  await deleteListOfDisplayedTrick(page, 'Warm-ups');
   await tapButton(page, 'Go back');
   await expect(page.getByText('Choose another trick to practise.')).toBeVisible();
   await phone.captureScreen('practice-deleted-goal');
@@ -57,8 +52,7 @@ test('deleted goal', async ({ page, phone }) => {
 
 test('invalid goal', async ({ page, phone }) => {
   await phone.launchApp({ data: 'sample' });
-  await tapButton(page, /^Favourites, /);
-  await tapButton(page, /^Tower, /);
+  await openFavourite(page, 'Tower');
   await tapButton(page, 'Practice steps');
   await page.evaluate("overwriteSiteswap('Tower', '532')");
   await expect(page.getByText('This pattern can’t be juggled').last()).toBeVisible();
